@@ -1,0 +1,3 @@
+import type { AppStore } from "./services";
+
+export function watchBuddy(_store: AppStore): void {}

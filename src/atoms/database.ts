@@ -1,0 +1,47 @@
+import { type Atom, atom, type Getter } from "jotai";
+
+import { Database } from "../core/database/Database";
+import {
+  getSettings,
+  type SettingsGroup,
+} from "../core/database/repositories/settingsRepository";
+import { type AppStore, servicesAtom } from "./services";
+
+export const databaseAtom = atom(
+  (get) => new Database(get(servicesAtom).sqlite),
+);
+
+const commitCountByTableAtom = atom<Record<string, number>>({});
+
+/** Makes every query atom of `store` follow the database's commits. */
+export function watchDatabase(store: AppStore): void {
+  store.get(databaseAtom).onChange((tables) => {
+    const commitCounts = { ...store.get(commitCountByTableAtom) };
+    for (const table of tables)
+      commitCounts[table] = (commitCounts[table] ?? 0) + 1;
+    store.set(commitCountByTableAtom, commitCounts);
+  });
+}
+
+/** Creates an atom that runs `query` again after each commit to one of `tables`. */
+export function createQueryAtom<Result>(
+  tables: readonly string[],
+  query: (database: Database, get: Getter) => Result,
+): Atom<Result> {
+  const commitCountAtom = atom((get) => {
+    const commitCounts = get(commitCountByTableAtom);
+    return tables.reduce((sum, table) => sum + (commitCounts[table] ?? 0), 0);
+  });
+  return atom((get) => {
+    get(commitCountAtom);
+    return query(get(databaseAtom), get);
+  });
+}
+
+export function createSettingsAtom<Settings>(
+  group: SettingsGroup<Settings>,
+): Atom<Settings> {
+  return createQueryAtom(["settings"], (database) =>
+    getSettings(database, group),
+  );
+}

@@ -1,0 +1,3 @@
+import type { AppStore } from "./services";
+
+export function watchSubscription(_store: AppStore): void {}

@@ -1,0 +1,3 @@
+import type { AppStore } from "./services";
+
+export async function startAlarms(_store: AppStore): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { Migration } from "../applyMigrations";
+
+export const premiumMigration: Migration = [];

@@ -1,0 +1,4 @@
+export interface VisionService {
+  /** False in a build that has no vision endpoint. */
+  isConfigured(): boolean;
+}

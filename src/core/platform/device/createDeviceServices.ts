@@ -1,0 +1,36 @@
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+
+import type { AppServices } from "../AppServices";
+import { deviceAlarms } from "./deviceAlarms";
+import { deviceBarcode } from "./deviceBarcode";
+import { deviceBilling } from "./deviceBilling";
+import { deviceClock } from "./deviceClock";
+import { deviceLocation } from "./deviceLocation";
+import { deviceNetwork } from "./deviceNetwork";
+import { deviceNotifications } from "./deviceNotifications";
+import { devicePush } from "./devicePush";
+import { deviceSecureStore } from "./deviceSecureStore";
+import { deviceSound } from "./deviceSound";
+import { deviceSqlite } from "./deviceSqlite";
+import { deviceSystem } from "./deviceSystem";
+import { deviceVision } from "./deviceVision";
+
+export function createDeviceServices(): AppServices {
+  return {
+    clock: deviceClock,
+    getRandom: Math.random,
+    system: deviceSystem,
+    sqlite: deviceSqlite,
+    keyValueStore: createAsyncStorage("bukoor"),
+    secureStore: deviceSecureStore,
+    alarms: deviceAlarms,
+    notifications: deviceNotifications,
+    sound: deviceSound,
+    location: deviceLocation,
+    network: deviceNetwork,
+    barcode: deviceBarcode,
+    billing: deviceBilling,
+    push: devicePush,
+    vision: deviceVision,
+  };
+}

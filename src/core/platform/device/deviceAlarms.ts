@@ -1,0 +1,3 @@
+import type { AlarmService } from "../AlarmService";
+
+export const deviceAlarms = {} as AlarmService;

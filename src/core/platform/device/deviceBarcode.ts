@@ -1,0 +1,3 @@
+import type { BarcodeService } from "../BarcodeService";
+
+export const deviceBarcode = {} as BarcodeService;

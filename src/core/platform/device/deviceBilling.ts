@@ -1,0 +1,3 @@
+import type { BillingService } from "../BillingService";
+
+export const deviceBilling = {} as BillingService;

@@ -1,0 +1,3 @@
+import type { LocationService } from "../LocationService";
+
+export const deviceLocation = {} as LocationService;

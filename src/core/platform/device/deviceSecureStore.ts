@@ -1,0 +1,3 @@
+import type { KeyValueStore } from "../KeyValueStore";
+
+export const deviceSecureStore = {} as KeyValueStore;

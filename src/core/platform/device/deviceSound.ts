@@ -1,0 +1,3 @@
+import type { SoundService } from "../SoundService";
+
+export const deviceSound = {} as SoundService;

@@ -1,0 +1,3 @@
+import type { VisionService } from "../VisionService";
+
+export const deviceVision = {} as VisionService;

@@ -1,0 +1,41 @@
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { differenceInYears } from "date-fns/differenceInYears";
+import { formatISO } from "date-fns/formatISO";
+
+import type { LocalDate, Timestamp, Weekday } from "../../models/time";
+
+/** Returns local noon of `date`, an hour that no daylight saving change skips. */
+export function toNoonDate(date: LocalDate): Date {
+  return new Date(`${date}T12:00:00`);
+}
+
+export function toLocalDate(instant: Timestamp | Date): LocalDate {
+  return formatISO(instant, { representation: "date" });
+}
+
+export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(toNoonDate(date), dayCount));
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(
+  startDate: LocalDate,
+  endDate: LocalDate,
+): number {
+  return differenceInCalendarDays(toNoonDate(endDate), toNoonDate(startDate));
+}
+
+export function listDates(startDate: LocalDate, dayCount: number): LocalDate[] {
+  return Array.from({ length: dayCount }, (_, index) =>
+    addDaysToDate(startDate, index),
+  );
+}
+
+export function getWeekday(date: LocalDate): Weekday {
+  return toNoonDate(date).getDay() as Weekday;
+}
+
+export function calculateAge(birthDate: LocalDate, date: LocalDate): number {
+  return differenceInYears(toNoonDate(date), toNoonDate(birthDate));
+}

@@ -1,0 +1,53 @@
+import type { LocalDate, LocalTime, Timestamp } from "../../models/time";
+import { MINUTE_MS, MINUTES_PER_DAY } from "./units";
+
+export function toMinuteOfDay(time: LocalTime): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** Wraps a `minuteOfDay` outside 0–1439 around midnight. */
+export function fromMinuteOfDay(minuteOfDay: number): LocalTime {
+  const wrapped =
+    ((minuteOfDay % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  const hours = String(Math.floor(wrapped / 60)).padStart(2, "0");
+  const minutes = String(wrapped % 60).padStart(2, "0");
+  return `${hours}:${minutes}`;
+}
+
+export function floorToMinute(timestamp: Timestamp): Timestamp {
+  return timestamp - (timestamp % MINUTE_MS);
+}
+
+export function toLocalTime(timestamp: Timestamp): LocalTime {
+  const date = new Date(timestamp);
+  return fromMinuteOfDay(date.getHours() * 60 + date.getMinutes());
+}
+
+/**
+ * Resolves a wall-clock time in the current time zone. A time that daylight
+ * saving repeats resolves to its first occurrence, and a skipped time to the
+ * instant at which the clock jumps.
+ */
+export function toTimestamp(date: LocalDate, time: LocalTime): Timestamp {
+  const [year, month, day] = date.split("-").map(Number);
+  const timestamp = new Date(
+    year,
+    month - 1,
+    day,
+    0,
+    toMinuteOfDay(time),
+  ).getTime();
+  const isSkipped = toLocalTime(timestamp) !== time;
+  return isSkipped ? findPreviousOffsetChange(timestamp) : timestamp;
+}
+
+function findPreviousOffsetChange(timestamp: Timestamp): Timestamp {
+  const offset = new Date(timestamp).getTimezoneOffset();
+  for (let minutes = 0; minutes < MINUTES_PER_DAY; minutes++) {
+    const candidate = timestamp - minutes * MINUTE_MS;
+    if (new Date(candidate - MINUTE_MS).getTimezoneOffset() !== offset) {
+      return candidate;
+    }
+  }
+  return timestamp;
+}

@@ -1,0 +1,4 @@
+export type AlarmRouteParams = {
+  AlarmCheck: undefined;
+  AlarmSettings: undefined;
+};

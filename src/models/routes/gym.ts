@@ -1,0 +1,3 @@
+import type { Weekday } from "../time";
+
+export type GymRouteParams = { Gym: { weekday: Weekday } | undefined };

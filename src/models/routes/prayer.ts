@@ -1,0 +1,4 @@
+export type PrayerRouteParams = {
+  Prayer: undefined;
+  PrayerSettings: undefined;
+};

@@ -1,0 +1,1 @@
+export type ScheduleRouteParams = { Schedule: undefined };
