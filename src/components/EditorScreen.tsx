@@ -1,0 +1,69 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppButton } from "./AppButton";
+import { ConfirmSheet } from "./ConfirmSheet";
+import { Screen } from "./Screen";
+
+interface EditorScreenProps {
+  title: string;
+  actions?: ReactNode;
+  hasChanges: boolean;
+  /** Calls `close` once the changes are stored. */
+  onSave: (close: () => void) => void;
+  children: ReactNode;
+  testID: string;
+}
+
+/** A modal form with a Save button. It asks before it discards changes. */
+export function EditorScreen({
+  hasChanges,
+  onSave,
+  children,
+  ...screenProps
+}: EditorScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [status, setStatus] = useState<"editing" | "confirming" | "closing">(
+    "editing",
+  );
+  const close = (): void => setStatus("closing");
+
+  usePreventRemove(hasChanges && status !== "closing", () =>
+    setStatus("confirming"),
+  );
+
+  useEffect(() => {
+    if (status === "closing") navigation.goBack();
+  }, [navigation, status]);
+
+  return (
+    <Screen
+      kind="editor"
+      footer={
+        <AppButton
+          label={t("common.save")}
+          isLarge
+          disabled={status === "closing"}
+          onPress={() => onSave(close)}
+          testID="save-button"
+        />
+      }
+      {...screenProps}
+    >
+      {children}
+      {status === "confirming" && (
+        <ConfirmSheet
+          title={t("common.discard.title")}
+          message={t("common.discard.message")}
+          confirmLabel={t("common.discard.confirm")}
+          cancelLabel={t("common.discard.cancel")}
+          isDestructive
+          onConfirm={close}
+          onClose={() => setStatus("editing")}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+
+import { AppText } from "./AppText";
+import { useAppTheme } from "./theme/themes";
+
+export function FieldError({
+  message,
+}: {
+  message?: string | null;
+}): ReactNode {
+  const { colors } = useAppTheme();
+  if (!message) return null;
+  return (
+    <AppText variant="bodySmall" color={colors.error} role="alert">
+      {message}
+    </AppText>
+  );
+}

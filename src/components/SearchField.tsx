@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Icon } from "./Icon";
+import { IconAction } from "./IconAction";
+import { TextField } from "./TextField";
+
+const MAX_QUERY_LENGTH = 80;
+
+interface SearchFieldProps {
+  label: string;
+  query: string;
+  onChange: (query: string) => void;
+  testID: string;
+}
+
+export function SearchField({
+  label,
+  query,
+  onChange,
+  testID,
+}: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={label}
+      isLabelHidden
+      placeholder={label}
+      value={query}
+      onChangeText={onChange}
+      maxLength={MAX_QUERY_LENGTH}
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon name="magnify" />}
+      trailing={
+        query !== "" && (
+          <IconAction
+            icon="close"
+            label={t("common.clearSearch")}
+            onPress={() => onChange("")}
+          />
+        )
+      }
+      testID={testID}
+    />
+  );
+}

@@ -1,0 +1,135 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { isAppCoveredAtom } from "../atoms/overlay";
+import { AppText } from "./AppText";
+import { IconAction } from "./IconAction";
+import { NoticeBar } from "./NoticeBar";
+import { Fill, Row } from "./Row";
+import { useAppTheme } from "./theme/themes";
+import { radius, spacing } from "./theme/tokens";
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** For `ListRow` children, which bring their own padding. */
+  isList?: boolean;
+  testID?: string;
+}
+
+/**
+ * A modal bottom sheet, open for as long as it is mounted. iOS presents a
+ * second sheet only if it is rendered among the first one's children.
+ */
+export function Sheet({
+  title,
+  onClose,
+  children,
+  footer,
+  isList,
+  testID,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const isAppCovered = useAtomValue(isAppCoveredAtom);
+
+  return (
+    <Modal
+      visible={!isAppCovered}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.backdrop,
+          { backgroundColor: colors.backdrop, paddingTop: insets.top },
+        ]}
+      >
+        <Fill style={styles.outside}>
+          <Pressable
+            style={StyleSheet.absoluteFill}
+            onPress={onClose}
+            accessible={false}
+            tabIndex={-1}
+          />
+          <NoticeBar />
+        </Fill>
+        <View
+          style={[
+            styles.sheet,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+          ]}
+          testID={testID}
+        >
+          <Row style={styles.header}>
+            <Fill>
+              <AppText variant="titleLarge" role="heading">
+                {title}
+              </AppText>
+            </Fill>
+            <IconAction
+              icon="close"
+              label={t("common.close")}
+              onPress={onClose}
+              testID="sheet-close"
+            />
+          </Row>
+          <ScrollView
+            contentContainerStyle={isList ? styles.list : styles.content}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+  outside: { minHeight: 64 },
+  sheet: {
+    flexShrink: 1,
+    borderTopStartRadius: radius.hero,
+    borderTopEndRadius: radius.hero,
+  },
+  header: {
+    paddingStart: 20,
+    paddingEnd: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: 20,
+    paddingBottom: spacing.lg,
+  },
+  list: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: 20,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+});
