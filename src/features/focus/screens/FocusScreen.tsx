@@ -1,0 +1,14 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { NoProfilePrompt } from "../../../components/NoProfilePrompt";
+import { Screen } from "../../../components/Screen";
+
+export function FocusScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen kind="tab" title={t("common.tabs.Focus")} testID="focus-screen">
+      <NoProfilePrompt />
+    </Screen>
+  );
+}
