@@ -1,0 +1,17 @@
+// Entry point of debug builds: real alarms; stand-ins for billing, push and vision.
+import { registerApp } from "../src/app/registerApp";
+import { createDeviceServices } from "../src/core/platform/device/createDeviceServices";
+import { FakeVision } from "../test/FakeVision";
+import { FakeBilling } from "./FakeBilling";
+import { FakePush } from "./FakePush";
+import { FakeStorage } from "./FakeStorage";
+
+const services = createDeviceServices();
+const environment = { ...services, storage: new FakeStorage() };
+
+registerApp({
+  ...services,
+  billing: new FakeBilling(environment),
+  push: new FakePush(environment),
+  vision: new FakeVision(environment),
+});

@@ -1,0 +1,78 @@
+import {
+  I18nManager,
+  Platform,
+  StyleSheet,
+  Text,
+  TextInput,
+  View,
+} from "react-native";
+
+type Style = Record<string, unknown>;
+type Props = { style?: Style; dir?: unknown };
+
+const LOGICAL_EDGES: Record<string, string> = {
+  left: "start",
+  right: "end",
+  Left: "Start",
+  Right: "End",
+};
+
+/** Closes the gaps between react-native-web's layout and a phone's. */
+export function emulateNativeLayout(direction: "ltr" | "rtl"): void {
+  const isRTL = direction === "rtl";
+  Object.assign(document.documentElement, {
+    dir: direction,
+    lang: isRTL ? "ar" : "en",
+  });
+  // From 0.87 on, gifted-charts needs no native gradient package.
+  Object.assign(Platform, {
+    constants: { reactNativeVersion: { major: 0, minor: 87, patch: 0 } },
+  });
+  Object.assign(I18nManager, { isRTL, getConstants: () => ({ isRTL }) });
+  if (!isRTL) return;
+
+  transformProps(TextInput, () => ({ dir: "rtl" }));
+  transformProps(Text, (style) => ({
+    style: {
+      ...convertToLogicalEdges(style),
+      textAlign: LOGICAL_EDGES[style.textAlign as string] ?? style.textAlign,
+    },
+  }));
+  transformProps(View, (style) => ({
+    // Only compiled styles support pointerEvents "box-none" and keyframes.
+    ...(Object.keys(style).some(isPhysicalEdge) &&
+      StyleSheet.create({ style: convertToLogicalEdges(style) })),
+    ...(style.direction === "ltr" && { dir: "ltr" }),
+  }));
+}
+
+function transformProps(
+  component: unknown,
+  getOverrides: (style: Style) => Props,
+): void {
+  const forwardRef = component as {
+    render: (props: Props, ref: unknown) => unknown;
+  };
+  const { render } = forwardRef;
+  forwardRef.render = (props, ref) =>
+    render(
+      { ...props, ...getOverrides({ ...StyleSheet.flatten(props.style) }) },
+      ref,
+    );
+}
+
+const PHYSICAL_EDGE = /^(left|right)$|Left|Right/;
+
+function isPhysicalEdge(property: string): boolean {
+  return PHYSICAL_EDGE.test(property);
+}
+
+/** A phone swaps left and right in a right-to-left layout. */
+function convertToLogicalEdges(style: Style): Style {
+  return Object.fromEntries(
+    Object.entries(style).map(([property, value]) => [
+      property.replace(PHYSICAL_EDGE, (edge) => LOGICAL_EDGES[edge]),
+      value,
+    ]),
+  );
+}

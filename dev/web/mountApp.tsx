@@ -1,0 +1,14 @@
+import { createRoot } from "react-dom/client";
+import { StyleSheet, View } from "react-native";
+
+import { App } from "../../src/app/App";
+import type { AppServices } from "../../src/core/platform/AppServices";
+
+export function mountApp(services: AppServices, Root = App): void {
+  const directionProps = { dir: document.documentElement.dir };
+  createRoot(document.getElementById("root")!).render(
+    <View style={StyleSheet.absoluteFill} {...directionProps}>
+      <Root services={services} />
+    </View>,
+  );
+}

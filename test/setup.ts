@@ -1,0 +1,9 @@
+import { DEFAULT_TIME_ZONE, setTimeZone } from "./time";
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+setTimeZone(DEFAULT_TIME_ZONE);
+afterEach(() => setTimeZone(DEFAULT_TIME_ZONE));
