@@ -56,7 +56,7 @@ function transformProps(
   const { render } = forwardRef;
   forwardRef.render = (props, ref) =>
     render(
-      { ...props, ...getOverrides({ ...StyleSheet.flatten(props.style) }) },
+      { ...props, ...getOverrides(StyleSheet.flatten<Style>([props.style])) },
       ref,
     );
 }
