@@ -1,4 +1,6 @@
 export type SettingsRouteParams = {
   Settings: undefined;
   ProfileEditor: undefined;
+  Terms: undefined;
+  Privacy: undefined;
 };
