@@ -18,3 +18,5 @@ export interface Profile {
   activity: ActivityFactor;
   goal: Goal;
 }
+
+export type Lifestyle = Pick<Profile, "activity" | "goal">;

@@ -9,6 +9,7 @@ import onboarding from "./onboarding.json";
 import plan from "./plan.json";
 import prayer from "./prayer.json";
 import premium from "./premium.json";
+import profile from "./profile.json";
 import reminders from "./reminders.json";
 import report from "./report.json";
 import scan from "./scan.json";
@@ -21,6 +22,7 @@ import widget from "./widget.json";
 export const en = {
   common,
   onboarding,
+  profile,
   today,
   plan,
   schedule,
