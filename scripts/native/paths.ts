@@ -1,0 +1,5 @@
+import path from "node:path";
+
+export const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
+export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, "build/native");
+export const CODEGEN_DIRECTORY = path.join(OUTPUT_DIRECTORY, "codegen");
