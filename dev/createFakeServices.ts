@@ -5,15 +5,18 @@ import { FakeAlarms } from "./FakeAlarms";
 import { FakeBarcode } from "./FakeBarcode";
 import { FakeBilling } from "./FakeBilling";
 import { FakeClock } from "./FakeClock";
+import { FakeDocuments } from "./FakeDocuments";
 import { FakeKeyValueStore } from "./FakeKeyValueStore";
 import { FakeLocation } from "./FakeLocation";
 import { FakeNetwork } from "./FakeNetwork";
 import { FakeNotifications } from "./FakeNotifications";
+import { FakePhotos } from "./FakePhotos";
 import { FakePush } from "./FakePush";
 import { FakeSound } from "./FakeSound";
 import type { FakeSqlite } from "./FakeSqlite";
 import { FakeStorage, type StorageBackend } from "./FakeStorage";
 import { FakeSystem } from "./FakeSystem";
+import { FakeWidget } from "./FakeWidget";
 
 export interface FakeServices extends AppServices {
   storage: FakeStorage;
@@ -28,6 +31,9 @@ export interface FakeServices extends AppServices {
   location: FakeLocation;
   network: FakeNetwork;
   barcode: FakeBarcode;
+  photos: FakePhotos;
+  documents: FakeDocuments;
+  widget: FakeWidget;
   billing: FakeBilling;
   push: FakePush;
   vision: FakeVision;
@@ -67,6 +73,9 @@ export function createFakeServices({
     sound: new FakeSound(environment),
     location: new FakeLocation(storage),
     barcode: new FakeBarcode(environment),
+    photos: new FakePhotos(environment),
+    documents: new FakeDocuments(environment),
+    widget: new FakeWidget(environment),
     billing: new FakeBilling(environment),
     push: new FakePush(environment),
     vision: new FakeVision(environment),

@@ -5,6 +5,7 @@ import { AlarmSection } from "./AlarmSection";
 import { ClockSection } from "./ClockSection";
 import { DeviceSection } from "./DeviceSection";
 import { PremiumSection } from "./PremiumSection";
+import { ScanSection } from "./ScanSection";
 
 /** Renders the controls into the parent page, again whenever a stand-in changes. */
 export function mountPanel(services: FakeServices): void {
@@ -19,6 +20,7 @@ export function mountPanel(services: FakeServices): void {
         <AlarmSection services={services} />
         <DeviceSection services={services} />
         <PremiumSection services={services} />
+        <ScanSection services={services} />
       </>,
     );
   }

@@ -5,15 +5,18 @@ import { deviceAlarms } from "./deviceAlarms";
 import { deviceBarcode } from "./deviceBarcode";
 import { deviceBilling } from "./deviceBilling";
 import { deviceClock } from "./deviceClock";
+import { deviceDocuments } from "./deviceDocuments";
 import { deviceLocation } from "./deviceLocation";
 import { deviceNetwork } from "./deviceNetwork";
 import { deviceNotifications } from "./deviceNotifications";
+import { devicePhotos } from "./devicePhotos";
 import { devicePush } from "./devicePush";
 import { deviceSecureStore } from "./deviceSecureStore";
 import { deviceSound } from "./deviceSound";
 import { deviceSqlite } from "./deviceSqlite";
 import { deviceSystem } from "./deviceSystem";
 import { deviceVision } from "./deviceVision";
+import { deviceWidget } from "./deviceWidget";
 
 export function createDeviceServices(): AppServices {
   return {
@@ -29,6 +32,9 @@ export function createDeviceServices(): AppServices {
     location: deviceLocation,
     network: deviceNetwork,
     barcode: deviceBarcode,
+    photos: devicePhotos,
+    documents: deviceDocuments,
+    widget: deviceWidget,
     billing: deviceBilling,
     push: devicePush,
     vision: deviceVision,

@@ -1,0 +1,3 @@
+import type { DocumentService } from "../DocumentService";
+
+export const deviceDocuments = {} as DocumentService;

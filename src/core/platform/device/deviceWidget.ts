@@ -1,0 +1,3 @@
+import type { WidgetService } from "../WidgetService";
+
+export const deviceWidget = {} as WidgetService;
