@@ -16,3 +16,7 @@ export function saveWorkout(
   database.upsertRow("workouts", { id, ...fields });
   return id;
 }
+
+export function deleteWorkout(database: Database, workoutId: number): void {
+  database.deleteRows("workouts", "id = ?", [workoutId]);
+}
