@@ -62,14 +62,13 @@ export function createFakeServices({
     network: new FakeNetwork(storage),
     secureStore: new FakeKeyValueStore(storage, "secureStore"),
   };
-  const notifications = new FakeNotifications(environment);
   return {
     ...environment,
     getRandom: Math.random,
     sqlite,
     keyValueStore: new FakeKeyValueStore(storage, "keyValueStore"),
-    alarms: new FakeAlarms(environment, notifications),
-    notifications,
+    alarms: new FakeAlarms(environment),
+    notifications: new FakeNotifications(environment),
     sound: new FakeSound(environment),
     location: new FakeLocation(storage),
     barcode: new FakeBarcode(environment),

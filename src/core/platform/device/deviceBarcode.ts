@@ -1,3 +1,9 @@
-import type { BarcodeService } from "../BarcodeService";
+import { VisionCamera } from "react-native-vision-camera";
 
-export const deviceBarcode = {} as BarcodeService;
+import type { BarcodeService } from "../BarcodeService";
+import { CameraScanner } from "./CameraScanner";
+
+export const deviceBarcode: BarcodeService = {
+  requestPermission: () => VisionCamera.requestCameraPermission(),
+  getScanner: () => CameraScanner,
+};
