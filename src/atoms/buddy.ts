@@ -1,3 +1,177 @@
-import type { AppStore } from "./services";
+import { atom } from "jotai";
 
-export function watchBuddy(_store: AppStore): void {}
+import {
+  generateAlertId,
+  reserveAlerts,
+  runWithRetries,
+} from "../core/buddy/alertSending";
+import { logUnexpectedError } from "../core/buddy/logUnexpectedError";
+import {
+  deleteExpiredAlerts,
+  findWakeAlert,
+  saveAlert,
+} from "../core/database/repositories/buddyAlertRepository";
+import { hasPremium } from "../core/database/repositories/subscriptionRepository";
+import { logError } from "../core/logError";
+import type { HeldAlert, PushMessage } from "../core/platform/PushService";
+import type { BuddyAlert, WakeDeadline } from "../models/buddy";
+import {
+  detectEndedPairAtom,
+  leavePairAtom,
+  loadPairingAtom,
+  pairingAtom,
+  refreshPairingAtom,
+  startReceivingAtom,
+} from "./buddyPairing";
+import { databaseAtom } from "./database";
+import { refreshSubscriptionAtom, subscriptionAtom } from "./premium";
+import { type AppStore, servicesAtom } from "./services";
+
+const alertedWakeIdsAtom = atom(() => new Set<string>());
+const wakeDeadlinesAtom = atom<WakeDeadline[] | null>(null);
+
+/** A full disk must not stop an alert, so a failed write is only logged. */
+export const recordAlertAtom = atom(null, (get, _set, alert: BuddyAlert) => {
+  try {
+    saveAlert(get(databaseAtom), alert);
+  } catch (error) {
+    logError("Recording the buddy alert", error);
+  }
+});
+
+const sendMissAtom = atom(
+  null,
+  async (get, set, pairId: string, wakeId: string) => {
+    const { clock, push, system } = get(servicesAtom);
+    const storedAlert = findWakeAlert(get(databaseAtom), wakeId);
+    if (storedAlert?.status === "sent" || storedAlert?.status === "failed")
+      return;
+    const alertId = storedAlert?.alertId ?? generateAlertId(system);
+    const occurredAt = clock.getTime();
+
+    function isPaired(): boolean {
+      const pairing = get(pairingAtom);
+      return pairing?.state === "paired" && pairing.pairId === pairId;
+    }
+    function recordStatus(status: BuddyAlert["status"]): void {
+      if (isPaired())
+        set(recordAlertAtom, {
+          alertId,
+          wakeId,
+          kind: "missed",
+          status,
+          occurredAt,
+        });
+    }
+
+    try {
+      await runWithRetries(clock, async () => {
+        // The buddy may have entered the code after the owner left the app.
+        if (!isPaired()) await set(refreshPairingAtom);
+        if (!isPaired()) return;
+        recordStatus("sending");
+        await push.send(pairId, "missed", alertId);
+        recordStatus("sent");
+      });
+    } catch (error) {
+      recordStatus("failed");
+      await set(detectEndedPairAtom, pairId, error);
+      throw error;
+    }
+  },
+);
+
+/** Tells a subscriber's buddy of a miss, once per `wakeId`. Never rejects. */
+export const alertBuddyAtom = atom(null, async (get, set, wakeId: string) => {
+  const { clock, push } = get(servicesAtom);
+  const alertedWakeIds = get(alertedWakeIdsAtom);
+  if (!push.isConfigured() || alertedWakeIds.has(wakeId)) return;
+  alertedWakeIds.add(wakeId);
+  const isPremium = (): boolean =>
+    hasPremium(get(databaseAtom), clock.getTime());
+  try {
+    const pairing = await set(loadPairingAtom);
+    if (pairing.role !== "owner") return;
+    // The subscription may have renewed since the app was last opened.
+    if (!isPremium()) await set(refreshSubscriptionAtom);
+    if (isPremium()) await set(sendMissAtom, pairing.pairId, wakeId);
+  } catch (error) {
+    logUnexpectedError("Alerting the buddy", error);
+  }
+});
+
+/** Replaces the misses that an iPhone sends while the app is suspended. Never rejects. */
+export const holdBuddyAlertsAtom = atom(
+  null,
+  async (get, set, deadlines: WakeDeadline[]) => {
+    const { push, system } = get(servicesAtom);
+    if (system.getPlatform() !== "ios" || !push.isConfigured()) return;
+    set(wakeDeadlinesAtom, deadlines);
+    await set(replaceHeldAlertsAtom);
+  },
+);
+
+const replaceHeldAlertsAtom = atom(null, async (get, set) => {
+  const services = get(servicesAtom);
+  let alerts: HeldAlert[] = [];
+  try {
+    const pairing = await set(loadPairingAtom);
+    const deadlines = get(wakeDeadlinesAtom);
+    if (!deadlines) return;
+    alerts = reserveAlerts(get(databaseAtom), services, pairing, deadlines);
+  } catch (error) {
+    // Holding nothing is safer than keeping the alert of a wake that was confirmed.
+    logError("Reserving buddy alerts", error);
+  }
+  await services.push
+    .holdAlerts(alerts)
+    .catch((error) => logError("Holding buddy alerts", error));
+});
+
+/** Works offline. Rejects only if the keychain or the database cannot be written. */
+export const unpairAtom = atom(null, (_get, set) => set(leavePairAtom, "none"));
+
+/** Brings this phone and the endpoint up to date with each other. Never rejects. */
+export const syncBuddyAtom = atom(null, async (get, set) => {
+  const { clock, push } = get(servicesAtom);
+  try {
+    const pairing = await set(loadPairingAtom);
+    await Promise.all([
+      push.sendRevocations(),
+      set(pairing.role === "buddy" ? startReceivingAtom : refreshPairingAtom),
+    ]);
+    if (pairing.role) deleteExpiredAlerts(get(databaseAtom), clock.getTime());
+  } catch (error) {
+    logUnexpectedError("Synchronizing the buddy", error);
+  }
+});
+
+const receiveMessageAtom = atom(null, (_get, set, message: PushMessage) => {
+  if (message.kind === "pairEnded") {
+    set(leavePairAtom, "ended").catch((error) =>
+      logError("Leaving the pair", error),
+    );
+    return;
+  }
+  set(recordAlertAtom, {
+    alertId: String(message.sequence),
+    wakeId: null,
+    kind: message.kind,
+    status: "received",
+    occurredAt: message.sentAt,
+  });
+});
+
+export function watchBuddy(store: AppStore): void {
+  const { network, push, system } = store.get(servicesAtom);
+  if (!push.isConfigured()) return;
+  const syncBuddy = (): Promise<void> => store.set(syncBuddyAtom);
+  const replaceHeldAlerts = (): Promise<void> =>
+    store.set(replaceHeldAlertsAtom);
+  push.onReceive((message) => store.set(receiveMessageAtom, message));
+  network.onConnectivityChange((isOnline) => isOnline && syncBuddy());
+  system.onResume(syncBuddy);
+  store.sub(pairingAtom, replaceHeldAlerts);
+  store.sub(subscriptionAtom, replaceHeldAlerts);
+  syncBuddy();
+}

@@ -1,0 +1,90 @@
+import { atom } from "jotai";
+
+import { logUnexpectedError } from "../core/buddy/logUnexpectedError";
+import { loadPairing, savePairing } from "../core/buddy/pairingStorage";
+import { deleteAllAlerts } from "../core/database/repositories/buddyAlertRepository";
+import { isPushFailure } from "../core/platform/PushService";
+import type { Pairing } from "../models/buddy";
+import { databaseAtom } from "./database";
+import { i18nAtom } from "./i18n";
+import { servicesAtom } from "./services";
+
+/** Null until the keychain has been read. */
+export const pairingAtom = atom<Pairing | null>(null);
+
+/** True while the OS refuses to deliver alerts to a buddy's phone. */
+export const hasReceiverFailedAtom = atom(false);
+
+export const loadPairingAtom = atom(null, async (get, set) => {
+  const storedPairing =
+    get(pairingAtom) ?? (await loadPairing(get(servicesAtom).secureStore));
+  // A save during the read is newer than its result.
+  const pairing = get(pairingAtom) ?? storedPairing;
+  set(pairingAtom, pairing);
+  return pairing;
+});
+
+export const savePairingAtom = atom(
+  null,
+  async (get, set, pairing: Pairing) => {
+    await savePairing(get(servicesAtom).secureStore, pairing);
+    set(pairingAtom, pairing);
+  },
+);
+
+/** Removes the pair, its device token and its alerts from this phone. */
+export const leavePairAtom = atom(
+  null,
+  async (get, set, state: "none" | "ended") => {
+    await get(servicesAtom).push.unpair();
+    await set(savePairingAtom, { state });
+    deleteAllAlerts(get(databaseAtom));
+  },
+);
+
+/** Applies the endpoint's report that `pairId` has ended, if `error` is one. */
+export const detectEndedPairAtom = atom(
+  null,
+  async (get, set, pairId: string, error: unknown) => {
+    const pairing = get(pairingAtom);
+    // An unused code stays pending, and the screen shows it as expired.
+    const isCurrentPair =
+      pairing?.state === "paired" && pairing.pairId === pairId;
+    if (isCurrentPair && isPushFailure(error, "pairEnded"))
+      await set(leavePairAtom, "ended");
+  },
+);
+
+/** Asks the endpoint whether the other side has joined or left. */
+export const refreshPairingAtom = atom(null, async (get, set) => {
+  const pairing = await set(loadPairingAtom);
+  if (!pairing.role) return;
+  const { pairId, role } = pairing;
+  try {
+    const state = await get(servicesAtom).push.getPairState(pairId);
+    if (
+      state === "paired" &&
+      pairing.state === "pending" &&
+      get(pairingAtom) === pairing
+    )
+      await set(savePairingAtom, { state, role, pairId });
+  } catch (error) {
+    if (!isPushFailure(error, "pairEnded")) throw error;
+    await set(detectEndedPairAtom, pairId, error);
+  }
+});
+
+/** Does nothing unless this phone is a buddy. */
+export const startReceivingAtom = atom(null, async (get, set) => {
+  const pairing = await set(loadPairingAtom);
+  if (pairing.role !== "buddy") return;
+  const texts = get(i18nAtom).t("buddy.notification", { returnObjects: true });
+  try {
+    await get(servicesAtom).push.startReceiving(pairing.pairId, texts);
+    set(hasReceiverFailedAtom, false);
+  } catch (error) {
+    set(hasReceiverFailedAtom, true);
+    logUnexpectedError("Starting to receive alerts", error);
+    await set(detectEndedPairAtom, pairing.pairId, error);
+  }
+});
