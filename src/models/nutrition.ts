@@ -85,7 +85,8 @@ export interface Ingredient {
   kcalPer100g: number;
   proteinPer100g: number;
   tags: FoodTag[];
-  isSupplement?: boolean;
+  /** 5 for whole nuts and seeds, a choking hazard; 18 for protein powder. */
+  minAgeYears?: number;
 }
 
 export interface Recipe {
@@ -108,8 +109,7 @@ export interface Dish extends Recipe {
   proteinDensity: number;
   tags: FoodTag[];
   isVegetarian: boolean;
-  /** Contains protein powder, so it is never served under 18 years. */
-  hasSupplement: boolean;
+  minAgeYears: number;
 }
 
 export interface MainDish extends Dish {

@@ -1,17 +1,23 @@
 import type {
+  Dish,
   FoodSlot,
   MealChoice,
   MealSettings,
-  NutritionTargets,
   Serving,
 } from "../../models/nutrition";
 import type { LocalDate } from "../../models/time";
 import { countDaysBetween } from "../time/localDate";
 import { composeMeal } from "./composeMeal";
-import { listMainDishes, suggestMainDish } from "./mainDishes";
+import {
+  isProteinShake,
+  listDensestDishes,
+  listMainDishes,
+  listVariedDishes,
+} from "./mainDishes";
 import { findDish, isDishAllowed } from "./menu";
-import type { MenuDay } from "./menuDay";
-import { sumKcal, sumProteinG } from "./portions";
+import { getRotationItem, type MenuDay } from "./menuDay";
+import { addProteinSides, type Meal } from "./proteinSides";
+import { type Nutrients, sumServings } from "./servingTotals";
 
 export interface ServingRequest {
   slot: FoodSlot;
@@ -24,10 +30,15 @@ export interface ServingInputs {
   ageYears: number;
   settings: MealSettings;
   /** The full daily targets, also when `requests` add up to more or less. */
-  targets: Pick<NutritionTargets, "kcal" | "proteinG">;
+  targets: Nutrients;
+  /** In time order: a choice never changes the requests before it. */
   requests: ServingRequest[];
 }
 
+/** A day with less than this fraction of its protein target has a shortfall. */
+export const MIN_PROTEIN_RATIO = 0.9;
+
+/** Every protein shake recipe has 30 g of protein at this energy. */
 const PROTEIN_SHAKE_KCAL = 240;
 const SHAKE_SUBSTITUTE_SHARE = 0.1;
 
@@ -37,8 +48,9 @@ export function getShakeKcal(
   { excludedTags }: MealSettings,
   dailyKcal: number,
 ): number {
-  const [dish] = listMainDishes("shake", { ageYears, excludedTags });
-  return dish.hasSupplement
+  return listMainDishes("shake", { ageYears, excludedTags }).some(
+    isProteinShake,
+  )
     ? PROTEIN_SHAKE_KCAL
     : Math.min(
         PROTEIN_SHAKE_KCAL,
@@ -58,32 +70,76 @@ export function assignServings({
     ageYears,
     excludedTags: settings.excludedTags,
     dayIndex: countDaysBetween("1970-01-01", date),
-    kcalTarget: targets.kcal,
     proteinDensity: targets.proteinG / targets.kcal,
   };
-  return requests.map(({ slot, kcal, choice }, index) => {
-    if (choice?.kind === "restaurant") {
-      return {
-        portions: [],
-        restaurantDishName: choice.name,
-        kcal: choice.kcal,
-        proteinG: choice.proteinG,
-      };
-    }
-    const chosenDish = choice && findDish(choice.dishId);
-    const occurrenceIndex = requests
-      .slice(0, index)
-      .filter((request) => request.slot === slot).length;
-    const mainDish =
-      chosenDish && isDishAllowed(chosenDish, day)
-        ? chosenDish
-        : suggestMainDish(day, slot, occurrenceIndex);
-    const amounts = composeMeal(day, slot, mainDish, kcal);
-    return {
-      portions: amounts.map(({ dish, grams }) => ({ dishId: dish.id, grams })),
-      restaurantDishName: null,
-      kcal: Math.round(sumKcal(amounts)),
-      proteinG: Math.round(sumProteinG(amounts)),
-    };
+  const proteinGoalG =
+    day.proteinDensity * requests.reduce((sum, { kcal }) => sum + kcal, 0);
+
+  let meals = suggestMeals(day, requests, proteinGoalG);
+
+  // Earlier meals may already be eaten, so only later ones compensate for a choice.
+  requests.forEach((request, index) => {
+    const chosenMeal = createChosenMeal(day, request);
+    if (!chosenMeal) return;
+    meals[index] = chosenMeal;
+    meals = addProteinSides(day, meals, proteinGoalG, index);
   });
+  return meals.map(({ serving }) => serving);
+}
+
+/** Ignores choices, so that swapping one meal keeps the other main dishes. */
+function suggestMeals(
+  day: MenuDay,
+  requests: ServingRequest[],
+  proteinGoalG: number,
+): Meal[] {
+  function buildMeals(listRotation: typeof listVariedDishes): Meal[] {
+    const meals = requests.map((request, index) => {
+      const { slot } = request;
+      const earlierCount = requests
+        .slice(0, index)
+        .filter((earlier) => earlier.slot === slot).length;
+      const rotationIndex = Math.floor(day.dayIndex / 2) + earlierCount;
+      return createMeal(
+        day,
+        request,
+        getRotationItem(listRotation(day, slot), rotationIndex, slot),
+      );
+    });
+    return addProteinSides(day, meals, proteinGoalG, 0);
+  }
+  const meetsMinimum = (meals: Meal[]): boolean =>
+    sumServings(meals).proteinG >= proteinGoalG * MIN_PROTEIN_RATIO;
+
+  const variedMeals = buildMeals(listVariedDishes);
+  if (meetsMinimum(variedMeals)) return variedMeals;
+  // Variety is given up only if that removes the shortfall.
+  const densestMeals = buildMeals(listDensestDishes);
+  return meetsMinimum(densestMeals) ? densestMeals : variedMeals;
+}
+
+/** Null without a choice, or if the chosen dish is unknown or no longer allowed. */
+function createChosenMeal(day: MenuDay, request: ServingRequest): Meal | null {
+  const { choice } = request;
+  if (!choice) return null;
+  if (choice.kind === "restaurant") {
+    const { name, kcal, proteinG } = choice;
+    return {
+      draft: null,
+      serving: { portions: [], restaurantDishName: name, kcal, proteinG },
+    };
+  }
+  const dish = findDish(choice.dishId);
+  return dish && isDishAllowed(dish, day)
+    ? createMeal(day, request, dish)
+    : null;
+}
+
+function createMeal(
+  day: MenuDay,
+  { slot, kcal }: ServingRequest,
+  mainDish: Dish,
+): Meal {
+  const draft = { slot, kcal, mainDish, proteinSides: [] };
+  return { draft, serving: composeMeal(day, draft) };
 }

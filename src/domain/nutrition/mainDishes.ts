@@ -1,36 +1,79 @@
-import type { FoodSlot, MainDish } from "../../models/nutrition";
+import type { Dish, FoodSlot, MainDish } from "../../models/nutrition";
 import { type Diet, isDishAllowed, MAIN_DISHES } from "./menu";
 import type { MenuDay } from "./menuDay";
+import { ADULT_AGE_YEARS } from "./targets";
 
+/** With two day parities, four dishes each give eight days without a repeat. */
 const MIN_ROTATION_LENGTH = 4;
+/** The accepted difference from the day's protein density, as a fraction of it. */
+const DENSITY_TOLERANCE = 0.25;
 
-/** The allowed dishes of `slot`. Never empty: the menu covers every diet. */
-export function listMainDishes(slot: FoodSlot, diet: Diet): MainDish[] {
-  const dishes = MAIN_DISHES.filter(
-    (dish) => dish.slots.includes(slot) && isDishAllowed(dish, diet),
-  );
-  if (slot !== "shake") return dishes;
-  const proteinShakes = dishes.filter((dish) => dish.hasSupplement);
-  if (proteinShakes.length > 0) return proteinShakes;
-  return dishes.length > 0 ? dishes : listMainDishes("snack", diet);
+const COOKED_MEAL_SLOTS: FoodSlot[] = ["lunch", "dinner", "iftar"];
+const MORNING_SLOTS: FoodSlot[] = ["breakfast", "suhoor"];
+const SNACK_SLOTS: FoodSlot[] = ["snack", "preWorkout"];
+
+export function isProteinShake(dish: Dish): boolean {
+  return dish.slots.includes("shake") && dish.minAgeYears >= ADULT_AGE_YEARS;
 }
 
-/** `occurrenceIndex` counts the earlier meals of `slot` on the same date. */
-export function suggestMainDish(
-  day: MenuDay,
-  slot: FoodSlot,
-  occurrenceIndex: number,
-): MainDish {
-  const getMismatch = (dish: MainDish): number =>
-    Math.abs(dish.proteinDensity - day.proteinDensity);
-  const dishes = listMainDishes(slot, day)
-    .filter((dish) => dish.dayParity === day.dayIndex % 2)
-    .sort((first, second) => getMismatch(first) - getMismatch(second));
-  const rotation = dishes.slice(
-    0,
-    Math.max(MIN_ROTATION_LENGTH, dishes.length / 2),
+/** The dishes that can be suggested for `slot`. The menu covers every diet. */
+export function listMainDishes(slot: FoodSlot, diet: Diet): MainDish[] {
+  const dishes = listAllowedDishes([slot], diet);
+  if (slot !== "shake") return dishes;
+  if (dishes.length === 0) return listAllowedDishes(["snack"], diet);
+  return preferDishes(preferDishes(dishes, isProteinShake), (dish) =>
+    dish.tags.includes("dairy"),
   );
-  return rotation[
-    (Math.floor(day.dayIndex / 2) + occurrenceIndex) % rotation.length
-  ];
+}
+
+/** The dishes that the user may swap in: those of `slot` and of similar slots. */
+export function listSwapDishes(slot: FoodSlot, diet: Diet): MainDish[] {
+  const slots = [COOKED_MEAL_SLOTS, MORNING_SLOTS, SNACK_SLOTS].find((group) =>
+    group.includes(slot),
+  );
+  return listAllowedDishes(slots ?? ["shake", "snack"], diet);
+}
+
+/** The dishes whose protein density suits `day`, in menu order. */
+export function listVariedDishes(day: MenuDay, slot: FoodSlot): MainDish[] {
+  const getMismatch = (dish: Dish): number =>
+    Math.abs(dish.proteinDensity / day.proteinDensity - 1);
+  const dishes = listDishesOfDay(day, slot);
+  const closestDishes = [...dishes]
+    .sort((first, second) => getMismatch(first) - getMismatch(second))
+    .slice(0, MIN_ROTATION_LENGTH);
+  return dishes.filter(
+    (dish) =>
+      getMismatch(dish) <= DENSITY_TOLERANCE || closestDishes.includes(dish),
+  );
+}
+
+/** A rotation of only the dish with the most protein per kcal. */
+export function listDensestDishes(day: MenuDay, slot: FoodSlot): MainDish[] {
+  return listDishesOfDay(day, slot)
+    .sort((first, second) => second.proteinDensity - first.proteinDensity)
+    .slice(0, 1);
+}
+
+function listDishesOfDay(day: MenuDay, slot: FoodSlot): MainDish[] {
+  const dayParity = Math.abs(day.dayIndex % 2);
+  return listMainDishes(slot, day).filter(
+    (dish) => dish.dayParity === dayParity,
+  );
+}
+
+/** The dishes that satisfy `isPreferred`, or all of them if none does. */
+function preferDishes(
+  dishes: MainDish[],
+  isPreferred: (dish: Dish) => boolean,
+): MainDish[] {
+  return dishes.some(isPreferred) ? dishes.filter(isPreferred) : dishes;
+}
+
+function listAllowedDishes(slots: FoodSlot[], diet: Diet): MainDish[] {
+  return MAIN_DISHES.filter(
+    (dish) =>
+      dish.slots.some((slot) => slots.includes(slot)) &&
+      isDishAllowed(dish, diet),
+  );
 }

@@ -11,7 +11,6 @@ import {
 import ingredientsJson from "./data/ingredients.json";
 import mainDishesJson from "./data/mainDishes.json";
 import sideDishesJson from "./data/sideDishes.json";
-import { ADULT_AGE_YEARS } from "./targets";
 
 /** What decides whether a user may be served a dish. */
 export interface Diet {
@@ -43,7 +42,7 @@ export function findDish(dishId: string): Dish | null {
 }
 
 export function isDishAllowed(dish: Dish, diet: Diet): boolean {
-  if (dish.hasSupplement && diet.ageYears < ADULT_AGE_YEARS) return false;
+  if (diet.ageYears < dish.minAgeYears) return false;
   return !dish.tags.some((tag) => diet.excludedTags.includes(tag));
 }
 
@@ -74,6 +73,8 @@ function deriveDish<Source extends Recipe>(recipe: Source): Source & Dish {
     proteinDensity: proteinG / kcal,
     tags: FOOD_TAGS.filter((tag) => tags.has(tag)),
     isVegetarian: !MEAT_TAGS.some((tag) => tags.has(tag)),
-    hasSupplement: amounts.some(({ ingredient }) => ingredient.isSupplement),
+    minAgeYears: Math.max(
+      ...amounts.map(({ ingredient }) => ingredient.minAgeYears ?? 0),
+    ),
   };
 }

@@ -1,0 +1,40 @@
+import type {
+  Dish,
+  FoodSlot,
+  SideDish,
+  SideKind,
+} from "../../models/nutrition";
+import { type Diet, isDishAllowed, SIDE_DISHES } from "./menu";
+
+/** The allowed sides of `kind` that suit a meal of `mealDishes`. */
+export function listSideDishes(
+  kind: SideKind,
+  slot: FoodSlot,
+  mealDishes: Dish[],
+  diet: Diet,
+): SideDish[] {
+  return SIDE_DISHES.filter(
+    (side) =>
+      side.kind === kind &&
+      side.slots.includes(slot) &&
+      isDishAllowed(side, diet) &&
+      isSideCompatible(side, mealDishes),
+  );
+}
+
+/** Meat and starch extend what the meal already has. Other sides add a new food. */
+function isSideCompatible(side: SideDish, mealDishes: Dish[]): boolean {
+  if (mealDishes.includes(side)) return false;
+  const sharesTag = mealDishes.some((dish) =>
+    dish.tags.some((tag) => side.tags.includes(tag)),
+  );
+  if (!side.isVegetarian) {
+    return sharesTag || mealDishes.every((dish) => dish.isVegetarian);
+  }
+  if (side.kind === "dairy" && sharesTag) return false;
+  const [definingIngredientId] = Object.keys(side.gramsByIngredient);
+  const sharesIngredient = mealDishes.some(
+    (dish) => definingIngredientId in dish.gramsByIngredient,
+  );
+  return side.kind === "starch" ? sharesIngredient : !sharesIngredient;
+}
