@@ -5,8 +5,12 @@ import { ADULT_AGE_YEARS } from "./targets";
 
 /** With two day parities, four dishes each give eight days without a repeat. */
 const MIN_ROTATION_LENGTH = 4;
-/** The accepted difference from the day's protein density, as a fraction of it. */
+/** The accepted difference from the ideal protein density, as a fraction of it. */
 const DENSITY_TOLERANCE = 0.25;
+/** Main dishes aim above the day's density, because energy sides dilute it. */
+const MAIN_DENSITY_FACTOR = 1.08;
+/** 17% of calories. A lower value would remove meat and fish from a child's menu. */
+const MIN_MAIN_DENSITY = 0.0425;
 
 const COOKED_MEAL_SLOTS: FoodSlot[] = ["lunch", "dinner", "iftar"];
 const MORNING_SLOTS: FoodSlot[] = ["breakfast", "suhoor"];
@@ -36,8 +40,12 @@ export function listSwapDishes(slot: FoodSlot, diet: Diet): MainDish[] {
 
 /** The dishes whose protein density suits `day`, in menu order. */
 export function listVariedDishes(day: MenuDay, slot: FoodSlot): MainDish[] {
+  const idealDensity = Math.max(
+    MIN_MAIN_DENSITY,
+    day.proteinDensity * MAIN_DENSITY_FACTOR,
+  );
   const getMismatch = (dish: Dish): number =>
-    Math.abs(dish.proteinDensity / day.proteinDensity - 1);
+    Math.abs(dish.proteinDensity / idealDensity - 1);
   const dishes = listDishesOfDay(day, slot);
   const closestDishes = [...dishes]
     .sort((first, second) => getMismatch(first) - getMismatch(second))

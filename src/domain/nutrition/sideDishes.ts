@@ -6,7 +6,7 @@ import type {
 } from "../../models/nutrition";
 import { type Diet, isDishAllowed, SIDE_DISHES } from "./menu";
 
-/** The allowed sides of `kind` that suit a meal of `mealDishes`. */
+/** The allowed sides of `kind` that suit `mealDishes`, main dish first. */
 export function listSideDishes(
   kind: SideKind,
   slot: FoodSlot,
@@ -33,8 +33,9 @@ function isSideCompatible(side: SideDish, mealDishes: Dish[]): boolean {
   }
   if (side.kind === "dairy" && sharesTag) return false;
   const [definingIngredientId] = Object.keys(side.gramsByIngredient);
-  const sharesIngredient = mealDishes.some(
-    (dish) => definingIngredientId in dish.gramsByIngredient,
-  );
-  return side.kind === "starch" ? sharesIngredient : !sharesIngredient;
+  const sharesIngredient = (dish: Dish): boolean =>
+    definingIngredientId in dish.gramsByIngredient;
+  return side.kind === "starch"
+    ? sharesIngredient(mealDishes[0])
+    : !mealDishes.some(sharesIngredient);
 }
