@@ -1,4 +1,5 @@
-import type { DateRange, LocalDate, LocalTime } from "./time";
+import type { PrayerSettings } from "./prayer";
+import type { DateRange, LocalDate, LocalTime, Timestamp } from "./time";
 
 export interface WorkHours {
   startTime: LocalTime;
@@ -43,3 +44,49 @@ export interface DateOverride {
   wakeTime: LocalTime | null;
   isAlarmOn: boolean | null;
 }
+
+/** Everything that decides when a date's work and wake are. */
+export interface ScheduleInputs {
+  schedule: Schedule;
+  leaves: Leave[];
+  overrides: DateOverride[];
+  prayerSettings: PrayerSettings;
+}
+
+/** Includes `startsAt` and excludes `endsAt`. */
+export interface Interval {
+  startsAt: Timestamp;
+  endsAt: Timestamp;
+}
+
+/** A shift on one date. */
+export interface WorkPeriod extends Interval {
+  /** Its `startTime` and `endTime` are the Ramadan hours where those apply. */
+  shift: WorkShift;
+  wakeAt: Timestamp;
+  leavesHomeAt: Timestamp;
+  arrivesHomeAt: Timestamp;
+  isNight: boolean;
+}
+
+/** How a date's plan starts. */
+export interface WakingPeriod {
+  date: LocalDate;
+  work: WorkPeriod | null;
+  /** The end of the main sleep. It may fall on the date before a shift. */
+  wakeAt: Timestamp;
+  /** Later than `wakeAt` when a nap precedes the shift. */
+  alarmAt: Timestamp;
+  isAlarmOn: boolean;
+}
+
+/** `dayIndex` and `nextDayIndex` index `pattern.shiftIds`: weekdays, if weekly. */
+export interface ShiftPair {
+  dayIndex: number;
+  nextDayIndex: number;
+  shift: WorkShift;
+  nextShift: WorkShift;
+}
+
+export type ScheduleConflict =
+  { kind: "equalTimes"; shift: WorkShift } | ({ kind: "overlap" } & ShiftPair);

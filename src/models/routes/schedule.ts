@@ -1,1 +1,4 @@
-export type ScheduleRouteParams = { Schedule: undefined };
+export type ScheduleRouteParams = {
+  Schedule: undefined;
+  UpcomingDays: undefined;
+};

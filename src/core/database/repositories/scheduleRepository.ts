@@ -1,11 +1,25 @@
 import { EMPTY_SCHEDULE } from "../../../domain/schedule/defaults";
-import type { Schedule, WorkShift } from "../../../models/schedule";
+import type {
+  DateOverride,
+  Leave,
+  Schedule,
+  WorkShift,
+} from "../../../models/schedule";
+import type { DateRange, LocalDate, LocalTime } from "../../../models/time";
 import type { Database } from "../Database";
 import {
   getSettings,
   type SettingsGroup,
   updateSettings,
 } from "./settingsRepository";
+
+interface OverrideRow {
+  date: LocalDate;
+  shiftId: number | null;
+  isDayOff: number;
+  wakeTime: LocalTime | null;
+  isAlarmOn: number | null;
+}
 
 const SCHEDULE_SETTINGS: SettingsGroup<Omit<Schedule, "shifts">> = {
   name: "schedule",
@@ -31,5 +45,55 @@ export function saveSchedule(
     database.deleteRows("work_shifts", `id NOT IN (${placeholders})`, shiftIds);
     for (const shift of shifts) database.upsertRow("work_shifts", shift);
     updateSettings(database, SCHEDULE_SETTINGS, settings);
+  });
+}
+
+/** Lists the leaves that end on or after `startDate`. */
+export function listLeaves(database: Database, startDate: LocalDate): Leave[] {
+  return database.selectRows<Leave>(
+    "SELECT * FROM leaves WHERE endDate >= ? ORDER BY endDate",
+    [startDate],
+  );
+}
+
+export function addLeave(
+  database: Database,
+  { startDate, endDate }: DateRange,
+): number {
+  return database.insertRow("leaves", { startDate, endDate });
+}
+
+export function listDateOverrides(
+  database: Database,
+  startDate: LocalDate,
+): DateOverride[] {
+  return database
+    .selectRows<OverrideRow>(
+      "SELECT * FROM date_overrides WHERE date >= ? ORDER BY date",
+      [startDate],
+    )
+    .map(({ date, shiftId, isDayOff, wakeTime, isAlarmOn }) => ({
+      date,
+      shiftId: isDayOff ? "dayOff" : shiftId,
+      wakeTime,
+      isAlarmOn: isAlarmOn === null ? null : isAlarmOn === 1,
+    }));
+}
+
+/** Deletes the date's row when `override` changes nothing. */
+export function saveDateOverride(
+  database: Database,
+  override: DateOverride,
+): void {
+  const { date, shiftId, wakeTime, isAlarmOn } = override;
+  if (shiftId === null && wakeTime === null && isAlarmOn === null) {
+    database.deleteRows("date_overrides", "date = ?", [date]);
+    return;
+  }
+  const isDayOff = shiftId === "dayOff";
+  database.upsertRow("date_overrides", {
+    ...override,
+    shiftId: isDayOff ? null : shiftId,
+    isDayOff,
   });
 }

@@ -1,0 +1,122 @@
+import type {
+  MealChoice,
+  NutritionTargets,
+  Serving,
+} from "../../models/nutrition";
+import type { PlanInputs } from "../../models/plan";
+import type { LocalDate } from "../../models/time";
+import { assignServings, getShakeKcal } from "../nutrition/assignServings";
+import { calculateTargets } from "../nutrition/targets";
+import { addDaysToDate, calculateAge, listDates } from "../time/localDate";
+import { HOUR_MS } from "../time/units";
+import { getAdjustments } from "./adjustments";
+import type { DayOutline } from "./dayOutline";
+import type { PlanContext } from "./planContext";
+import { listAwakeIntervals } from "./preferredMeals";
+import { scheduleFood } from "./scheduleFood";
+import type { TimedFood } from "./timedFood";
+
+export interface ServedFood extends TimedFood {
+  targetDate: LocalDate;
+  serving: Serving;
+  shiftedMin: number;
+}
+
+/** The food that counts toward one date's targets. */
+export interface DateMenu {
+  foods: ServedFood[];
+  targets: NutritionTargets;
+  targetFraction: number;
+  proteinShortfallG: number;
+}
+
+const FULL_DAY_AWAKE_MS = 16 * HOUR_MS;
+const MIN_PROTEIN_FRACTION = 0.9;
+
+export function buildDateMenu(context: PlanContext, day: DayOutline): DateMenu {
+  const { date } = day;
+  const { profile, mealSettings: settings } = context.inputs;
+  const ageYears = calculateAge(profile.birthDate, date);
+  const targets = calculateTargets(profile, date);
+  const targetFraction = calculateTargetFraction(context, day);
+  const foods = scheduleFood(context, day);
+
+  const shakeKcal = getShakeKcal(ageYears, settings, targets.kcal);
+  const shakeCount = foods.filter((food) => food.share === null).length;
+  const mealKcal = Math.max(
+    0,
+    targets.kcal * targetFraction - shakeKcal * shakeCount,
+  );
+  const totalShare = sumValues(foods.map((food) => food.share ?? 0));
+  const requests = foods.map((food) => ({
+    slot: food.slot,
+    kcal:
+      food.share === null
+        ? shakeKcal
+        : Math.round((mealKcal * food.share) / totalShare),
+    choice: findMealChoice(context.inputs, date, food),
+  }));
+  const servings = assignServings({
+    date,
+    ageYears,
+    settings,
+    targets,
+    requests,
+  });
+
+  const expectedProteinG = targets.proteinG * targetFraction;
+  const proteinG = sumValues(servings.map((serving) => serving.proteinG));
+  return {
+    foods: foods.map((food, index) => ({
+      ...food,
+      targetDate: date,
+      serving: servings[index],
+      shiftedMin: 0,
+    })),
+    targets,
+    targetFraction,
+    proteinShortfallG:
+      proteinG < expectedProteinG * MIN_PROTEIN_FRACTION
+        ? Math.round(expectedProteinG - proteinG)
+        : 0,
+  };
+}
+
+function calculateTargetFraction(
+  context: PlanContext,
+  day: DayOutline,
+): number {
+  if (!day.isTransition || context.getFast(day.date)) return 1;
+  const awakeIntervals = listAwakeIntervals(
+    day.wakeAt,
+    day.nap,
+    day.sleep.bedAt,
+  );
+  return (
+    sumValues(awakeIntervals.map(({ startsAt, endsAt }) => endsAt - startsAt)) /
+    FULL_DAY_AWAKE_MS
+  );
+}
+
+/** A choice is stored under the plan that holds the item, which for Suhoor is often the previous one. */
+function findMealChoice(
+  inputs: PlanInputs,
+  date: LocalDate,
+  food: TimedFood,
+): MealChoice | null {
+  const planDates = food.isTiedToFast
+    ? listDates(addDaysToDate(date, -1), 3)
+    : [date];
+  return (
+    planDates
+      .map(
+        (planDate) =>
+          getAdjustments(inputs, planDate).mealChoiceByItemId[food.id],
+      )
+      .find(Boolean) ?? null
+  );
+}
+
+function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}

@@ -1,0 +1,95 @@
+import type { PlannedSleep } from "../../models/plan";
+import type { LocalDate, Timestamp } from "../../models/time";
+import {
+  getSleepAfterShift,
+  MAX_AWAKE_MS,
+  NAP_MS,
+} from "../schedule/sleepLimits";
+import { calculateTimeInBedMs, suggestBedtimes } from "../sleep/bedtime";
+import { MINUTE_MS } from "../time/units";
+import { getAdjustments } from "./adjustments";
+import { chooseDefaultBedtime } from "./defaultBedtime";
+import type { PlanContext } from "./planContext";
+import {
+  resolveWakingDay,
+  type WakingDay,
+  worksAfterMidnight,
+  worksNight,
+} from "./wakingDay";
+
+/** Every time of a plan except those of its meals and prayers. */
+export interface DayOutline extends WakingDay {
+  sleep: PlannedSleep;
+}
+
+const MIN_TIME_IN_BED_MS = 30 * MINUTE_MS;
+const WORKOUT_TO_BED_MS = 30 * MINUTE_MS;
+const MIN_CYCLE_COUNT_AFTER_WORKOUT = 2;
+
+export function buildDayOutline(
+  context: PlanContext,
+  date: LocalDate,
+): DayOutline {
+  const day = resolveWakingDay(context, date);
+  return { ...day, sleep: planSleep(context, day) };
+}
+
+function planSleep(context: PlanContext, day: WakingDay): PlannedSleep {
+  const { wakeAt } = day.next;
+  const lastWakeAt = day.nap?.endsAt ?? day.wakeAt;
+  const earliestBedAt = Math.max(
+    lastWakeAt,
+    day.work?.arrivesHomeAt ?? lastWakeAt,
+  );
+  const type = worksAfterMidnight(day.next) && !worksNight(day) ? "nap" : "bed";
+
+  const freeAt = delayPastWorkouts(day, earliestBedAt);
+  const plannedBedAt =
+    type === "nap"
+      ? wakeAt - NAP_MS
+      : (findRecoveryBedtime(day) ??
+        chooseDefaultBedtime(context, day, freeAt));
+  const defaultBedAt = Math.max(
+    freeAt,
+    Math.min(plannedBedAt, lastWakeAt + MAX_AWAKE_MS),
+  );
+
+  const chosenBedAt = getAdjustments(context.inputs, day.date).bedAt;
+  const isChosenByUser =
+    chosenBedAt !== null &&
+    chosenBedAt >= earliestBedAt &&
+    chosenBedAt < wakeAt;
+  const hasTimeToSleep = wakeAt - defaultBedAt >= MIN_TIME_IN_BED_MS;
+  const automaticBedAt = hasTimeToSleep ? defaultBedAt : wakeAt;
+  return {
+    type,
+    bedAt: isChosenByUser ? chosenBedAt : automaticBedAt,
+    wakeAt,
+    earliestBedAt,
+    isChosenByUser,
+    suggestions: suggestBedtimes(wakeAt).map((suggestion) => ({
+      ...suggestion,
+      isPossible: suggestion.bedAt >= earliestBedAt,
+    })),
+  };
+}
+
+/** A workout shortly before the next wake overlaps the sleep rather than cancelling it. */
+function delayPastWorkouts(
+  { sessions, next }: WakingDay,
+  earliestBedAt: Timestamp,
+): Timestamp {
+  const latestBedAt =
+    next.wakeAt - calculateTimeInBedMs(MIN_CYCLE_COUNT_AFTER_WORKOUT);
+  const bedtimes = sessions
+    .map((session) => session.endsAt + WORKOUT_TO_BED_MS)
+    .filter((bedAt) => bedAt <= latestBedAt);
+  return Math.max(earliestBedAt, ...bedtimes);
+}
+
+/** Returns the bedtime after a night shift when no work alarm ends the sleep. */
+function findRecoveryBedtime({ work, nap, next }: WakingDay): Timestamp | null {
+  if (!work?.isNight || next.wakeAt === next.work?.wakeAt) return null;
+  const { startsAt } = getSleepAfterShift(work);
+  return startsAt === nap?.startsAt ? null : startsAt;
+}

@@ -1,0 +1,51 @@
+import type { WorkHours, WorkShift } from "../../models/schedule";
+
+export function findShift(
+  shifts: WorkShift[],
+  shiftId: number | null,
+): WorkShift | null {
+  return shifts.find((shift) => shift.id === shiftId) ?? null;
+}
+
+/** Creates an unnamed shift whose id none of `existingShifts` has. */
+export function createShift(
+  existingShifts: WorkShift[],
+  { startTime, endTime, commuteMin, earlyWakeTime }: WorkHours,
+): WorkShift {
+  return {
+    id: Math.max(0, ...existingShifts.map((shift) => shift.id)) + 1,
+    name: null,
+    startTime,
+    endTime,
+    commuteMin,
+    earlyWakeTime,
+    ramadanStartTime: null,
+    ramadanEndTime: null,
+  };
+}
+
+/** Maps each day to the shift with its hours, and adds the shifts that are missing. */
+export function assignShifts(
+  existingShifts: WorkShift[],
+  hoursByDay: (WorkHours | null)[],
+): { shifts: WorkShift[]; shiftIds: (number | null)[] } {
+  const shifts = [...existingShifts];
+  const shiftIds = hoursByDay.map((hours) => {
+    if (!hours) return null;
+    const existingShift = shifts.find((shift) => hasSameHours(shift, hours));
+    if (existingShift) return existingShift.id;
+    const newShift = createShift(shifts, hours);
+    shifts.push(newShift);
+    return newShift.id;
+  });
+  return { shifts, shiftIds };
+}
+
+function hasSameHours(first: WorkHours, second: WorkHours): boolean {
+  return (
+    first.startTime === second.startTime &&
+    first.endTime === second.endTime &&
+    first.commuteMin === second.commuteMin &&
+    first.earlyWakeTime === second.earlyWakeTime
+  );
+}
