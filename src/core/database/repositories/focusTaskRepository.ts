@@ -22,12 +22,12 @@ export function listDoneTasks(
   return selectTasks(database, "state = 'done' AND doneDate = ?", [date]);
 }
 
-/** Returns the `id` of the new task. */
+/** Returns the `id` that SQLite assigns. */
 export function insertTask(
   database: Database,
   task: Omit<FocusTask, "id">,
 ): number {
-  return database.insertRow("focus_tasks", task);
+  return database.insertRow("focus_tasks", { ...task, id: null });
 }
 
 export function updateTask(

@@ -1,14 +1,161 @@
-import type { ReactNode } from "react";
+import { useAtomValue } from "jotai";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { FAB } from "react-native-paper";
+import Animated, { useAnimatedRef } from "react-native-reanimated";
 
-import { NoProfilePrompt } from "../../../components/NoProfilePrompt";
+import { useFormatter } from "../../../atoms/i18n";
+import { AppButton } from "../../../components/AppButton";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
+import { SectionHeader } from "../../../components/SectionHeader";
+import { spacing } from "../../../components/theme/tokens";
+import { getCountdownEnd } from "../../../domain/focus/countdown";
+import { activeTaskAtom, inboxTasksAtom } from "../atoms";
+import { ActiveTaskCard } from "../components/ActiveTaskCard";
+import { EditTaskSheet } from "../components/EditTaskSheet";
+import { InboxList } from "../components/InboxList";
+import { type NewTaskMode, NewTaskSheet } from "../components/NewTaskSheet";
+import { TaskRow } from "../components/TaskRow";
+import { useDaySummary } from "../hooks/useDaySummary";
+import { useVisibleTime } from "../hooks/useVisibleTime";
 
 export function FocusScreen(): ReactNode {
   const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const activeTask = useAtomValue(activeTaskAtom);
+  const inboxTasks = useAtomValue(inboxTasksAtom);
+  const now = useVisibleTime(activeTask && getCountdownEnd(activeTask));
+  const { doneTasks, focusedMin } = useDaySummary(now);
+  const [newTaskMode, setNewTaskMode] = useState<NewTaskMode | null>(null);
+  const [editedTaskId, setEditedTaskId] = useState<number | null>(null);
+  const editedTask = [activeTask, ...inboxTasks, ...doneTasks].find(
+    (task) => task?.id === editedTaskId,
+  );
+  const addAction = {
+    label: t("focus.addTask"),
+    onPress: () => setNewTaskMode("addTask"),
+  };
+  const emptyState = doneTasks.length > 0 ? "allDone" : "empty";
+
   return (
-    <Screen kind="tab" title={t("common.tabs.Focus")} testID="focus-screen">
-      <NoProfilePrompt />
+    <Screen
+      kind="tab"
+      title={t("common.tabs.Focus")}
+      subtitle={
+        focusedMin > 0
+          ? t("focus.focusedToday", { duration: formatDuration(focusedMin) })
+          : undefined
+      }
+      floatingAction={
+        activeTask && (
+          <FAB
+            icon="lightning-bolt"
+            label={t("focus.quickNote")}
+            variant="tertiary"
+            onPress={() => setNewTaskMode("quickNote")}
+            testID="quick-note"
+          />
+        )
+      }
+      scrolls={false}
+      testID="focus-screen"
+    >
+      <GestureHandlerRootView>
+        <Animated.ScrollView
+          ref={scrollRef}
+          contentContainerStyle={styles.content}
+        >
+          {activeTask ? (
+            <>
+              <ActiveTaskCard
+                task={activeTask}
+                now={now}
+                hasNextTask={inboxTasks.length > 0}
+                onEdit={() => setEditedTaskId(activeTask.id)}
+              />
+              <SectionHeader
+                title={t("focus.upNext")}
+                action={
+                  <AppButton
+                    {...addAction}
+                    icon="plus"
+                    variant="text"
+                    style={styles.headerAction}
+                    testID="add-task"
+                  />
+                }
+              />
+            </>
+          ) : (
+            <EmptyState
+              icon={emptyState === "allDone" ? "check-all" : "timer-outline"}
+              title={t(`focus.${emptyState}.title`)}
+              message={t(`focus.${emptyState}.message`)}
+              action={addAction}
+              testID="no-tasks"
+            />
+          )}
+          {inboxTasks.length > 0 && (
+            <InboxList
+              tasks={inboxTasks}
+              scrollRef={scrollRef}
+              onEdit={setEditedTaskId}
+            />
+          )}
+          {activeTask && inboxTasks.length === 0 && (
+            <Card>
+              <AppText isMuted>{t("focus.emptyInbox")}</AppText>
+            </Card>
+          )}
+          {doneTasks.length > 0 && (
+            <>
+              <SectionHeader
+                title={t("focus.doneToday")}
+                action={
+                  <AppText variant="bodySmall" isMuted>
+                    {t("focus.taskCount", { count: doneTasks.length })}
+                  </AppText>
+                }
+              />
+              <Card isList>
+                {doneTasks.map((task) => (
+                  <TaskRow
+                    key={task.id}
+                    task={task}
+                    onPress={() => setEditedTaskId(task.id)}
+                  />
+                ))}
+              </Card>
+            </>
+          )}
+        </Animated.ScrollView>
+      </GestureHandlerRootView>
+      {newTaskMode && (
+        <NewTaskSheet mode={newTaskMode} onClose={() => setNewTaskMode(null)} />
+      )}
+      {editedTask && (
+        <EditTaskSheet
+          task={editedTask}
+          onClose={() => setEditedTaskId(null)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: 88,
+  },
+  headerAction: { marginVertical: -spacing.sm, marginEnd: -spacing.md },
+});

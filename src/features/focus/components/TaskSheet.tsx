@@ -1,0 +1,118 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppButton } from "../../../components/AppButton";
+import { AppText } from "../../../components/AppText";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
+import { Sheet } from "../../../components/Sheet";
+import { SwitchRow } from "../../../components/SwitchRow";
+import { TextField } from "../../../components/TextField";
+import { spacing } from "../../../components/theme/tokens";
+import {
+  findTitleError,
+  MAX_TASK_TITLE_LENGTH,
+  normalizeTaskTitle,
+} from "../../../domain/focus/tasks";
+import type { TaskDraft } from "../../../models/focus";
+
+interface TaskSheetProps {
+  mode: "addTask" | "quickNote" | "editTask";
+  initialDraft: TaskDraft;
+  /** Returns whether `draft` was stored. */
+  onSave: (draft: TaskDraft) => boolean;
+  onClose: () => void;
+  /** `submitForm` returns whether the form was valid and stored. */
+  renderActions?: (submitForm: () => boolean) => ReactNode;
+}
+
+export function TaskSheet({
+  mode,
+  initialDraft,
+  onSave,
+  onClose,
+  renderActions,
+}: TaskSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState(initialDraft.title);
+  const [isUrgent, setIsUrgent] = useState(initialDraft.isUrgent);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const title = normalizeTaskTitle(text);
+  const error = findTitleError(title);
+  const visibleError = wasSubmitted || error === "tooLong" ? error : null;
+  const isEditing = mode === "editTask";
+
+  function submitForm(): boolean {
+    setWasSubmitted(true);
+    const isSaved = !error && onSave({ title, isUrgent });
+    if (isSaved) onClose();
+    return isSaved;
+  }
+
+  return (
+    <Sheet
+      title={t(`focus.${mode}`)}
+      onClose={
+        title === initialDraft.title ? onClose : () => setIsConfirming(true)
+      }
+      footer={
+        <AppButton
+          label={t(isEditing ? "common.save" : "common.add")}
+          isLarge
+          onPress={submitForm}
+          testID="save-task"
+        />
+      }
+      testID="task-sheet"
+    >
+      <TextField
+        label={t("focus.taskLabel")}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitForm}
+        autoFocus={!isEditing}
+        enterKeyHint="done"
+        errorMessage={
+          visibleError &&
+          t(`focus.errors.${visibleError}`, {
+            maxLength: MAX_TASK_TITLE_LENGTH,
+          })
+        }
+        testID="task-title-field"
+      />
+      {mode === "quickNote" ? (
+        <AppText variant="bodySmall" isMuted>
+          {t("focus.quickNoteHint")}
+        </AppText>
+      ) : (
+        <View style={styles.switch}>
+          <SwitchRow
+            title={t("focus.urgent")}
+            icon="lightning-bolt"
+            category="gym"
+            isOn={isUrgent}
+            onChange={setIsUrgent}
+            testID="task-urgent"
+          />
+        </View>
+      )}
+      {renderActions?.(submitForm)}
+      {isConfirming && (
+        <ConfirmSheet
+          title={t("common.discard.title")}
+          message={t("common.discard.message")}
+          confirmLabel={t("common.discard.confirm")}
+          cancelLabel={t("common.discard.cancel")}
+          isDestructive
+          onConfirm={onClose}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  switch: { marginHorizontal: -spacing.lg },
+});
