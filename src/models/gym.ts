@@ -87,6 +87,8 @@ export interface Exercise {
   load: (typeof EXERCISE_LOADS)[number];
   /** Moves most of the body's weight, which not every adult can do. */
   isDemanding?: boolean;
+  /** Substitutes for missing equipment, so it never alternates with a better exercise. */
+  isFallback?: boolean;
   isPerSide?: boolean;
   /** Counted in seconds instead of repetitions. */
   isTimed?: boolean;
