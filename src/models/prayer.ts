@@ -1,5 +1,5 @@
 import type { Language } from "./preferences";
-import type { DateRange, Timestamp } from "./time";
+import type { DateRange, LocalDate, Timestamp } from "./time";
 
 export const PRAYER_NAMES = [
   "fajr",
@@ -10,16 +10,32 @@ export const PRAYER_NAMES = [
 ] as const;
 export type PrayerName = (typeof PRAYER_NAMES)[number];
 
+/** The prayers and sunrise, in the order of the day. */
+export const PRAYER_TIME_NAMES = [
+  "fajr",
+  "sunrise",
+  "dhuhr",
+  "asr",
+  "maghrib",
+  "isha",
+] as const;
+
 export const PRAYER_METHODS = [
   "ummAlQura",
   "emirates",
   "kuwait",
   "qatar",
   "oman",
+  "iraq",
+  "jordan",
   "egypt",
+  "libya",
+  "tunisia",
+  "algeria",
   "morocco",
   "turkey",
   "tehran",
+  "kazakhstan",
   "karachi",
   "malaysia",
   "indonesia",
@@ -86,3 +102,46 @@ export interface HijriDate {
   month: number;
   day: number;
 }
+
+export interface PrayerTime {
+  name: PrayerName;
+  /** The date of its `PrayerDay`. At high latitudes `time` can be after midnight. */
+  date: LocalDate;
+  time: Timestamp;
+}
+
+export interface RamadanStatus {
+  /** An eve is the evening before the first fast, or after the last one. */
+  phase: "upcoming" | "eve" | "ongoing" | "eidEve" | "eid";
+  /** The current Ramadan, or the next one from the last Iftar on. */
+  month: DateRange;
+  /** The first date of `month` whose Iftar has not passed. */
+  nextFastDate: LocalDate;
+}
+
+export const ADHKAR_OCCASIONS = ["waking", "beforeSleep"] as const;
+export type AdhkarOccasion = (typeof ADHKAR_OCCASIONS)[number];
+
+export interface HadithReference {
+  collection: "bukhari" | "muslim" | "abuDawud" | "tirmidhi" | "ibnMajah";
+  number: number;
+}
+
+export interface QuranPassage {
+  surah: number;
+  firstAyah: number;
+  verses: string[];
+}
+
+export type Dhikr = {
+  repeatCount: number;
+  references: HadithReference[];
+} & (
+  | { kind: "supplication"; text: string; englishMeaning: string }
+  | {
+      kind: "quran";
+      title: Record<Language, string>;
+      instruction?: Record<Language, string>;
+      passages: QuranPassage[];
+    }
+);

@@ -18,25 +18,49 @@ type CityRow = [
   alternateNames?: string,
 ];
 
-/** From GeoNames (CC BY 4.0), in descending order of population. */
-const CITY_ROWS = cityRows as CityRow[];
+/** How much farther a city counts when it is outside the phone's time zone. */
+const OTHER_TIME_ZONE_DISTANCE_FACTOR = 3;
 
-const CITIES: City[] = CITY_ROWS.map(
-  ([en, ar, countryCode, latitude, longitude, timeZone]) => ({
-    name: { en, ar },
+/** From GeoNames (CC BY 4.0), in descending order of population. */
+export const CITY_RECORDS: { city: City; alternateNames: string }[] = (
+  cityRows as CityRow[]
+).map(
+  ([
+    en,
+    ar,
     countryCode,
+    latitude,
+    longitude,
     timeZone,
-    point: { latitude, longitude },
+    alternateNames = "",
+  ]) => ({
+    city: {
+      name: { en, ar },
+      countryCode,
+      timeZone,
+      point: { latitude, longitude },
+    },
+    alternateNames,
   }),
 );
 
-/** Pairs `devicePoint` with the nearest bundled city. */
-export function createDeviceLocation(devicePoint: GeoPoint): PrayerLocation {
-  const distancesKm = CITIES.map(({ point }) =>
-    calculateDistanceKm(devicePoint, point),
+/**
+ * Pairs `devicePoint` with the nearest bundled city. Near a border,
+ * `deviceTimeZone` selects the side, and so the country's method.
+ */
+export function createDeviceLocation(
+  devicePoint: GeoPoint,
+  deviceTimeZone?: string,
+): PrayerLocation {
+  const weightedDistances = CITY_RECORDS.map(
+    ({ city }) =>
+      calculateDistanceKm(devicePoint, city.point) *
+      (city.timeZone === deviceTimeZone ? 1 : OTHER_TIME_ZONE_DISTANCE_FACTOR),
   );
-  const nearestIndex = distancesKm.indexOf(Math.min(...distancesKm));
-  return { city: CITIES[nearestIndex], devicePoint };
+  const nearestIndex = weightedDistances.indexOf(
+    Math.min(...weightedDistances),
+  );
+  return { city: CITY_RECORDS[nearestIndex].city, devicePoint };
 }
 
 /** The settings of a user who allowed location at `point` and changed nothing. */

@@ -31,14 +31,44 @@ const METHODS: Record<PrayerMethod, keyof typeof CalculationMethod | Preset> = {
     ishaAngle: 18,
     adjustmentsMin: { dhuhr: 5, asr: 5, maghrib: 5 },
   },
+  iraq: {
+    fajrAngle: 18,
+    ishaAngle: 17,
+    adjustmentsMin: { dhuhr: 5, asr: 3, maghrib: 4 },
+  },
+  jordan: {
+    fajrAngle: 18,
+    ishaAngle: 18,
+    adjustmentsMin: { sunrise: -6, dhuhr: 1, maghrib: 7 },
+  },
   egypt: "Egyptian",
+  libya: {
+    fajrAngle: 18.3,
+    ishaAngle: 18.3,
+    adjustmentsMin: { dhuhr: 4, maghrib: 4 },
+  },
+  tunisia: {
+    fajrAngle: 18,
+    ishaAngle: 18,
+    adjustmentsMin: { dhuhr: 7, maghrib: 3, isha: 1 },
+  },
+  algeria: {
+    fajrAngle: 18,
+    ishaAngle: 17,
+    adjustmentsMin: { fajr: 1, dhuhr: 1, asr: 1, maghrib: 4, isha: 1 },
+  },
   morocco: {
     fajrAngle: 19,
     ishaAngle: 17,
-    adjustmentsMin: { sunrise: -3, dhuhr: 5, maghrib: 5 },
+    adjustmentsMin: { sunrise: -3, dhuhr: 5, maghrib: 6 },
   },
   turkey: "Turkey",
   tehran: "Tehran",
+  kazakhstan: {
+    fajrAngle: 15,
+    ishaAngle: 15,
+    adjustmentsMin: { sunrise: -4, dhuhr: 4, asr: 4, maghrib: 4 },
+  },
   karachi: "Karachi",
   malaysia: {
     fajrAngle: 18,

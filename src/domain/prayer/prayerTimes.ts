@@ -6,24 +6,21 @@ import {
   PrayerTimes,
 } from "adhan";
 
-import type { GeoPoint, PrayerDay, PrayerSettings } from "../../models/prayer";
+import {
+  type GeoPoint,
+  PRAYER_TIME_NAMES,
+  type PrayerDay,
+  type PrayerSettings,
+} from "../../models/prayer";
 import type { LocalDate } from "../../models/time";
 import { addDaysToDate, toNoonDate } from "../time/localDate";
+import { floorToMinute } from "../time/localTime";
 import { HOUR_MS, MINUTE_MS } from "../time/units";
 import { getAsrSchool, getPrayerMethod } from "./countryDefaults";
 import { createMethodParameters } from "./methodParameters";
 import { isRamadanDate } from "./ramadan";
 
 type Times = PrayerDay["times"];
-
-const TIME_NAMES = [
-  "fajr",
-  "sunrise",
-  "dhuhr",
-  "asr",
-  "maghrib",
-  "isha",
-] as const;
 
 const HIGH_LATITUDE_DEGREES = 48;
 const LATITUDE_STEP_DEGREES = 0.5;
@@ -92,13 +89,14 @@ function calculateTimes(
     const solarDate = toNoonDate(addDaysToDate(date, dayOffset));
     result = new PrayerTimes(coordinates, solarDate, parameters);
   }
+  // adhan leaves milliseconds in a time that comes from a fraction of the night.
   return {
-    fajr: result.fajr.getTime(),
-    sunrise: result.sunrise.getTime(),
-    dhuhr: result.dhuhr.getTime(),
-    asr: result.asr.getTime(),
-    maghrib: result.maghrib.getTime(),
-    isha: result.isha.getTime(),
+    fajr: floorToMinute(result.fajr.getTime()),
+    sunrise: floorToMinute(result.sunrise.getTime()),
+    dhuhr: floorToMinute(result.dhuhr.getTime()),
+    asr: floorToMinute(result.asr.getTime()),
+    maghrib: floorToMinute(result.maghrib.getTime()),
+    isha: floorToMinute(result.isha.getTime()),
   };
 }
 
@@ -109,7 +107,7 @@ function calculateTimes(
 function areTimesOrdered(times: Times): boolean {
   const sequence = [
     times.dhuhr - DAY_MS / 2,
-    ...TIME_NAMES.map((name) => times[name]),
+    ...PRAYER_TIME_NAMES.map((name) => times[name]),
     times.dhuhr + DAY_MS / 2,
   ];
   return sequence.slice(1).every((time, index) => time > sequence[index]);
@@ -135,7 +133,7 @@ function applyOffsets(
 ): Times {
   const adjustedTimes = { ...times };
   let earliestTime = -Infinity;
-  for (const name of TIME_NAMES) {
+  for (const name of PRAYER_TIME_NAMES) {
     adjustedTimes[name] = Math.max(
       times[name] + offsetsMin[name] * MINUTE_MS,
       earliestTime,

@@ -1,9 +1,8 @@
 import type { PrayerSettings } from "../../models/prayer";
-import type { LocalDate } from "../../models/time";
-import { calculateAge } from "../time/localDate";
-import { getHijriDate } from "./hijri";
+import type { DateRange, LocalDate } from "../../models/time";
+import { addDaysToDate, calculateAge } from "../time/localDate";
+import { getHijriDate, RAMADAN_MONTH } from "./hijri";
 
-const RAMADAN_MONTH = 9;
 const FASTING_BY_DEFAULT_AGE_YEARS = 13;
 
 export const SUHOOR_BEFORE_FAJR_MIN = 45;
@@ -44,4 +43,21 @@ export function isFastingDate(
       ({ startDate, endDate }) => startDate <= date && date <= endDate,
     )
   );
+}
+
+/** Returns `notFastingRanges` with every date of `range` set to `isFasting`. */
+export function setFasting(
+  notFastingRanges: DateRange[],
+  range: DateRange,
+  isFasting: boolean,
+): DateRange[] {
+  const dateBefore = addDaysToDate(range.startDate, -1);
+  const dateAfter = addDaysToDate(range.endDate, 1);
+  const otherRanges = notFastingRanges
+    .flatMap(({ startDate, endDate }) => [
+      { startDate, endDate: endDate < dateBefore ? endDate : dateBefore },
+      { startDate: startDate > dateAfter ? startDate : dateAfter, endDate },
+    ])
+    .filter(({ startDate, endDate }) => startDate <= endDate);
+  return isFasting ? otherRanges : [...otherRanges, range];
 }
