@@ -1,32 +1,78 @@
 import { atom } from "jotai";
 
+import type { Database } from "../core/database/Database";
 import { PRAYER_SETTINGS } from "../core/database/repositories/prayerSettings";
 import { updateSettings } from "../core/database/repositories/settingsRepository";
-import type { LocationResult } from "../core/platform/LocationService";
+import { logError } from "../core/logError";
+import type {
+  LocationResult,
+  LocationService,
+} from "../core/platform/LocationService";
 import { createDeviceLocation } from "../domain/prayer/cities";
+import { findNextPrayer } from "../domain/prayer/nextPrayer";
+import { getRamadanStatus } from "../domain/prayer/ramadanStatus";
 import type { PrayerLocation, PrayerSettings } from "../models/prayer";
+import { currentMinuteAtom } from "./clock";
 import { createSettingsAtom } from "./database";
 import { servicesAtom } from "./services";
 import { writeDatabaseAtom } from "./writeDatabase";
 
 export const prayerSettingsAtom = createSettingsAtom(PRAYER_SETTINGS);
 
-/** Returns false if the write failed; the user has then been told. */
+export const nextPrayerAtom = atom((get) =>
+  findNextPrayer(get(prayerSettingsAtom), get(currentMinuteAtom)),
+);
+
+export const ramadanStatusAtom = atom((get) =>
+  getRamadanStatus(get(prayerSettingsAtom), get(currentMinuteAtom)),
+);
+
+/** Read again each minute, since `SystemService` has no event for a change. */
+export const deviceTimeZoneAtom = atom((get) => {
+  get(currentMinuteAtom);
+  return get(servicesAtom).system.getLocale().timeZone;
+});
+
+/**
+ * Shows `undoMessage`, if given, with an undo action. Returns false if the write
+ * failed; the user has then been told.
+ */
 export const updatePrayerSettingsAtom = atom(
   null,
-  (_get, set, changes: Partial<PrayerSettings>): boolean =>
-    set(writeDatabaseAtom, (database) =>
-      updateSettings(database, PRAYER_SETTINGS, changes),
-    ),
+  (
+    get,
+    set,
+    changes: Partial<PrayerSettings>,
+    undoMessage?: string,
+  ): boolean => {
+    const previousValues = Object.fromEntries(
+      Object.entries(get(prayerSettingsAtom)).filter(([key]) => key in changes),
+    );
+    const createWrite =
+      (values: Partial<PrayerSettings>) =>
+      (database: Database): void =>
+        updateSettings(database, PRAYER_SETTINGS, values);
+    return set(
+      writeDatabaseAtom,
+      createWrite(changes),
+      undoMessage
+        ? { message: undoMessage, undo: createWrite(previousValues) }
+        : undefined,
+    );
+  },
 );
+
+const locationSaveCountAtom = atom(0);
 
 export const saveLocationAtom = atom(
   null,
-  (get, set, location: PrayerLocation): boolean =>
-    set(updatePrayerSettingsAtom, {
+  (get, set, location: PrayerLocation): boolean => {
+    set(locationSaveCountAtom, (count) => count + 1);
+    return set(updatePrayerSettingsAtom, {
       location,
-      confirmedTimeZone: get(servicesAtom).system.getLocale().timeZone,
-    }),
+      confirmedTimeZone: get(deviceTimeZoneAtom),
+    });
+  },
 );
 
 /**
@@ -36,11 +82,25 @@ export const saveLocationAtom = atom(
 export const locateUserAtom = atom(
   null,
   async (get, set): Promise<LocationResult["status"]> => {
-    const { location } = get(servicesAtom);
-    if (!(await location.requestPermission())) return "denied";
-    const result = await location.getCurrentLocation();
+    const initialSaveCount = get(locationSaveCountAtom);
+    const result = await readLocation(get(servicesAtom).location);
     if (result.status !== "found") return result.status;
-    const isSaved = set(saveLocationAtom, createDeviceLocation(result.point));
-    return isSaved ? "found" : "unavailable";
+    // A city that the user chose while the request was pending takes precedence.
+    if (get(locationSaveCountAtom) !== initialSaveCount) return "found";
+    const location = createDeviceLocation(
+      result.point,
+      get(deviceTimeZoneAtom),
+    );
+    return set(saveLocationAtom, location) ? "found" : "unavailable";
   },
 );
+
+async function readLocation(service: LocationService): Promise<LocationResult> {
+  try {
+    if (!(await service.requestPermission())) return { status: "denied" };
+    return await service.getCurrentLocation();
+  } catch (error) {
+    logError("Reading the location", error);
+    return { status: "unavailable" };
+  }
+}

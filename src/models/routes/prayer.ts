@@ -1,4 +1,5 @@
 export type PrayerRouteParams = {
   Prayer: undefined;
   PrayerSettings: undefined;
+  Ramadan: undefined;
 };

@@ -1,0 +1,129 @@
+import { useAtomValue } from "jotai";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { languageAtom } from "../../atoms/preferences";
+import { BASMALA } from "../../domain/prayer/adhkar";
+import type { Dhikr, QuranPassage } from "../../models/prayer";
+import { AppButton } from "../AppButton";
+import { AppText } from "../AppText";
+import { useAppTheme } from "../theme/themes";
+import { fontFamilies, spacing } from "../theme/tokens";
+
+/** A longer passage starts collapsed, so that the controls below it stay in reach. */
+const MAX_EXPANDED_VERSE_COUNT = 6;
+const COLLAPSED_VERSE_COUNT = 2;
+
+export function DhikrText({ dhikr }: { dhikr: Dhikr }): ReactNode {
+  const { t } = useTranslation();
+  const { categories } = useAppTheme();
+  const language = useAtomValue(languageAtom);
+  const references = dhikr.references.map(
+    ({ collection, number }) =>
+      `${t(`prayer.adhkar.collections.${collection}`)} ${number}`,
+  );
+  if (dhikr.kind === "quran") {
+    const verseRanges = dhikr.passages.map(formatVerseRange).join(", ");
+    references.unshift(
+      `${t("prayer.adhkar.quran")} \u2066${verseRanges}\u2069`,
+    );
+  }
+
+  return (
+    <View style={styles.dhikr}>
+      {dhikr.kind === "supplication" ? (
+        <>
+          <NaskhText text={dhikr.text} />
+          {language === "en" && (
+            <AppText isCentered>{dhikr.englishMeaning}</AppText>
+          )}
+        </>
+      ) : (
+        <>
+          <AppText
+            variant="labelLarge"
+            color={categories.prayer.foreground}
+            isCentered
+          >
+            {dhikr.title[language]}
+          </AppText>
+          {dhikr.instruction && (
+            <AppText variant="bodySmall" isMuted isCentered>
+              {dhikr.instruction[language]}
+            </AppText>
+          )}
+          {dhikr.passages.map((passage) => (
+            <PassageText key={passage.surah} passage={passage} />
+          ))}
+        </>
+      )}
+      <AppText variant="bodySmall" isMuted isCentered>
+        {references.join(" · ")}
+      </AppText>
+    </View>
+  );
+}
+
+function formatVerseRange({ surah, firstAyah, verses }: QuranPassage): string {
+  const lastAyah = firstAyah + verses.length - 1;
+  return verses.length === 1
+    ? `${surah}:${firstAyah}`
+    : `${surah}:${firstAyah}–${lastAyah}`;
+}
+
+function PassageText({ passage }: { passage: QuranPassage }): ReactNode {
+  const { t } = useTranslation();
+  const { firstAyah, verses } = passage;
+  const [isExpanded, setIsExpanded] = useState(
+    verses.length <= MAX_EXPANDED_VERSE_COUNT,
+  );
+  const text = (isExpanded ? verses : verses.slice(0, COLLAPSED_VERSE_COUNT))
+    .map((verse, index) => `${verse}\u00a0\ufd3f${firstAyah + index}\ufd3e`)
+    .join(" ");
+  return (
+    <View>
+      {firstAyah === 1 && <NaskhText text={BASMALA} isMuted />}
+      <NaskhText text={text} />
+      {!isExpanded && (
+        <AppButton
+          variant="text"
+          icon="chevron-down"
+          label={t("prayer.adhkar.readAll")}
+          onPress={() => setIsExpanded(true)}
+          testID="adhkar-expand"
+        />
+      )}
+    </View>
+  );
+}
+
+function NaskhText({
+  text,
+  isMuted,
+}: {
+  text: string;
+  isMuted?: boolean;
+}): ReactNode {
+  return (
+    <AppText
+      isCentered
+      isMuted={isMuted}
+      accessibilityLanguage="ar"
+      style={styles.naskh}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  dhikr: { gap: spacing.sm },
+  // Stacked vowel marks need about twice the font size.
+  naskh: {
+    fontFamily: fontFamilies.naskh,
+    fontSize: 23,
+    lineHeight: 48,
+    writingDirection: "rtl",
+  },
+});
