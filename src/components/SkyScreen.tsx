@@ -1,13 +1,18 @@
 import type { ReactNode } from "react";
-import { ScrollView, StatusBar, StyleSheet } from "react-native";
+import { ScrollView, StatusBar, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Fill } from "./Row";
 import { Sky } from "./Sky";
 import { type SkyPhase, spacing } from "./theme/tokens";
 
 interface SkyScreenProps {
   phase: SkyPhase;
   children: ReactNode;
+  /** The primary action. It stays in view while the content scrolls. */
+  footer?: ReactNode;
+  /** Drawn over the content, such as a `NoticeBar`. */
+  overlay?: ReactNode;
   testID: string;
 }
 
@@ -15,19 +20,31 @@ interface SkyScreenProps {
 export function SkyScreen({
   phase,
   children,
+  footer,
+  overlay,
   testID,
 }: SkyScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Sky phase={phase} style={styles.screen} testID={testID}>
+    <Sky
+      phase={phase}
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+      testID={testID}
+    >
       <StatusBar barStyle="light-content" />
-      <ScrollView
-        style={{ marginTop: insets.top, marginBottom: insets.bottom }}
-        contentContainerStyle={styles.content}
-        alwaysBounceVertical={false}
-      >
-        {children}
-      </ScrollView>
+      <Fill>
+        <ScrollView
+          contentContainerStyle={styles.content}
+          alwaysBounceVertical={false}
+        >
+          {children}
+        </ScrollView>
+        {overlay}
+      </Fill>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </Sky>
   );
 }
@@ -39,5 +56,10 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: 20,
     paddingVertical: spacing.md,
+  },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.sm,
   },
 });

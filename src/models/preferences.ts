@@ -11,3 +11,9 @@ export interface Preferences {
   /** True once the user has finished or left onboarding. */
   isOnboardingClosed: boolean;
 }
+
+/** Each language's name in that language, so that its readers can find it. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: "English",
+  ar: "العربية",
+};

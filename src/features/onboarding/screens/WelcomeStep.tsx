@@ -1,0 +1,103 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { languageAtom } from "../../../atoms/preferences";
+import { useServices } from "../../../atoms/services";
+import { useUpdatePreferences } from "../../../atoms/useUpdatePreferences";
+import { AppButton } from "../../../components/AppButton";
+import { AppLogo } from "../../../components/AppLogo";
+import { AppText } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
+import { NoticeBar } from "../../../components/NoticeBar";
+import { Fill, Row } from "../../../components/Row";
+import { SkyScreen } from "../../../components/SkyScreen";
+import { fontFamilies, skyColors } from "../../../components/theme/tokens";
+import { useIsCompact } from "../../../components/useIsCompact";
+import { LANGUAGE_NAMES } from "../../../models/preferences";
+import { useStepNavigation } from "../steps";
+
+export function WelcomeStep(): ReactNode {
+  const { t } = useTranslation();
+  const { push } = useServices();
+  const stepNavigation = useStepNavigation();
+  const rootNavigation = useNavigation();
+  const { height } = useWindowDimensions();
+  const isCompact = useIsCompact();
+  const updatePreferences = useUpdatePreferences();
+  const otherLanguage = useAtomValue(languageAtom) === "en" ? "ar" : "en";
+
+  return (
+    <SkyScreen
+      phase="dawn"
+      overlay={<NoticeBar />}
+      footer={
+        <>
+          <AppButton
+            label={t("onboarding.welcome.start")}
+            variant="sky"
+            isLarge
+            onPress={() => stepNavigation.navigate("Body")}
+            testID="start-button"
+          />
+          <Row wraps gap="xs" style={styles.otherEntries}>
+            {push.isConfigured() && (
+              <AppButton
+                label={t("onboarding.welcome.buddy")}
+                variant="skyText"
+                onPress={() => rootNavigation.navigate("Buddy")}
+                testID="buddy-entry"
+              />
+            )}
+          </Row>
+        </>
+      }
+      testID="welcome-screen"
+    >
+      <AppButton
+        label={LANGUAGE_NAMES[otherLanguage]}
+        icon="translate"
+        variant="skyText"
+        onPress={() => updatePreferences({ language: otherLanguage })}
+        style={styles.language}
+        testID="language-button"
+      />
+      <View style={styles.logo}>
+        <AppLogo size={height * (isCompact ? 0.2 : 0.29)} />
+      </View>
+      <AppText
+        variant={isCompact ? "headlineLarge" : "displayMedium"}
+        color={skyColors.text}
+        role="heading"
+        style={styles.name}
+      >
+        {t("common.appName")}
+      </AppText>
+      <AppText
+        variant={isCompact ? "bodyMedium" : "titleLarge"}
+        color={skyColors.text}
+        style={styles.tagline}
+      >
+        {t("onboarding.welcome.tagline")}
+      </AppText>
+      <Row gap="sm">
+        <Icon name="lock-outline" size={18} color={skyColors.mutedText} />
+        <Fill>
+          <AppText variant="bodySmall" color={skyColors.mutedText}>
+            {t("onboarding.welcome.privacy")}
+          </AppText>
+        </Fill>
+      </Row>
+    </SkyScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  language: { alignSelf: "flex-end", paddingHorizontal: 0 },
+  logo: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  name: { fontFamily: fontFamilies.semiBold },
+  tagline: { fontFamily: fontFamilies.regular },
+  otherEntries: { justifyContent: "center" },
+});
