@@ -1,0 +1,128 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { languageAtom } from "../../../atoms/preferences";
+import { useWriteDatabase } from "../../../atoms/writeDatabase";
+import { AppText } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
+import { ListRow } from "../../../components/ListRow";
+import { Fill, Row } from "../../../components/Row";
+import { Sheet } from "../../../components/Sheet";
+import { useAppTheme } from "../../../components/theme/themes";
+import { radius, spacing } from "../../../components/theme/tokens";
+import { saveExerciseSwap } from "../../../core/database/repositories/exerciseRepository";
+import type { Exercise, PlannedExercise } from "../../../models/gym";
+import { describeExercise, formatAmount } from "../gymText";
+
+interface ExerciseSheetProps {
+  workoutId: number;
+  planned: PlannedExercise;
+  alternatives: readonly Exercise[];
+  onClose: () => void;
+}
+
+export function ExerciseSheet({
+  workoutId,
+  planned,
+  alternatives,
+  onClose,
+}: ExerciseSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useAtomValue(languageAtom);
+  const writeDatabase = useWriteDatabase();
+  const { exercise, originalId, setCount, unit, restSec } = planned;
+  const amountLabel = t(
+    unit === "reps" ? "gym.exercise.reps" : "gym.exercise.time",
+  );
+  const hasSets = unit !== "minutes";
+
+  function swapExercise({ id, name }: Exercise): void {
+    const isSaved = writeDatabase(
+      (database) =>
+        saveExerciseSwap(database, {
+          workoutId,
+          originalId,
+          replacementId: id,
+        }),
+      {
+        message: t("gym.exercise.swapped", { name: name[language] }),
+        undo: (database) =>
+          saveExerciseSwap(database, {
+            workoutId,
+            originalId,
+            replacementId: exercise.id,
+          }),
+      },
+    );
+    if (isSaved) onClose();
+  }
+
+  return (
+    <Sheet
+      title={exercise.name[language]}
+      onClose={onClose}
+      isList
+      testID="exercise-sheet"
+    >
+      <View style={styles.summary}>
+        <AppText variant="bodyLarge">{exercise.cue[language]}</AppText>
+        <Row gap="sm" style={styles.figures}>
+          {hasSets && (
+            <Figure label={t("gym.exercise.sets")} value={String(setCount)} />
+          )}
+          <Figure
+            label={
+              exercise.isPerSide
+                ? `${amountLabel} ${t("gym.perSide")}`
+                : amountLabel
+            }
+            value={formatAmount(planned, t)}
+          />
+          {hasSets && (
+            <Figure
+              label={t("gym.exercise.rest")}
+              value={formatAmount({ amount: restSec, unit: "seconds" }, t)}
+            />
+          )}
+        </Row>
+        {alternatives.length > 0 && (
+          <AppText variant="titleMedium" role="heading">
+            {t("gym.exercise.swap")}
+          </AppText>
+        )}
+      </View>
+      {alternatives.map((alternative) => (
+        <ListRow
+          key={alternative.id}
+          title={alternative.name[language]}
+          description={describeExercise(alternative, t)}
+          onPress={() => swapExercise(alternative)}
+          trailing={<Icon name="swap-horizontal" />}
+          testID={`swap-${alternative.id}`}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+function Figure({ label, value }: { label: string; value: string }): ReactNode {
+  const { foreground, container } = useAppTheme().categories.gym;
+  return (
+    <Fill accessible style={[styles.figure, { backgroundColor: container }]}>
+      <AppText variant="titleLarge" color={foreground} isCentered>
+        {value}
+      </AppText>
+      <AppText variant="bodySmall" color={foreground} isCentered>
+        {label}
+      </AppText>
+    </Fill>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  figures: { alignItems: "stretch" },
+  figure: { padding: spacing.sm, borderRadius: radius.chip },
+});
