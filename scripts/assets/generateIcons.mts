@@ -6,7 +6,7 @@ import { chromium } from "@playwright/test";
 
 import { getChromiumLaunchOptions } from "../chromium";
 
-const CATALOG_DIRECTORY = "ios/Bukoor/Images.xcassets";
+const CATALOG_DIRECTORY = "ios/Bukoor/Resources/Images.xcassets";
 const IMAGES = [
   // App Store Connect rejects an icon that has an alpha channel.
   { path: "AppIcon.appiconset/AppIcon.png", size: 1024, hiddenLayer: null },
