@@ -56,6 +56,10 @@ export class FakeFriendPhone {
     this.state.update({ pair: { pairId, role: "buddy", code } });
   }
 
+  isPaired(): boolean {
+    return this.registry.findPair(CLIENT)?.tokenByRole.buddy !== undefined;
+  }
+
   sendAlert(kind: AlertKind): void {
     const pairId = this.state.get().pair?.pairId ?? "";
     this.registry.addAlert(

@@ -12,6 +12,9 @@ const environment = { ...services, storage: new FakeStorage() };
 registerApp({
   ...services,
   billing: new FakeBilling(environment),
-  push: new FakePush(environment),
+  // With PUSH_ENDPOINT_URL set, two phones can pair through `npm run push-endpoint`.
+  push: services.push.isConfigured()
+    ? services.push
+    : new FakePush(environment),
   vision: new FakeVision(environment),
 });

@@ -137,7 +137,7 @@ export class PairRegistry {
     this.changes.emit({ pair, alert: null });
   }
 
-  private findPair({ deviceToken }: Client): Pair | undefined {
+  findPair({ deviceToken }: Client): Pair | undefined {
     return this.state
       .get()
       .pairs.find((pair) =>

@@ -5,12 +5,26 @@ import { loadPairing, savePairing } from "../core/buddy/pairingStorage";
 import { deleteAllAlerts } from "../core/database/repositories/buddyAlertRepository";
 import { isPushFailure } from "../core/platform/PushService";
 import type { Pairing } from "../models/buddy";
+import { currentMinuteAtom } from "./clock";
 import { databaseAtom } from "./database";
 import { i18nAtom } from "./i18n";
+import { isPremiumAtom } from "./premium";
 import { servicesAtom } from "./services";
 
 /** Null until the keychain has been read. */
 export const pairingAtom = atom<Pairing | null>(null);
+
+/** A key of `buddy.status`, for a one-line summary. */
+export const buddyStatusAtom = atom((get) => {
+  if (!get(servicesAtom).push.isConfigured()) return "unavailable";
+  const pairing = get(pairingAtom);
+  if (pairing?.state === "pending")
+    return pairing.expiresAt > get(currentMinuteAtom) ? "pending" : "expired";
+  if (pairing?.state !== "paired") return pairing?.state ?? "none";
+  return pairing.role === "owner" && !get(isPremiumAtom)
+    ? "paused"
+    : pairing.role;
+});
 
 /** True while the OS refuses to deliver alerts to a buddy's phone. */
 export const hasReceiverFailedAtom = atom(false);

@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "../../../components/AppText";
+import { LeftToRight } from "../../../components/LeftToRight";
+import { SkyCard } from "../../../components/Sky";
+import { radius, skyColors, spacing } from "../../../components/theme/tokens";
+import { useSecondsUntil } from "../../../components/useSecondsUntil";
+import type { PendingPairing } from "../../../models/buddy";
+
+export function CodeCard({
+  code,
+  expiresAt,
+}: Pick<PendingPairing, "code" | "expiresAt">): ReactNode {
+  const { t } = useTranslation();
+  const digits = [...code];
+  return (
+    <SkyCard phase="dawn" style={styles.card}>
+      <AppText variant="titleMedium" color={skyColors.text} isCentered>
+        {t("buddy.pending.title")}
+      </AppText>
+      <LeftToRight
+        accessible
+        role="img"
+        aria-label={digits.join(" ")}
+        style={styles.digits}
+        testID="pairing-code"
+      >
+        {digits.map((digit, index) => (
+          <View key={index} style={styles.digit}>
+            <AppText variant="displaySmall" color={skyColors.text} isCentered>
+              {digit}
+            </AppText>
+          </View>
+        ))}
+      </LeftToRight>
+      <Countdown expiresAt={expiresAt} />
+    </SkyCard>
+  );
+}
+
+function Countdown({
+  expiresAt,
+}: Pick<PendingPairing, "expiresAt">): ReactNode {
+  const { t } = useTranslation();
+  const seconds = useSecondsUntil(expiresAt);
+  const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+  return (
+    <AppText color={skyColors.mutedText} isCentered>
+      {t("buddy.pending.expiresIn", { time })}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg, paddingVertical: spacing.xl },
+  digits: { flexDirection: "row", justifyContent: "center", gap: 6 },
+  digit: {
+    flex: 1,
+    maxWidth: 52,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.chip,
+    backgroundColor: skyColors.well,
+  },
+});
