@@ -35,7 +35,8 @@
  *   time zone change and the grant of the exact-alarm permission.
  * - Reconcile calls `setAlarmClock` for the earliest future instant among each
  *   `dueAt`, each active request's miss deadline and expiry, and, while there
- *   is a current request, `now + restartDelayMs` (the watchdog).
+ *   is a current request, `now + restartDelayMs` (the watchdog). A second alarm
+ *   60 s later covers a kill between a delivery and the next registration.
  * - While there is a current request, the foreground service plays it on the
  *   alarm stream through the speaker and shows an ongoing, silent, public
  *   notification with `title` and `body`, posted again if swiped away. Its
@@ -51,7 +52,8 @@
  *   the foreground) is the only signal to JavaScript. Start it after recording
  *   any event, and after boot, app update, time change, time zone change and
  *   the permission grant. Before the first unlock skip it: boot starts it
- *   later. A failure to start it is logged and never affects the sound.
+ *   later. It runs in a short foreground service of its own, and a failure to
+ *   start it is logged and never affects the sound.
  *
  * IOS. JavaScript sends only "ring" requests, follow-ups included, and itself
  * handles the check, the softened sound and the notification fallback. It reads
@@ -146,8 +148,8 @@ export type NativeAlarmEvent = {
   id: number;
   /**
    * - "fired": a request was marked fired, whether or not it became current.
-   * - "timeout": an active request passed its miss deadline, or expired by time
-   *   (Android only).
+   * - "timeout": an active "ring" or "check" passed its miss deadline, expired by
+   *   time, or both (Android only).
    * - "pressed": see the "check" type (Android only).
    * - "stopped": the plain stop was used.
    */
@@ -212,8 +214,9 @@ export interface Spec extends TurboModule {
    * `title` and a `stopLabel` button if this call has not come
    * `screenTimeoutMs` after the activity was created. It also stores a count of
    * creations since the last call. If two have gone unanswered, React Native is
-   * crashing the process, so it shows the plain stop without loading it. Using
-   * the plain stop resets the count.
+   * crashing the process, so it shows the plain stop without loading it. The
+   * count resets whenever no request is current. A fatal JavaScript error while
+   * a request is current also shows the plain stop.
    *
    * iOS: the secondary intent stores the time, unless one is stored or this
    * process has had this call. A stop intent that runs `screenTimeoutMs` or more

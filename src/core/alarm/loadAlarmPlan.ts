@@ -1,0 +1,97 @@
+import { listPlannedAlarms } from "../../domain/plan/plannedAlarms";
+import { toLocalDate } from "../../domain/time/localDate";
+import { HOUR_MS } from "../../domain/time/units";
+import type { AppNotification } from "../../models/notification";
+import type { PlannedAlarm } from "../../models/plan";
+import type { Timestamp } from "../../models/time";
+import type { AlarmSettings, ExtraAlarm, Wake } from "../../models/wake";
+import { ALARM_SETTINGS } from "../database/repositories/alarmSettings";
+import { getSettings } from "../database/repositories/settingsRepository";
+import { hasPremium } from "../database/repositories/subscriptionRepository";
+import { listExtraAlarms } from "../database/repositories/wakeRepository";
+import { logError } from "../logError";
+import { loadPlanInputs, PLAN_TABLES } from "../plan/loadPlanInputs";
+import { REMINDER_TABLES } from "../reminders/listReminders";
+import type { AlarmDependencies } from "./AlarmDependencies";
+
+/** Longer than two consecutive rings, which can postpone a reminder twice. */
+const REMINDER_LOOKBACK_MS = 3 * HOUR_MS;
+
+/** Replaces the wakes that turn out to be finished, such as one confirmed early. */
+const SPARE_WAKE_COUNT = 3;
+
+/** What the database asks the OS to hold. */
+export interface AlarmPlan {
+  /** In time order, all after the time of loading. */
+  wakes: Wake[];
+  settings: AlarmSettings;
+  reminders: AppNotification[];
+}
+
+export function affectsAlarmPlan(changedTables: ReadonlySet<string>): boolean {
+  return [
+    ...PLAN_TABLES,
+    ...REMINDER_TABLES,
+    "extra_alarms",
+    "subscription",
+  ].some((table) => changedTables.has(table));
+}
+
+export function loadAlarmPlan(
+  dependencies: AlarmDependencies,
+  now: Timestamp,
+  wakeCount: number,
+): AlarmPlan {
+  const { database } = dependencies;
+  const planInputs = loadPlanInputs(database, toLocalDate(now));
+  const plannedAlarms = planInputs
+    ? listPlannedAlarms(planInputs, now, wakeCount + SPARE_WAKE_COUNT)
+    : [];
+  const settings = getSettings(database, ALARM_SETTINGS);
+
+  let reminders: AppNotification[] = [];
+  try {
+    reminders = dependencies.listReminders({
+      database,
+      planInputs,
+      from: now - REMINDER_LOOKBACK_MS,
+      i18n: dependencies.getI18n(),
+      formatter: dependencies.getFormatter(),
+    });
+  } catch (error) {
+    // The alarms are registered regardless.
+    logError("listReminders", error);
+  }
+
+  return {
+    wakes: [
+      ...plannedAlarms.map(convertPlannedAlarm),
+      ...listExtraAlarms(database).map(convertExtraAlarm),
+    ]
+      .filter(({ dueAt }) => dueAt > now)
+      .sort((first, second) => first.dueAt - second.dueAt),
+    settings: {
+      ...settings,
+      isBarcodeOn: settings.isBarcodeOn && hasPremium(database, now),
+    },
+    reminders,
+  };
+}
+
+function convertPlannedAlarm({ id, ringAt, ...alarm }: PlannedAlarm): Wake {
+  // The time is part of the id: a user who gets up, moves the shift and goes
+  // back to bed needs the alarm again.
+  const suffix = alarm.localDateTime ? `@${alarm.localDateTime}` : "";
+  return { ...alarm, id: id + suffix, dueAt: ringAt };
+}
+
+function convertExtraAlarm({ kind, ringAt }: ExtraAlarm): Wake {
+  return {
+    id: `${kind}@${ringAt}`,
+    kind,
+    planDate: null,
+    dueAt: ringAt,
+    localDateTime: null,
+    workStartsAt: null,
+  };
+}

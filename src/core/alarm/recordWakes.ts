@@ -1,0 +1,59 @@
+import { toLocalDate } from "../../domain/time/localDate";
+import { listActiveWakes } from "../../domain/wake/reduceAlarmState";
+import { getWokeAt } from "../../domain/wake/wakeResult";
+import { RULES_BY_KIND } from "../../domain/wake/wakeRules";
+import type { AlarmState, WakeRecord, WakeState } from "../../models/wake";
+import type { Database } from "../database/Database";
+import { recordWakeTime } from "../database/repositories/planRepository";
+import { closeOpenSleepLog } from "../database/repositories/sleepRepository";
+import {
+  findWakeRecord,
+  saveWakeRecord,
+} from "../database/repositories/wakeRepository";
+import { logError } from "../logError";
+
+/** Drops the ended wakes once they are stored. After a failure the next call tries again. */
+export function recordWakes(database: Database, state: AlarmState): AlarmState {
+  try {
+    for (const wakeState of state.wakeStates) recordWake(database, wakeState);
+    return { ...state, wakeStates: listActiveWakes(state) };
+  } catch (error) {
+    logError("Recording a wake", error);
+    return state;
+  }
+}
+
+/** Writes the history row and, once the user is up, its effects. Safe to repeat. */
+function recordWake(database: Database, state: WakeState): void {
+  const { id, kind, planDate } = state.wake;
+  const record = toWakeRecord(state);
+  const storedRecord = findWakeRecord(database, id);
+  const isUnchanged = Object.entries(record).every(
+    ([column, value]) => storedRecord?.[column as keyof WakeRecord] === value,
+  );
+  if (isUnchanged) return;
+
+  database.runInTransaction(() => {
+    saveWakeRecord(database, record);
+    const wokeAt = getWokeAt(record);
+    if (wokeAt === null) return;
+    const { closesSleepLog, startsPlan } = RULES_BY_KIND[kind];
+    if (closesSleepLog) closeOpenSleepLog(database, wokeAt);
+    if (startsPlan && planDate) recordWakeTime(database, planDate, wokeAt);
+  });
+}
+
+function toWakeRecord(state: WakeState): WakeRecord {
+  const { wake, rangAt, solvedAt, missedAt, endedAt, outcome } = state;
+  return {
+    wakeId: wake.id,
+    kind: wake.kind,
+    date: toLocalDate(wake.dueAt),
+    dueAt: wake.dueAt,
+    rangAt,
+    solvedAt,
+    missedAt,
+    endedAt,
+    outcome,
+  };
+}
