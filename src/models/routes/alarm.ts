@@ -1,4 +1,5 @@
 export type AlarmRouteParams = {
   AlarmCheck: undefined;
   AlarmSettings: undefined;
+  BarcodeSettings: undefined;
 };

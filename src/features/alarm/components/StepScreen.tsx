@@ -1,0 +1,62 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { currentMinuteAtom } from "../../../atoms/clock";
+import { getSkyPhase } from "../../../components/Sky";
+import { SkyScreen } from "../../../components/SkyScreen";
+import { spacing } from "../../../components/theme/tokens";
+import { useIsShort } from "../hooks/useIsShort";
+import { SkyText } from "./SkyText";
+
+interface StepScreenProps {
+  /** Above the title. */
+  header?: ReactNode;
+  title?: string;
+  message?: ReactNode;
+  /** Centred in the remaining space. */
+  children: ReactNode;
+  footer: ReactNode;
+  testID: string;
+}
+
+/** The layout of every step of the waking sequence. */
+export function StepScreen({
+  header,
+  title,
+  message,
+  children,
+  footer,
+  testID,
+}: StepScreenProps): ReactNode {
+  const phase = getSkyPhase(useAtomValue(currentMinuteAtom));
+  const isShort = useIsShort();
+  return (
+    <SkyScreen phase={phase} testID={testID}>
+      <View>
+        {header}
+        {title !== undefined && (
+          <SkyText
+            variant={isShort ? "headlineMedium" : "headlineLarge"}
+            role="heading"
+            style={isShort ? styles.shortTitle : styles.title}
+          >
+            {title}
+          </SkyText>
+        )}
+        {message !== undefined && (
+          <SkyText variant="titleSmall">{message}</SkyText>
+        )}
+      </View>
+      <View style={styles.body}>{children}</View>
+      <View style={styles.footer}>{footer}</View>
+    </SkyScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: 44 },
+  shortTitle: { marginTop: spacing.md },
+  body: { flexGrow: 1, justifyContent: "center", gap: spacing.md },
+  footer: { gap: spacing.md },
+});

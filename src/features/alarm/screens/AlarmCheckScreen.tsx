@@ -1,0 +1,55 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native-paper";
+
+import { alarmStatusAtom } from "../../../atoms/wake";
+import { Card } from "../../../components/Card";
+import { IconAction } from "../../../components/IconAction";
+import { Screen } from "../../../components/Screen";
+import { SectionHeader } from "../../../components/SectionHeader";
+import type { RouteProps } from "../../../models/routes";
+import { ConditionRow } from "../components/ConditionRow";
+import { NextWakeCard } from "../components/NextWakeCard";
+import { PhoneGuidance } from "../components/PhoneGuidance";
+import { RecentWakes } from "../components/RecentWakes";
+import { TestAlarmButton } from "../components/TestAlarmButton";
+
+export function AlarmCheckScreen({
+  navigation,
+}: RouteProps<"AlarmCheck">): ReactNode {
+  const { t } = useTranslation();
+  const status = useAtomValue(alarmStatusAtom);
+  return (
+    <Screen
+      title={t("alarm.status.title")}
+      actions={
+        <IconAction
+          icon="tune-variant"
+          label={t("alarm.settings.title")}
+          onPress={() => navigation.navigate("AlarmSettings")}
+          testID="open-alarm-settings"
+        />
+      }
+      footer={status && <TestAlarmButton status={status} />}
+      testID="alarm-check-screen"
+    >
+      {status ? (
+        <>
+          <NextWakeCard status={status} />
+          <SectionHeader title={t("alarm.status.conditions")} />
+          <Card isList>
+            {status.conditions.map((condition) => (
+              <ConditionRow key={condition.name} condition={condition} />
+            ))}
+          </Card>
+          <PhoneGuidance status={status} />
+        </>
+      ) : (
+        <ActivityIndicator aria-label={t("alarm.status.title")} />
+      )}
+      <SectionHeader title={t("alarm.history.title")} />
+      <RecentWakes />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppButton } from "../../../components/AppButton";
+import { ErrorBoundary } from "../../../components/ErrorBoundary";
+import { AdhkarReader } from "../../../components/prayer/AdhkarReader";
+import { useSecondsUntil } from "../../../components/useSecondsUntil";
+import { getCheckTime } from "../../../domain/wake/wakeDeadlines";
+import type { WakeState } from "../../../models/wake";
+import { SkyText } from "../components/SkyText";
+import { StepScreen } from "../components/StepScreen";
+
+interface AwaitingCheckStepProps {
+  state: WakeState;
+  onClose: () => void;
+}
+
+export function AwaitingCheckStep({
+  state,
+  onClose,
+}: AwaitingCheckStepProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StepScreen
+      title={t("alarm.awaitingCheck.title")}
+      message={<CheckCountdown state={state} />}
+      footer={
+        <>
+          <SkyText>{t("alarm.awaitingCheck.note")}</SkyText>
+          <AppButton
+            label={t("common.continue")}
+            variant="sky"
+            isLarge
+            onPress={onClose}
+            testID="wake-close"
+          />
+        </>
+      }
+      testID="wake-awaiting-check-screen"
+    >
+      {/* The reader is optional: its failure must not offer the plain stop. */}
+      <ErrorBoundary renderFallback={() => null}>
+        <AdhkarReader occasion="waking" />
+      </ErrorBoundary>
+    </StepScreen>
+  );
+}
+
+function CheckCountdown({ state }: { state: WakeState }): ReactNode {
+  const { t } = useTranslation();
+  const secondCount = useSecondsUntil(getCheckTime(state));
+  const seconds = String(secondCount % 60).padStart(2, "0");
+  return t("alarm.awaitingCheck.message", {
+    countdown: `${Math.floor(secondCount / 60)}:${seconds}`,
+  });
+}

@@ -1,0 +1,72 @@
+import { useAtomValue } from "jotai";
+import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useServices } from "../../../atoms/services";
+import { lastBarcodeAtom, useWakeDispatch } from "../../../atoms/wake";
+import { AppButton } from "../../../components/AppButton";
+import { isBarcodeAccepted } from "../../../domain/wake/barcode";
+import { BARCODE_TIMEOUT_MS } from "../../../domain/wake/wakeRules";
+import type { WakeState } from "../../../models/wake";
+import { BarcodeViewfinder } from "../components/BarcodeViewfinder";
+import { SkyText } from "../components/SkyText";
+import { StepIndicator } from "../components/StepIndicator";
+import { StepScreen } from "../components/StepScreen";
+
+export function BarcodeStep({ state }: { state: WakeState }): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const dispatch = useWakeDispatch(state.wake.id);
+  const lastBarcode = useAtomValue(lastBarcodeAtom);
+  const [isRefused, setIsRefused] = useState(false);
+  const [offersMath, setOffersMath] = useState(false);
+
+  useEffect(() => {
+    // Negative if the clock was set back.
+    const elapsedMs = Math.max(0, clock.getTime() - state.phaseStartedAt);
+    return clock.startTimer(BARCODE_TIMEOUT_MS - elapsedMs, () =>
+      setOffersMath(true),
+    );
+  }, [clock, state.phaseStartedAt]);
+
+  const skipBarcode = useCallback(
+    () => dispatch({ type: "barcodeSkipped" }),
+    [dispatch],
+  );
+
+  function handleScan(code: string): void {
+    if (isBarcodeAccepted(code, lastBarcode))
+      dispatch({ type: "barcodeScanned", code });
+    else setIsRefused(true);
+  }
+
+  return (
+    <StepScreen
+      header={<StepIndicator state={state} />}
+      title={t("alarm.barcode.title")}
+      message={t("alarm.barcode.message")}
+      footer={
+        <>
+          <SkyText
+            variant={isRefused ? "titleMedium" : "bodyMedium"}
+            aria-live="polite"
+          >
+            {t(isRefused ? "alarm.barcode.refused" : "alarm.barcode.hint")}
+          </SkyText>
+          {offersMath && (
+            <AppButton
+              label={t("alarm.barcode.fallback")}
+              variant="sky"
+              isLarge
+              onPress={skipBarcode}
+              testID="barcode-fallback"
+            />
+          )}
+        </>
+      }
+      testID="wake-barcode-screen"
+    >
+      <BarcodeViewfinder onScan={handleScan} onError={skipBarcode} />
+    </StepScreen>
+  );
+}
