@@ -9,7 +9,7 @@ import type { DeviceSetup } from "../prepareDevice";
 const RENDER_DELAY_MS = 60;
 
 configure({
-  asyncUtilTimeout: 20_000,
+  asyncUtilTimeout: 10_000,
   getElementError: (message) => new Error(message ?? ""),
 });
 
@@ -53,6 +53,7 @@ export async function openRoute<Name extends keyof StackParams>(
   name: Name,
   params?: StackParams[Name],
 ): Promise<void> {
+  while (!navigationRef.isReady()) await waitForRender();
   navigationRef.dispatch({ type: "NAVIGATE", payload: { name, params } });
   await waitForRender();
 }

@@ -2,7 +2,7 @@ import type { Language, ThemeMode } from "../../src/models/preferences";
 import { createFakeServices } from "../createFakeServices";
 import { prepareDevice } from "../prepareDevice";
 import { SAMPLE_TIME } from "../sampleData/sampleUser";
-import { findElement, type Scene } from "../scenes/scene";
+import { findElement, type Scene, waitForRender } from "../scenes/scene";
 import { mountApp } from "./mountApp";
 import { createBrowserSqlite } from "./previewServices";
 
@@ -39,6 +39,7 @@ export async function playScene(query: URLSearchParams): Promise<void> {
     });
     mountApp(services, scene.root);
     await findElement(/-screen$/);
+    await waitForRender();
     await scene.play?.(services);
     document.body.dataset.sceneStatus = "ready";
   } catch (error) {
