@@ -90,3 +90,8 @@ export interface ShiftPair {
 
 export type ScheduleConflict =
   { kind: "equalTimes"; shift: WorkShift } | ({ kind: "overlap" } & ShiftPair);
+
+export interface DateConflict extends Pick<ShiftPair, "shift" | "nextShift"> {
+  date: LocalDate;
+  nextDate: LocalDate;
+}

@@ -5,7 +5,11 @@ import type {
 } from "../../models/nutrition";
 import type { PlanInputs } from "../../models/plan";
 import type { LocalDate } from "../../models/time";
-import { assignServings, getShakeKcal } from "../nutrition/assignServings";
+import {
+  assignServings,
+  getShakeKcal,
+  MIN_PROTEIN_RATIO,
+} from "../nutrition/assignServings";
 import { calculateTargets } from "../nutrition/targets";
 import { addDaysToDate, calculateAge, listDates } from "../time/localDate";
 import { HOUR_MS } from "../time/units";
@@ -31,7 +35,6 @@ export interface DateMenu {
 }
 
 const FULL_DAY_AWAKE_MS = 16 * HOUR_MS;
-const MIN_PROTEIN_FRACTION = 0.9;
 
 export function buildDateMenu(context: PlanContext, day: DayOutline): DateMenu {
   const { date } = day;
@@ -76,7 +79,7 @@ export function buildDateMenu(context: PlanContext, day: DayOutline): DateMenu {
     targets,
     targetFraction,
     proteinShortfallG:
-      proteinG < expectedProteinG * MIN_PROTEIN_FRACTION
+      proteinG < expectedProteinG * MIN_PROTEIN_RATIO
         ? Math.round(expectedProteinG - proteinG)
         : 0,
   };

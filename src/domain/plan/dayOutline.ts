@@ -51,7 +51,7 @@ function planSleep(context: PlanContext, day: WakingDay): PlannedSleep {
         chooseDefaultBedtime(context, day, freeAt));
   const defaultBedAt = Math.max(
     freeAt,
-    Math.min(plannedBedAt, lastWakeAt + MAX_AWAKE_MS),
+    Math.min(plannedBedAt, findLastSleepEnd(day) + MAX_AWAKE_MS),
   );
 
   const chosenBedAt = getAdjustments(context.inputs, day.date).bedAt;
@@ -72,6 +72,15 @@ function planSleep(context: PlanContext, day: WakingDay): PlannedSleep {
       isPossible: suggestion.bedAt >= earliestBedAt,
     })),
   };
+}
+
+/** No sleep precedes the wake for the second half of a double shift. */
+function findLastSleepEnd({ previous, wakeAt, nap }: WakingDay): Timestamp {
+  if (nap) return nap.endsAt;
+  const isDoubleShift =
+    previous.work !== null &&
+    getSleepAfterShift(previous.work).startsAt > wakeAt;
+  return isDoubleShift ? previous.alarmAt : wakeAt;
 }
 
 /** A workout shortly before the next wake overlaps the sleep rather than cancelling it. */

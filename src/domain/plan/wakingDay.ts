@@ -9,6 +9,7 @@ import { listSessionsAround, type WorkoutSession } from "./workoutSessions";
 
 /** The fixed parts of a plan, around which its bedtime and meals are placed. */
 export interface WakingDay extends WakingPeriod {
+  previous: WakingPeriod;
   next: WakingPeriod;
   /** A sleep inside the plan, which does not start a new one. */
   nap: Interval | null;
@@ -39,6 +40,7 @@ export function resolveWakingDay(
     : worksNight(previous) && !findRecoveryNap(previous, period);
   return {
     ...period,
+    previous,
     next,
     nap: recoveryNap ?? preShiftNap,
     isTransition: entersNights || leavesNights,

@@ -1,12 +1,16 @@
 import type {
+  DateConflict,
   Schedule,
   ScheduleConflict,
   ShiftPair,
   WorkHours,
   WorkShift,
 } from "../../models/schedule";
+import type { LocalDate } from "../../models/time";
+import { addDaysToDate } from "../time/localDate";
 import { toMinuteOfDay } from "../time/localTime";
 import { MINUTES_PER_DAY } from "../time/units";
+import type { Roster } from "./Roster";
 import { findShift } from "./shifts";
 import { applyRamadanHours, getEndMinute, getWakeMinute } from "./workHours";
 
@@ -31,8 +35,32 @@ export function findScheduleConflict({
   return null;
 }
 
+/** Checks each override from `startDate` on against the dates beside it. */
+export function findDateConflict(
+  roster: Roster,
+  startDate: LocalDate,
+): DateConflict | null {
+  const { overrides, schedule } = roster.inputs;
+  const dates = overrides
+    .filter(({ date }) => date >= startDate)
+    .flatMap(({ date }) => [addDaysToDate(date, -1), date]);
+  for (const date of dates) {
+    const nextDate = addDaysToDate(date, 1);
+    const work = roster.getWork(date);
+    const nextWork = roster.getWork(nextDate);
+    if (!work || !nextWork) continue;
+    if (
+      nextWork.wakeAt <= work.wakeAt ||
+      overlapsNextShift(work.shift, nextWork.shift, schedule.preparationMin)
+    ) {
+      return { date, nextDate, shift: work.shift, nextShift: nextWork.shift };
+    }
+  }
+  return null;
+}
+
 /** `nextHours` are on the following date. Wakes out of order count as an overlap. */
-export function overlapsNextShift(
+function overlapsNextShift(
   hours: WorkHours,
   nextHours: WorkHours,
   preparationMin: number,
