@@ -104,7 +104,6 @@ export function createInputsArbitrary(startDate: string) {
     isAlarmOn: createMostlyNullArbitrary(fc.boolean()),
   });
   const leaveArbitrary = dateArbitrary.map((date) => ({
-    id: 1,
     startDate: date,
     endDate: addDaysToDate(date, 1),
   }));

@@ -8,13 +8,15 @@ import type { DayPlan } from "../models/plan";
 import type { LocalDate } from "../models/time";
 import { currentDateAtom, currentMinuteAtom } from "./clock";
 import { createQueryAtom } from "./database";
+import { utcOffsetAtom } from "./utcOffset";
 
 /** Null when there is no profile. */
-export const planInputsAtom = createQueryAtom(PLAN_TABLES, (database, get) =>
-  loadPlanInputs(database, get(currentDateAtom)),
-);
+export const planInputsAtom = createQueryAtom(PLAN_TABLES, (database, get) => {
+  get(utcOffsetAtom);
+  return loadPlanInputs(database, get(currentDateAtom));
+});
 
-const currentPlanDateAtom = atom((get) => {
+export const currentPlanDateAtom = atom((get) => {
   const inputs = get(planInputsAtom);
   return inputs && findCurrentPlanDate(inputs, get(currentMinuteAtom));
 });
@@ -30,7 +32,8 @@ export const currentPlanAtom = atom((get): DayPlan | null => {
 export function usePlan(date: LocalDate): DayPlan | null {
   const planAtom = useMemo(
     () =>
-      createQueryAtom(PLAN_TABLES, (database) => {
+      createQueryAtom(PLAN_TABLES, (database, get) => {
+        get(utcOffsetAtom);
         const inputs = loadPlanInputs(database, date);
         return inputs && buildDayPlan(inputs, date);
       }),

@@ -18,10 +18,16 @@ export interface WorkShift extends WorkHours {
   ramadanEndTime: LocalTime | null;
 }
 
+export interface RotationPattern {
+  kind: "rotation";
+  /** Any date on which the first entry of `shiftIds` falls. */
+  startDate: LocalDate;
+  shiftIds: (number | null)[];
+}
+
 /** `shiftIds` holds one entry per weekday or rotation day; null is a day off. */
 export type ShiftPattern =
-  | { kind: "weekly"; shiftIds: (number | null)[] }
-  | { kind: "rotation"; startDate: LocalDate; shiftIds: (number | null)[] };
+  { kind: "weekly"; shiftIds: (number | null)[] } | RotationPattern;
 
 export interface Schedule {
   shifts: WorkShift[];
@@ -33,10 +39,6 @@ export interface Schedule {
   isDayOffAlarmOn: boolean | null;
 }
 
-export interface Leave extends DateRange {
-  id: number;
-}
-
 /** A change to a single date. A null field keeps what the schedule gives. */
 export interface DateOverride {
   date: LocalDate;
@@ -45,11 +47,15 @@ export interface DateOverride {
   isAlarmOn: boolean | null;
 }
 
-/** Everything that decides when a date's work and wake are. */
-export interface ScheduleInputs {
+/** What the Schedule screens edit. */
+export interface ScheduleState {
   schedule: Schedule;
-  leaves: Leave[];
+  leaves: DateRange[];
   overrides: DateOverride[];
+}
+
+/** Everything that decides when a date's work and wake are. */
+export interface ScheduleInputs extends ScheduleState {
   prayerSettings: PrayerSettings;
 }
 

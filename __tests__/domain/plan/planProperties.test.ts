@@ -30,8 +30,8 @@ interface Week {
   longitude: number;
 }
 
-const SEED = Number(process.env.S ?? 20270111);
-const RUN_COUNT_PER_WEEK = Number(process.env.N ?? 12);
+const SEED = 20270111;
+const RUN_COUNT_PER_WEEK = 12;
 
 /** Each week but Riyadh's contains a clock change. Cairo's and Santiago's are at midnight. */
 const WEEKS: Week[] = [

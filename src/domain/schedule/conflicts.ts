@@ -40,11 +40,8 @@ export function findDateConflict(
   roster: Roster,
   startDate: LocalDate,
 ): DateConflict | null {
-  const { overrides, schedule } = roster.inputs;
-  const dates = overrides
-    .filter(({ date }) => date >= startDate)
-    .flatMap(({ date }) => [addDaysToDate(date, -1), date]);
-  for (const date of dates) {
+  const { schedule } = roster.inputs;
+  for (const date of listDatesBesideOverrides(roster, startDate)) {
     const nextDate = addDaysToDate(date, 1);
     const work = roster.getWork(date);
     const nextWork = roster.getWork(nextDate);
@@ -57,6 +54,16 @@ export function findDateConflict(
     }
   }
   return null;
+}
+
+/** Lists each date that, with the next one, forms a pair that an override affects. */
+export function listDatesBesideOverrides(
+  roster: Roster,
+  startDate: LocalDate,
+): LocalDate[] {
+  return roster.inputs.overrides
+    .filter(({ date }) => date >= startDate)
+    .flatMap(({ date }) => [addDaysToDate(date, -1), date]);
 }
 
 /** `nextHours` are on the following date. Wakes out of order count as an overlap. */

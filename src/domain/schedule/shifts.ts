@@ -1,5 +1,7 @@
 import type { WorkHours, WorkShift } from "../../models/schedule";
 
+const DEFAULT_COMMUTE_MIN = 30;
+
 export function findShift(
   shifts: WorkShift[],
   shiftId: number | null,
@@ -7,8 +9,18 @@ export function findShift(
   return shifts.find((shift) => shift.id === shiftId) ?? null;
 }
 
+/** Creates a 09:00–17:00 shift with the commute of the first of `existingShifts`. */
+export function createDefaultShift(existingShifts: WorkShift[]): WorkShift {
+  return createShift(existingShifts, {
+    startTime: "09:00",
+    endTime: "17:00",
+    commuteMin: existingShifts[0]?.commuteMin ?? DEFAULT_COMMUTE_MIN,
+    earlyWakeTime: null,
+  });
+}
+
 /** Creates an unnamed shift whose id none of `existingShifts` has. */
-export function createShift(
+function createShift(
   existingShifts: WorkShift[],
   { startTime, endTime, commuteMin, earlyWakeTime }: WorkHours,
 ): WorkShift {

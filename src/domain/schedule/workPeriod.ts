@@ -1,12 +1,11 @@
 import type {
   DateOverride,
-  Leave,
   ScheduleInputs,
   ShiftPattern,
   WorkPeriod,
   WorkShift,
 } from "../../models/schedule";
-import type { LocalDate, Timestamp } from "../../models/time";
+import type { DateRange, LocalDate, Timestamp } from "../../models/time";
 import { isRamadanDate } from "../prayer/ramadan";
 import { addDaysToDate, countDaysBetween, getWeekday } from "../time/localDate";
 import { fromMinuteOfDay, toTimestamp } from "../time/localTime";
@@ -58,7 +57,7 @@ export function resolveWorkPeriod(
   };
 }
 
-export function isOnLeave(leaves: Leave[], date: LocalDate): boolean {
+export function isOnLeave(leaves: DateRange[], date: LocalDate): boolean {
   return leaves.some(
     (leave) => leave.startDate <= date && date <= leave.endDate,
   );

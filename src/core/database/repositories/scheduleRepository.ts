@@ -1,8 +1,8 @@
 import { EMPTY_SCHEDULE } from "../../../domain/schedule/defaults";
 import type {
   DateOverride,
-  Leave,
   Schedule,
+  ScheduleState,
   WorkShift,
 } from "../../../models/schedule";
 import type { DateRange, LocalDate, LocalTime } from "../../../models/time";
@@ -49,9 +49,12 @@ export function saveSchedule(
 }
 
 /** Lists the leaves that end on or after `startDate`. */
-export function listLeaves(database: Database, startDate: LocalDate): Leave[] {
-  return database.selectRows<Leave>(
-    "SELECT * FROM leaves WHERE endDate >= ? ORDER BY endDate",
+export function listLeaves(
+  database: Database,
+  startDate: LocalDate,
+): DateRange[] {
+  return database.selectRows<DateRange>(
+    "SELECT startDate, endDate FROM leaves WHERE endDate >= ? ORDER BY endDate",
     [startDate],
   );
 }
@@ -59,8 +62,8 @@ export function listLeaves(database: Database, startDate: LocalDate): Leave[] {
 export function addLeave(
   database: Database,
   { startDate, endDate }: DateRange,
-): number {
-  return database.insertRow("leaves", { startDate, endDate });
+): void {
+  database.insertRow("leaves", { startDate, endDate });
 }
 
 export function listDateOverrides(
@@ -87,7 +90,7 @@ export function saveDateOverride(
 ): void {
   const { date, shiftId, wakeTime, isAlarmOn } = override;
   if (shiftId === null && wakeTime === null && isAlarmOn === null) {
-    database.deleteRows("date_overrides", "date = ?", [date]);
+    deleteDateOverride(database, date);
     return;
   }
   const isDayOff = shiftId === "dayOff";
@@ -96,4 +99,38 @@ export function saveDateOverride(
     shiftId: isDayOff ? null : shiftId,
     isDayOff,
   });
+}
+
+/** Replaces what was loaded as `previous` with `next`. Older leaves and overrides stay. */
+export function replaceScheduleState(
+  database: Database,
+  previous: ScheduleState,
+  next: ScheduleState,
+): void {
+  database.runInTransaction(() => {
+    saveSchedule(database, next.schedule);
+    for (const { startDate, endDate } of subtractItems(
+      previous.leaves,
+      next.leaves,
+    )) {
+      database.deleteRows("leaves", "startDate = ? AND endDate = ?", [
+        startDate,
+        endDate,
+      ]);
+    }
+    for (const leave of subtractItems(next.leaves, previous.leaves))
+      addLeave(database, leave);
+    for (const { date } of subtractItems(previous.overrides, next.overrides))
+      deleteDateOverride(database, date);
+    for (const override of subtractItems(next.overrides, previous.overrides))
+      saveDateOverride(database, override);
+  });
+}
+
+function deleteDateOverride(database: Database, date: LocalDate): void {
+  database.deleteRows("date_overrides", "date = ?", [date]);
+}
+
+function subtractItems<Item>(items: Item[], removedItems: Item[]): Item[] {
+  return items.filter((item) => !removedItems.includes(item));
 }

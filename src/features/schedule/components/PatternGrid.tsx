@@ -1,0 +1,118 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { AppButton } from "../../../components/AppButton";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { Row } from "../../../components/Row";
+import { SectionHeader } from "../../../components/SectionHeader";
+import { spacing } from "../../../components/theme/tokens";
+import { findShift } from "../../../domain/schedule/shifts";
+import type { Schedule } from "../../../models/schedule";
+import { scheduleTextAtom } from "../atoms";
+import { getShiftStyle } from "../shiftStyle";
+import { ChoiceChip } from "./ChoiceChip";
+import { DayCell } from "./DayCell";
+import { DayGrid } from "./DayGrid";
+
+interface PatternGridProps {
+  schedule: Schedule;
+  onChange: (shiftIds: (number | null)[]) => void;
+}
+
+/** Pressing a day gives it the selected shift, or a day off if it already has that shift. */
+export function PatternGrid({
+  schedule: { shifts, pattern },
+  onChange,
+}: PatternGridProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const text = useAtomValue(scheduleTextAtom);
+  const [chosenId, setChosenId] = useState<number | null>(null);
+  const selectedId = (findShift(shifts, chosenId) ?? shifts[0])?.id ?? null;
+  const isWeekly = pattern.kind === "weekly";
+
+  function toggleDay(dayIndex: number): void {
+    const shiftIds = [...pattern.shiftIds];
+    shiftIds[dayIndex] = shiftIds[dayIndex] === selectedId ? null : selectedId;
+    onChange(shiftIds);
+  }
+
+  const cells = pattern.shiftIds.map((shiftId, dayIndex) => {
+    const shift = findShift(shifts, shiftId);
+    return (
+      <DayCell
+        key={dayIndex}
+        dayNumber={isWeekly ? undefined : dayIndex + 1}
+        shift={shift}
+        shifts={shifts}
+        label={[
+          text.getPatternDayName(pattern, dayIndex),
+          text.getShiftTitle(shift),
+        ].join(t("common.listSeparator"))}
+        onPress={() => toggleDay(dayIndex)}
+        testID={`pattern-day-${dayIndex}`}
+      />
+    );
+  });
+
+  return (
+    <>
+      <SectionHeader
+        title={t("schedule.pattern.days")}
+        action={
+          <AppButton
+            label={t("schedule.shifts.add")}
+            icon="plus"
+            variant="text"
+            onPress={() =>
+              navigation.navigate("ShiftEditor", {
+                shiftId: null,
+                showsWeekdays: false,
+              })
+            }
+            testID="pattern-add-shift"
+          />
+        }
+      />
+      <Card style={styles.card}>
+        <AppText variant="bodySmall" isMuted style={styles.inset}>
+          {t(
+            shifts.length > 0
+              ? "schedule.pattern.daysHint"
+              : "schedule.pattern.noShifts",
+          )}
+        </AppText>
+        {shifts.length > 0 && (
+          <Row
+            wraps
+            gap="sm"
+            role="radiogroup"
+            aria-label={t("schedule.shifts.title")}
+            style={styles.inset}
+          >
+            {shifts.map((shift) => (
+              <ChoiceChip
+                key={shift.id}
+                {...getShiftStyle(shifts, shift)}
+                label={text.getShiftTitle(shift)}
+                isSelected={shift.id === selectedId}
+                onPress={() => setChosenId(shift.id)}
+                testID={`pattern-shift-${shift.id}`}
+              />
+            ))}
+          </Row>
+        )}
+        <DayGrid cells={cells} showsWeekdays={isWeekly} />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.sm, paddingTop: spacing.md },
+  inset: { paddingHorizontal: spacing.xs },
+});
