@@ -18,25 +18,30 @@ export const reportSaveFailureAtom = atom(null, (get, set, error: unknown) => {
   set(noticeAtom, { message: get(i18nAtom).t("common.saveFailed") });
 });
 
+const commitAtom = atom(null, (get, set, write: Write): boolean => {
+  const database = get(databaseAtom);
+  try {
+    database.runInTransaction(() => write(database));
+    return true;
+  } catch (error) {
+    set(reportSaveFailureAtom, error);
+    return false;
+  }
+});
+
 export const writeDatabaseAtom = atom(
   null,
   (get, set, write: Write, confirmation?: Confirmation): boolean => {
-    const database = get(databaseAtom);
-    try {
-      database.runInTransaction(() => write(database));
-    } catch (error) {
-      set(reportSaveFailureAtom, error);
-      return false;
-    }
-    if (confirmation) {
+    const isCommitted = set(commitAtom, write);
+    if (isCommitted && confirmation) {
       const { message, undo } = confirmation;
       const action = undo && {
         label: get(i18nAtom).t("common.undo"),
-        onPress: () => set(writeDatabaseAtom, undo),
+        onPress: () => set(commitAtom, undo),
       };
       set(noticeAtom, { message, action });
     }
-    return true;
+    return isCommitted;
   },
 );
 

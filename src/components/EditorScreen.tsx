@@ -4,14 +4,19 @@ import { useTranslation } from "react-i18next";
 
 import { AppButton } from "./AppButton";
 import { ConfirmSheet } from "./ConfirmSheet";
+import { IconAction } from "./IconAction";
 import { Screen } from "./Screen";
 
 interface EditorScreenProps {
   title: string;
   actions?: ReactNode;
   hasChanges: boolean;
+  /** Disables Save. The form must already show the reason. */
+  isInvalid?: boolean;
   /** Calls `close` once the changes are stored. */
   onSave: (close: () => void) => void;
+  /** Adds a delete action to the app bar. */
+  onDelete?: (close: () => void) => void;
   children: ReactNode;
   testID: string;
 }
@@ -19,7 +24,9 @@ interface EditorScreenProps {
 /** A modal form with a Save button. It asks before it discards changes. */
 export function EditorScreen({
   hasChanges,
+  isInvalid,
   onSave,
+  onDelete,
   children,
   ...screenProps
 }: EditorScreenProps): ReactNode {
@@ -41,11 +48,21 @@ export function EditorScreen({
   return (
     <Screen
       kind="editor"
+      actions={
+        onDelete && (
+          <IconAction
+            icon="trash-can-outline"
+            label={t("common.delete")}
+            onPress={() => onDelete(close)}
+            testID="delete-button"
+          />
+        )
+      }
       footer={
         <AppButton
           label={t("common.save")}
           isLarge
-          disabled={status === "closing"}
+          disabled={isInvalid || status === "closing"}
           onPress={() => onSave(close)}
           testID="save-button"
         />

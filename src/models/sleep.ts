@@ -21,3 +21,13 @@ export interface SleepLog extends SleepInterval {
 export interface OpenSleep {
   bedAt: Timestamp;
 }
+
+export interface SleepSuggestion extends SleepInterval {
+  wakeId: string;
+}
+
+/** A log in the editor. It has no `id` until it is stored. */
+export interface SleepDraft extends SleepInterval {
+  id?: number;
+  source: SleepSource;
+}

@@ -1,4 +1,7 @@
 import type { SleepInterval } from "../../models/sleep";
+import type { LocalTime, Timestamp } from "../../models/time";
+import { addDaysToDate, toLocalDate } from "../time/localDate";
+import { toTimestamp } from "../time/localTime";
 import { MINUTE_MS } from "../time/units";
 
 /** A shorter log is discarded. */
@@ -9,4 +12,16 @@ export const MAX_PLAUSIBLE_SLEEP_MIN = 14 * 60;
 
 export function getSleepMinutes({ bedAt, wakeAt }: SleepInterval): number {
   return (wakeAt - bedAt) / MINUTE_MS;
+}
+
+/** Returns the last instant up to `limit` at which the clock showed `time`. */
+export function findLastOccurrence(
+  time: LocalTime,
+  limit: Timestamp,
+): Timestamp {
+  const date = toLocalDate(limit);
+  const sameDateTime = toTimestamp(date, time);
+  return sameDateTime <= limit
+    ? sameDateTime
+    : toTimestamp(addDaysToDate(date, -1), time);
 }

@@ -1,1 +1,6 @@
-export type SleepRouteParams = { SleepNow: undefined };
+import type { SleepDraft } from "../sleep";
+
+export type SleepRouteParams = {
+  SleepNow: undefined;
+  NightEditor: SleepDraft;
+};

@@ -42,16 +42,15 @@ export function WelcomeStep(): ReactNode {
             onPress={() => stepNavigation.navigate("Body")}
             testID="start-button"
           />
-          <Row wraps gap="xs" style={styles.otherEntries}>
-            {push.isConfigured() && (
-              <AppButton
-                label={t("onboarding.welcome.buddy")}
-                variant="skyText"
-                onPress={() => rootNavigation.navigate("Buddy")}
-                testID="buddy-entry"
-              />
-            )}
-          </Row>
+
+          {push.isConfigured() && (
+            <AppButton
+              label={t("onboarding.welcome.buddy")}
+              variant="skyText"
+              onPress={() => rootNavigation.navigate("Buddy")}
+              testID="buddy-entry"
+            />
+          )}
         </>
       }
       testID="welcome-screen"
@@ -99,5 +98,4 @@ const styles = StyleSheet.create({
   logo: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
   name: { fontFamily: fontFamilies.semiBold },
   tagline: { fontFamily: fontFamilies.regular },
-  otherEntries: { justifyContent: "center" },
 });

@@ -1,0 +1,89 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { useFormatter } from "../../atoms/i18n";
+import type { Timestamp } from "../../models/time";
+import { AppText } from "../AppText";
+import { useAppTheme } from "../theme/themes";
+import {
+  lightCategories,
+  MIN_TOUCH_SIZE,
+  radius,
+  skyColors,
+  spacing,
+} from "../theme/tokens";
+import { Touchable } from "../Touchable";
+
+interface TimeOptionProps {
+  time: Timestamp;
+  caption: string;
+  isSelected: boolean;
+  isOnSky?: boolean;
+  disabled: boolean;
+  onPress: () => void;
+  testID: string;
+}
+
+/** One of a row of suggested times. */
+export function TimeOption({
+  time,
+  caption,
+  isSelected,
+  isOnSky,
+  ...touchableProps
+}: TimeOptionProps): ReactNode {
+  const { colors, categories } = useAppTheme();
+  const { formatTime } = useFormatter();
+  const { foreground, container } = isOnSky
+    ? lightCategories.sleep
+    : categories.sleep;
+  const unselected = isOnSky
+    ? { text: skyColors.text, border: skyColors.outline }
+    : { text: colors.onSurface, border: colors.outlineVariant };
+  const { text, border } = isSelected
+    ? { text: foreground, border: foreground }
+    : unselected;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={[
+        styles.option,
+        { borderColor: border },
+        isSelected && { backgroundColor: container },
+      ]}
+      {...touchableProps}
+    >
+      <AppText
+        variant="titleMedium"
+        color={text}
+        isCentered
+        maxFontSizeMultiplier={1.1}
+      >
+        {formatTime(time)}
+      </AppText>
+      <AppText
+        variant="bodySmall"
+        color={text}
+        isCentered
+        maxFontSizeMultiplier={1.4}
+      >
+        {caption}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexGrow: 1,
+    flexBasis: "30%",
+    alignSelf: "stretch",
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radius.chip,
+  },
+});

@@ -1,0 +1,17 @@
+import { atom } from "jotai";
+
+import { currentMinuteAtom } from "../../atoms/clock";
+import { planInputsAtom } from "../../atoms/plan";
+import { alarmStatusAtom } from "../../atoms/wake";
+import { listPlannedAlarms } from "../../domain/plan/plannedAlarms";
+import type { Wake } from "../../models/wake";
+
+/** The alarms that the OS holds or, if it holds none, those that the plan asks for. */
+export const comingAlarmsAtom = atom((get): Pick<Wake, "kind" | "dueAt">[] => {
+  const registeredWakes = get(alarmStatusAtom)?.registeredWakes ?? [];
+  const inputs = get(planInputsAtom);
+  if (registeredWakes.length > 0 || !inputs) return registeredWakes;
+  return listPlannedAlarms(inputs, get(currentMinuteAtom), 2).map(
+    ({ kind, ringAt }) => ({ kind, dueAt: ringAt }),
+  );
+});

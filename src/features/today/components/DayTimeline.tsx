@@ -1,0 +1,94 @@
+import { useAtomValue } from "jotai";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { currentMinuteAtom } from "../../../atoms/clock";
+import { AppButton } from "../../../components/AppButton";
+import { AppText } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
+import { SectionHeader } from "../../../components/SectionHeader";
+import { MIN_TOUCH_SIZE, spacing } from "../../../components/theme/tokens";
+import { Touchable } from "../../../components/Touchable";
+import type { DayPlan } from "../../../models/plan";
+import { getItemTiming } from "../timeline";
+import { LatenessNotes } from "./LatenessNotes";
+import { LatenessSheet } from "./LatenessSheet";
+import { TimelineRow } from "./TimelineRow";
+
+export function DayTimeline({ plan }: { plan: DayPlan }): ReactNode {
+  const { t } = useTranslation();
+  const now = useAtomValue(currentMinuteAtom);
+  const [showsPastItems, setShowsPastItems] = useState(false);
+  const [isLatenessSheetOpen, setIsLatenessSheetOpen] = useState(false);
+  const pastItems = plan.items.filter(
+    (item) => getItemTiming(item, now) === "past",
+  );
+  const shownItems = plan.items.filter(
+    (item) => showsPastItems || !pastItems.includes(item),
+  );
+
+  return (
+    <View>
+      <SectionHeader
+        title={t(plan.work ? "today.yourDay" : "today.yourDayOff")}
+        action={
+          <AppButton
+            label={t("today.late.action")}
+            icon="clock-alert-outline"
+            variant="tonal"
+            onPress={() => setIsLatenessSheetOpen(true)}
+            testID="late-button"
+          />
+        }
+      />
+      <LatenessNotes plan={plan} />
+      {pastItems.length > 0 && (
+        <Touchable
+          aria-expanded={showsPastItems}
+          onPress={() => setShowsPastItems(!showsPastItems)}
+          style={styles.pastToggle}
+          testID="past-items-toggle"
+        >
+          <Icon
+            name={showsPastItems ? "chevron-up" : "chevron-down"}
+            size={20}
+          />
+          <AppText variant="bodySmall" isMuted>
+            {t("today.earlier", {
+              pastCount: pastItems.length,
+              doneCount: pastItems.filter((item) => item.isDone).length,
+            })}
+          </AppText>
+        </Touchable>
+      )}
+      {shownItems.map((item, index) => (
+        <TimelineRow
+          key={item.id}
+          item={item}
+          date={plan.date}
+          timing={getItemTiming(item, now)}
+          isFirst={index === 0}
+          isLast={index === shownItems.length - 1}
+        />
+      ))}
+      {isLatenessSheetOpen && (
+        <LatenessSheet
+          plan={plan}
+          onClose={() => setIsLatenessSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pastToggle: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "flex-start",
+    gap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+});

@@ -1,0 +1,104 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { currentMinuteAtom } from "../../../atoms/clock";
+import { useFormatter } from "../../../atoms/i18n";
+import { AppText } from "../../../components/AppText";
+import { DayDial, type DialSegment } from "../../../components/DayDial";
+import { getPlanItemStyle } from "../../../components/plan/planItemStyle";
+import { Fill, Row } from "../../../components/Row";
+import { getSkyPhase, SkyCard } from "../../../components/Sky";
+import { skyColors } from "../../../components/theme/tokens";
+import { useIsCompact } from "../../../components/useIsCompact";
+import { toLocalTime, toMinuteOfDay } from "../../../domain/time/localTime";
+import { MINUTE_MS } from "../../../domain/time/units";
+import type { DayPlan, PlanItem } from "../../../models/plan";
+import { useItemText } from "../hooks/useItemText";
+
+export function NextItemCard({ plan }: { plan: DayPlan }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration, formatTime } = useFormatter();
+  const isCompact = useIsCompact();
+  const now = useAtomValue(currentMinuteAtom);
+  const nextWake: PlanItem = {
+    id: "nextWake",
+    type: "wake",
+    plannedAt: plan.endsAt,
+    isDone: false,
+  };
+  const item =
+    plan.items.find(({ plannedAt, isDone }) => plannedAt >= now && !isDone) ??
+    nextWake;
+  const { title, description } = useItemText(item);
+  const remainingMin = (item.plannedAt - now) / MINUTE_MS;
+
+  return (
+    <SkyCard phase={getSkyPhase(now)} testID="next-item">
+      <Row>
+        <Fill accessible>
+          <AppText color={skyColors.mutedText}>
+            {remainingMin < 1
+              ? t("today.now")
+              : t("today.next", { duration: formatDuration(remainingMin) })}
+          </AppText>
+          <AppText
+            variant={isCompact ? "titleLarge" : "headlineMedium"}
+            color={skyColors.text}
+            maxFontSizeMultiplier={1.3}
+          >
+            {`${title} ·\u00a0${formatTime(item.plannedAt)}`}
+          </AppText>
+          {description && (
+            <AppText
+              variant="bodySmall"
+              color={skyColors.mutedText}
+              numberOfLines={2}
+            >
+              {description}
+            </AppText>
+          )}
+        </Fill>
+        <DayDial
+          segments={listDialSegments(plan)}
+          markerMinuteOfDay={toMinuteOfDay(toLocalTime(now))}
+          size={isCompact ? 92 : 108}
+          summary={t("today.dial", {
+            time: formatTime(now),
+            bedtime: formatTime(plan.sleep.bedAt),
+            wakeTime: formatTime(plan.sleep.wakeAt),
+          })}
+        >
+          <AppText
+            variant={isCompact ? "labelSmall" : "labelLarge"}
+            color={skyColors.text}
+            maxFontSizeMultiplier={1}
+          >
+            {formatTime(now)}
+          </AppText>
+        </DayDial>
+      </Row>
+    </SkyCard>
+  );
+}
+
+/** Sleep, work and workouts are arcs. The meals outside them are dots. */
+function listDialSegments({ items }: DayPlan): DialSegment[] {
+  const intervals = items
+    .filter((item) => "endsAt" in item)
+    .filter((item) => item.type !== "rest");
+  const meals = items.filter(
+    (item) =>
+      "serving" in item &&
+      !intervals.some(
+        ({ plannedAt, endsAt }) =>
+          item.plannedAt >= plannedAt && item.plannedAt <= endsAt,
+      ),
+  );
+  return [...intervals, ...meals].map((item) => ({
+    category: getPlanItemStyle(item).category,
+    startMinuteOfDay: toMinuteOfDay(toLocalTime(item.plannedAt)),
+    durationMin:
+      "endsAt" in item ? (item.endsAt - item.plannedAt) / MINUTE_MS : 0,
+  }));
+}
