@@ -35,6 +35,15 @@ export const OFFICE_SCHEDULE: Schedule = {
   pattern: { kind: "weekly", shiftIds: [1, 1, 1, 1, 1, null, null] },
 };
 
+/** Sunday to Wednesday, 19:00–07:00. */
+export const NIGHT_SCHEDULE: Schedule = {
+  ...EMPTY_SCHEDULE,
+  shifts: [
+    { ...OFFICE_SCHEDULE.shifts[0], startTime: "19:00", endTime: "07:00" },
+  ],
+  pattern: { kind: "weekly", shiftIds: [1, 1, 1, 1, null, null, null] },
+};
+
 export function seedOfficeWorker(database: Database): void {
   saveProfile(database, SAMPLE_PROFILE);
   saveSchedule(database, OFFICE_SCHEDULE);

@@ -3,12 +3,21 @@ import { useTranslation } from "react-i18next";
 
 import { Row } from "../components/Row";
 import { Screen } from "../components/Screen";
+import { BuddyCard } from "../features/buddy/components/BuddyCard";
+import { GymCard } from "../features/gym/components/GymCard";
+import { PrayerCard } from "../features/prayer/components/PrayerCard";
+import { ScheduleCard } from "../features/schedule/components/ScheduleCard";
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen kind="tab" title={t("common.tabs.More")} testID="more-screen">
-      <Row wraps />
+      <Row wraps>
+        <ScheduleCard />
+        <GymCard />
+        <PrayerCard />
+        <BuddyCard />
+      </Row>
     </Screen>
   );
 }

@@ -11,11 +11,13 @@ import { preferencesAtom } from "../atoms/preferences";
 import { useAppTheme } from "../components/theme/themes";
 import { ALARM_ROUTES } from "../features/alarm/routes";
 import { BUDDY_ROUTES } from "../features/buddy/routes";
+import { DATA_ROUTES } from "../features/data/routes";
 import { GYM_ROUTES } from "../features/gym/routes";
 import { MEALS_ROUTES } from "../features/meals/routes";
 import { OnboardingScreen } from "../features/onboarding/screens/OnboardingScreen";
 import { PRAYER_ROUTES } from "../features/prayer/routes";
 import { PREMIUM_ROUTES } from "../features/premium/routes";
+import { REMINDERS_ROUTES } from "../features/reminders/routes";
 import { REPORT_ROUTES } from "../features/report/routes";
 import { SCAN_ROUTES } from "../features/scan/routes";
 import { SCHEDULE_ROUTES } from "../features/schedule/routes";
@@ -30,6 +32,8 @@ const Stack = createNativeStackNavigator<StackParams>();
 const FEATURE_ROUTES = [
   ...ALARM_ROUTES,
   ...BUDDY_ROUTES,
+  ...DATA_ROUTES,
+  ...REMINDERS_ROUTES,
   ...GYM_ROUTES,
   ...MEALS_ROUTES,
   ...PRAYER_ROUTES,

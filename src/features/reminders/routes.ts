@@ -1,0 +1,3 @@
+import type { StackRoute } from "../../models/routes";
+
+export const REMINDERS_ROUTES: StackRoute[] = [];
