@@ -32,6 +32,14 @@
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
     <uses-feature android:name="android.hardware.location" android:required="false" />
 
+    <!-- Makes launchers visible to grantWidgetImageAccess. -->
+    <queries>
+        <intent>
+            <action android:name="android.intent.action.MAIN" />
+            <category android:name="android.intent.category.HOME" />
+        </intent>
+    </queries>
+
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -134,6 +142,13 @@
                 <action android:name="android.intent.action.MY_PACKAGE_REPLACED" />
             </intent-filter>
         </receiver>
+
+        <provider
+            android:name="com.reactnativeandroidwidget.RNWidgetImageProvider"
+            android:authorities="${applicationId}.rnwidget.imageprovider"
+            android:exported="false"
+            android:grantUriPermissions="true"
+            tools:replace="android:exported" />
 
         <receiver
             android:name=".widget.PlanWidgetSmall"
