@@ -1,0 +1,125 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { currentDateAtom } from "../../../atoms/clock";
+import { useFormatter } from "../../../atoms/i18n";
+import { AppText } from "../../../components/AppText";
+import { Callout } from "../../../components/Callout";
+import { EmptyState } from "../../../components/EmptyState";
+import { IconAction } from "../../../components/IconAction";
+import { PremiumContent } from "../../../components/premium/PremiumContent";
+import { PREMIUM_FEATURE_STYLES } from "../../../components/premium/premiumFeatureStyle";
+import { Fill, Row } from "../../../components/Row";
+import { Screen } from "../../../components/Screen";
+import { addDaysToDate } from "../../../domain/time/localDate";
+import { WEEKDAYS } from "../../../models/time";
+import { ReportMetrics } from "../components/ReportMetrics";
+import { useWeeklyReport } from "../hooks/useWeeklyReport";
+
+export function WeeklyReportScreen(): ReactNode {
+  return (
+    <PremiumContent feature="report">
+      <ReportPager />
+    </PremiumContent>
+  );
+}
+
+function ReportPager(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayAndMonth } = useFormatter();
+  const [weekOffset, setWeekOffset] = useState(0);
+  const endDate = addDaysToDate(
+    useAtomValue(currentDateAtom),
+    weekOffset * WEEKDAYS.length,
+  );
+  const report = useWeeklyReport(endDate);
+  const { days, activeDayCount, changes } = report;
+  const isCurrentWeek = weekOffset === 0;
+
+  return (
+    <Screen
+      title={t("premium.features.report.title")}
+      testID="weekly-report-screen"
+    >
+      <Row gap="xs">
+        <IconAction
+          icon="chevron-left"
+          label={t("report.previousWeek")}
+          onPress={() => setWeekOffset(weekOffset - 1)}
+          testID="previous-week"
+        />
+        <Fill aria-live="polite">
+          <AppText
+            variant="titleMedium"
+            isCentered
+          >{`${formatDayAndMonth(days[0].date)} – ${formatDayAndMonth(endDate)}`}</AppText>
+          {activeDayCount > 0 && Object.values(changes).some(Boolean) && (
+            <AppText variant="bodySmall" isMuted isCentered>
+              {t("report.comparison")}
+            </AppText>
+          )}
+        </Fill>
+        <IconAction
+          icon="chevron-right"
+          label={t("report.nextWeek")}
+          onPress={() => setWeekOffset(weekOffset + 1)}
+          disabled={isCurrentWeek}
+          testID="next-week"
+        />
+      </Row>
+      {activeDayCount === 0 ? (
+        <EmptyWeek
+          isCurrentWeek={isCurrentWeek}
+          onShowCurrentWeek={() => setWeekOffset(0)}
+        />
+      ) : (
+        <>
+          {activeDayCount < days.length && (
+            <Callout
+              severity="info"
+              icon="calendar-week-outline"
+              message={t("report.partial", { count: activeDayCount })}
+              testID="report-partial"
+            />
+          )}
+          <ReportMetrics report={report} />
+          {isCurrentWeek && (
+            <AppText variant="bodySmall" isMuted isCentered>
+              {t("report.includesToday")}
+            </AppText>
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+interface EmptyWeekProps {
+  isCurrentWeek: boolean;
+  onShowCurrentWeek: () => void;
+}
+
+function EmptyWeek({
+  isCurrentWeek,
+  onShowCurrentWeek,
+}: EmptyWeekProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openToday = (): void =>
+    navigation.navigate("Tabs", { screen: "Today" }, { pop: true });
+  const period = isCurrentWeek ? "current" : "past";
+  return (
+    <EmptyState
+      {...PREMIUM_FEATURE_STYLES.report}
+      title={t(`report.empty.${period}.title`)}
+      message={t(`report.empty.${period}.message`)}
+      action={{
+        label: t(`report.empty.${period}.action`),
+        onPress: isCurrentWeek ? openToday : onShowCurrentWeek,
+      }}
+      testID="report-empty"
+    />
+  );
+}
