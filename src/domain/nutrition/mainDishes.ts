@@ -11,6 +11,7 @@ const DENSITY_TOLERANCE = 0.25;
 const MAIN_DENSITY_FACTOR = 1.08;
 /** 17% of calories. A lower value would remove meat and fish from a child's menu. */
 const MIN_MAIN_DENSITY = 0.0425;
+const MEAT_DISHES_PER_VEGETARIAN_DISH = 3;
 
 const COOKED_MEAL_SLOTS: FoodSlot[] = ["lunch", "dinner", "iftar"];
 const MORNING_SLOTS: FoodSlot[] = ["breakfast", "suhoor"];
@@ -50,9 +51,11 @@ export function listVariedDishes(day: MenuDay, slot: FoodSlot): MainDish[] {
   const closestDishes = [...dishes]
     .sort((first, second) => getMismatch(first) - getMismatch(second))
     .slice(0, MIN_ROTATION_LENGTH);
-  return dishes.filter(
-    (dish) =>
-      getMismatch(dish) <= DENSITY_TOLERANCE || closestDishes.includes(dish),
+  return limitVegetarianShare(
+    dishes.filter(
+      (dish) =>
+        getMismatch(dish) <= DENSITY_TOLERANCE || closestDishes.includes(dish),
+    ),
   );
 }
 
@@ -68,6 +71,17 @@ function listDishesOfDay(day: MenuDay, slot: FoodSlot): MainDish[] {
   return listMainDishes(slot, day).filter(
     (dish) => dish.dayParity === dayParity,
   );
+}
+
+/** Legume dishes outnumber meat dishes at common protein densities. */
+function limitVegetarianShare(dishes: MainDish[]): MainDish[] {
+  const vegetarianDishes = dishes.filter((dish) => dish.isVegetarian);
+  const meatDishCount = dishes.length - vegetarianDishes.length;
+  if (meatDishCount < MIN_ROTATION_LENGTH) return dishes;
+  const surplusDishes = vegetarianDishes.slice(
+    Math.floor(meatDishCount / MEAT_DISHES_PER_VEGETARIAN_DISH),
+  );
+  return dishes.filter((dish) => !surplusDishes.includes(dish));
 }
 
 /** The dishes that satisfy `isPreferred`, or all of them if none does. */

@@ -44,17 +44,30 @@ export function listWeights(
   );
 }
 
-/** The entry of `date`, else the last one before it, else the first one after it. */
-export function findAdjacentWeight(
+export function findWeight(
   database: Database,
   date: LocalDate,
 ): WeightEntry | null {
+  return database.selectRow("SELECT * FROM weight_entries WHERE date = ?", [
+    date,
+  ]);
+}
+
+/**
+ * The last entry up to `date`, else the first one after it. The entry of
+ * `ignoredDate`, which is being edited, does not count.
+ */
+export function findAdjacentWeight(
+  database: Database,
+  date: LocalDate,
+  ignoredDate: LocalDate | null,
+): WeightEntry | null {
+  const selection = "SELECT * FROM weight_entries WHERE date IS NOT ?";
   return (
     database.selectRow(
-      "SELECT * FROM weight_entries WHERE date <= ? ORDER BY date DESC LIMIT 1",
-      [date],
-    ) ??
-    database.selectRow("SELECT * FROM weight_entries ORDER BY date LIMIT 1")
+      `${selection} AND date <= ? ORDER BY date DESC LIMIT 1`,
+      [ignoredDate, date],
+    ) ?? database.selectRow(`${selection} ORDER BY date LIMIT 1`, [ignoredDate])
   );
 }
 
