@@ -1,5 +1,5 @@
 import type { LocalTime } from "../../models/time";
-import { toMinuteOfDay } from "../time/localTime";
+import { fromMinuteOfDay, toMinuteOfDay } from "../time/localTime";
 import { MINUTES_PER_DAY } from "../time/units";
 
 export const MAX_MEAL_OFFSET_MIN = 16 * 60;
@@ -13,4 +13,8 @@ export function calculateMealOffset(
     (toMinuteOfDay(mealTime) - toMinuteOfDay(wakeTime) + MINUTES_PER_DAY) %
     MINUTES_PER_DAY;
   return offsetMin <= MAX_MEAL_OFFSET_MIN ? offsetMin : null;
+}
+
+export function calculateMealTime(wakeTime: LocalTime, offsetMin: number): LocalTime {
+  return fromMinuteOfDay(toMinuteOfDay(wakeTime) + offsetMin);
 }

@@ -1,14 +1,60 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-
-import { NoProfilePrompt } from "../../../components/NoProfilePrompt";
+import { useAtomValue } from "jotai";
+import { profileAtom } from "../../../atoms/profile";
 import { Screen } from "../../../components/Screen";
+import { SegmentedControl } from "../../../components/SegmentedControl";
+import { NoProfilePrompt } from "../../../components/NoProfilePrompt";
+import { AppButton } from "../../../components/AppButton";
+import { useNavigation } from "@react-navigation/native";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { StyleSheet, View } from "react-native";
+import { currentPlanAtom } from "../../../atoms/plan";
+import { spacing } from "../../../components/theme/tokens";
+import type { TabParams } from "../../../models/routes";
+import { MenuSection } from "../components/MenuSection";
+import { TodaySection } from "../components/TodaySection";
+import { WeightSection } from "../components/WeightSection";
 
-export function MealsScreen(): ReactNode {
+const SECTIONS = ["today", "menu", "weight"] as const;
+
+export function MealsScreen({ navigation: tabNavigation, route }: BottomTabScreenProps<TabParams, "Meals">): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useAtomValue(profileAtom);
+  const plan = useAtomValue(currentPlanAtom);
+  const section = route.params?.section ?? "today";
+
+  function renderSection(): ReactNode {
+    if (section === "menu") return <MenuSection />;
+    if (!profile || !plan) return <NoProfilePrompt />;
+    return section === "today" ? <TodaySection plan={plan} profile={profile} /> : <WeightSection weightKg={profile.weightKg} idealWeightKg={plan.targets.idealWeightKg} />;
+  }
+
   return (
-    <Screen kind="tab" title={t("common.tabs.Meals")} testID="meals-screen">
-      <NoProfilePrompt />
+    <Screen
+      kind="tab"
+      title={t("common.tabs.Meals")}
+      scrolls={false}
+      footer={section === "weight" && profile && (
+        <AppButton label={t("meals.weight.add")} icon="plus" onPress={() => navigation.navigate("WeightEditor")} testID="add-weight" />
+      )}
+      testID="meals-screen"
+    >
+      <View style={styles.sections}>
+        <SegmentedControl
+          label={t("common.tabs.Meals")}
+          options={SECTIONS.map((value) => ({ value, label: t(`meals.sections.${value}`) }))}
+          value={section}
+          onChange={(value) => tabNavigation.setParams({ section: value })}
+          testID="meals-section"
+        />
+      </View>
+      {renderSection()}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

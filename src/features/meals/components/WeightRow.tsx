@@ -1,0 +1,41 @@
+import { useAtomValue } from "jotai";
+import { currentDateAtom } from "../../../atoms/clock";
+import { useNavigation } from "@react-navigation/native";
+import { useFormatter } from "../../../atoms/i18n";
+import { useUnitFormatter } from "../hooks/useUnitFormatter";
+import { AppText } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
+import { ListRow } from "../../../components/ListRow";
+import { Row } from "../../../components/Row";
+import type { ReactNode } from "react";
+import { calculateWeightChange } from "../../../domain/nutrition/weighIn";
+import type { WeightEntry } from "../../../models/nutrition";
+
+interface WeightRowProps {
+  entry: WeightEntry;
+  previousEntry: WeightEntry | undefined;
+}
+
+export function WeightRow({ entry, previousEntry }: WeightRowProps): ReactNode {
+  const navigation = useNavigation();
+  const { formatDate, formatDateWithYear, formatNumber } = useFormatter();
+  const formatUnit = useUnitFormatter();
+  const currentYear = useAtomValue(currentDateAtom).slice(0, 4);
+  const changeKg = previousEntry ? calculateWeightChange(previousEntry.weightKg, entry.weightKg) : 0;
+  const sign = changeKg > 0 ? "+" : "−";
+
+  return (
+    <ListRow
+      title={formatUnit(entry.weightKg, "kg")}
+      description={entry.date.startsWith(currentYear) ? formatDate(entry.date) : formatDateWithYear(entry.date)}
+      trailing={
+        <Row gap="sm">
+          {changeKg !== 0 && <AppText isMuted>{`\u2066${sign}${formatNumber(Math.abs(changeKg), 1)}\u2069`}</AppText>}
+          <Icon name="chevron-right" />
+        </Row>
+      }
+      onPress={() => navigation.navigate("WeightEditor", entry)}
+      testID={`weight-row-${entry.date}`}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useAtomValue } from "jotai";
+import { NoProfilePrompt } from "../../../components/NoProfilePrompt";
+import { Screen } from "../../../components/Screen";
+import { plannedWakeTimeAtom } from "../atoms";
+import { ExclusionSettings } from "../components/ExclusionSettings";
+import { MealTimeSettings } from "../components/MealTimeSettings";
+import { WeighInSettings } from "../components/WeighInSettings";
+
+export function MealSettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const wakeTime = useAtomValue(plannedWakeTimeAtom);
+  return (
+    <Screen title={t("meals.settings.title")} testID="meal-settings-screen">
+      {wakeTime ? (
+        <>
+          <ExclusionSettings />
+          <MealTimeSettings wakeTime={wakeTime} />
+          <WeighInSettings wakeTime={wakeTime} />
+        </>
+      ) : (
+        <NoProfilePrompt />
+      )}
+    </Screen>
+  );
+}
