@@ -1,6 +1,9 @@
 import type { Database } from "../../src/core/database/Database";
 import { MEAL_SETTINGS } from "../../src/core/database/repositories/mealSettings";
-import { addLateness, saveMealChoice } from "../../src/core/database/repositories/planRepository";
+import {
+  addLateness,
+  saveMealChoice,
+} from "../../src/core/database/repositories/planRepository";
 import { saveProfile } from "../../src/core/database/repositories/profileRepository";
 import { updateSettings } from "../../src/core/database/repositories/settingsRepository";
 import { FOOD_TAGS } from "../../src/models/nutrition";
@@ -26,15 +29,38 @@ async function submitWeight(text: string): Promise<void> {
 }
 
 export default [
-  { name: "meals-today", height: 1020, seed: seedHistory, play: () => openMeals("meal-done-breakfast") },
-  { name: "meals-today-ramadan", time: "2027-02-15T17:10", height: 1300, seed: seedPrayer, play: () => openMeals() },
+  {
+    name: "meals-today",
+    height: 1020,
+    seed: seedHistory,
+    play: () => openMeals("meal-done-breakfast"),
+  },
+  {
+    name: "meals-today-ramadan",
+    time: "2027-02-15T17:10",
+    height: 1300,
+    seed: seedPrayer,
+    play: () => openMeals(),
+  },
   {
     name: "meals-today-notices",
     height: 1200,
     seed: (database) => {
-      saveProfile(database, { ...SAMPLE_PROFILE, sex: "f", heightCm: 152, weightKg: 74, activity: 1.2, goal: "lose" });
+      saveProfile(database, {
+        ...SAMPLE_PROFILE,
+        sex: "f",
+        heightCm: 152,
+        weightKg: 74,
+        activity: 1.2,
+        goal: "lose",
+      });
       updateSettings(database, MEAL_SETTINGS, { excludedTags: [...FOOD_TAGS] });
-      saveMealChoice(database, DATE, "lunch", { kind: "restaurant", name: "Lentil soup", kcal: 380, proteinG: 18 });
+      saveMealChoice(database, DATE, "lunch", {
+        kind: "restaurant",
+        name: "Lentil soup",
+        kcal: 380,
+        proteinG: 18,
+      });
       addLateness(database, DATE, 120);
     },
     play: () => openMeals(),
@@ -42,7 +68,10 @@ export default [
   { name: "meals-targets", play: () => openMeals("explain-targets") },
   { name: "meals-no-profile", user: "noProfile", play: () => openMeals() },
   { name: "meals-detail", height: 1100, play: () => openMeals("meal-lunch") },
-  { name: "meals-detail-missing", play: () => openRoute("MealDetail", { date: DATE, itemId: "unknown" }) },
+  {
+    name: "meals-detail-missing",
+    play: () => openRoute("MealDetail", { date: DATE, itemId: "unknown" }),
+  },
   { name: "meals-swap", play: () => openMeals("meal-breakfast", "swap-dish") },
   { name: "meals-menu", play: () => openMeals("meals-section-menu") },
   {
@@ -52,14 +81,30 @@ export default [
       await enterValue("dish-search", "sushi");
     },
   },
-  { name: "meals-dish", play: () => openRoute("DishDetail", { dishId: "chickpea-fatteh" }) },
+  {
+    name: "meals-dish",
+    play: () => openRoute("DishDetail", { dishId: "chickpea-fatteh" }),
+  },
   {
     name: "meals-settings",
     height: 1300,
-    play: () => openMeals("meal-settings-button", "exclude-shellfish", "exclude-fava", "weigh-in-on-waking"),
+    play: () =>
+      openMeals(
+        "meal-settings-button",
+        "exclude-shellfish",
+        "exclude-fava",
+        "weigh-in-on-waking",
+      ),
   },
-  { name: "meals-settings-time", play: () => openMeals("meal-settings-button", "meal-time-lunch") },
-  { name: "meals-weight", seed: seedHistory, play: () => openMeals("meals-section-weight") },
+  {
+    name: "meals-settings-time",
+    play: () => openMeals("meal-settings-button", "meal-time-lunch"),
+  },
+  {
+    name: "meals-weight",
+    seed: seedHistory,
+    play: () => openMeals("meals-section-weight"),
+  },
   { name: "meals-weight-empty", play: () => openMeals("meals-section-weight") },
   { name: "meals-weight-invalid", play: () => submitWeight("800") },
   { name: "meals-weight-jump", play: () => submitWeight("88") },

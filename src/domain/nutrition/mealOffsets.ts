@@ -15,6 +15,9 @@ export function calculateMealOffset(
   return offsetMin <= MAX_MEAL_OFFSET_MIN ? offsetMin : null;
 }
 
-export function calculateMealTime(wakeTime: LocalTime, offsetMin: number): LocalTime {
+export function calculateMealTime(
+  wakeTime: LocalTime,
+  offsetMin: number,
+): LocalTime {
   return fromMinuteOfDay(toMinuteOfDay(wakeTime) + offsetMin);
 }

@@ -15,7 +15,10 @@ export function plotWeights(entries: WeightEntry[]): WeightPlot {
   const stepKg = Math.ceil((Math.max(...weightsKg) - bottomKg) / 2);
   const topKg = bottomKg + 2 * stepKg;
   const startDate = entries[0].date;
-  const dayCount = countDaysBetween(startDate, entries[entries.length - 1].date);
+  const dayCount = countDaysBetween(
+    startDate,
+    entries[entries.length - 1].date,
+  );
   return {
     ticksKg: [topKg, bottomKg + stepKg, bottomKg],
     points: entries.map(({ date, weightKg }) => ({

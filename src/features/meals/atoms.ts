@@ -26,7 +26,9 @@ export interface PlannedMeal {
 export const dietAtom = atom((get): Diet => {
   const profile = get(profileAtom);
   return {
-    ageYears: profile ? calculateAge(profile.birthDate, get(currentDateAtom)) : ADULT_AGE_YEARS,
+    ageYears: profile
+      ? calculateAge(profile.birthDate, get(currentDateAtom))
+      : ADULT_AGE_YEARS,
     excludedTags: get(mealSettingsAtom).excludedTags,
   };
 });
@@ -52,9 +54,15 @@ export const plannedWakeTimeAtom = atom((get): LocalTime | null => {
   const inputs = get(planInputsAtom);
   const date = get(currentPlanAtom)?.date;
   if (!inputs || !date) return null;
-  return toLocalTime(createPlanContext(inputs).roster.getWakingPeriod(date).wakeAt);
+  return toLocalTime(
+    createPlanContext(inputs).roster.getWakingPeriod(date).wakeAt,
+  );
 });
 
-export const updateMealSettingsAtom = atom(null, (_get, set, changes: Partial<MealSettings>): boolean =>
-  set(writeDatabaseAtom, (database) => updateSettings(database, MEAL_SETTINGS, changes)),
+export const updateMealSettingsAtom = atom(
+  null,
+  (_get, set, changes: Partial<MealSettings>): boolean =>
+    set(writeDatabaseAtom, (database) =>
+      updateSettings(database, MEAL_SETTINGS, changes),
+    ),
 );

@@ -10,5 +10,9 @@ export const MEALS_ROUTES: StackRoute[] = [
   { name: "MealSwap", getComponent: () => MealSwapScreen, isModal: true },
   { name: "DishDetail", getComponent: () => DishDetailScreen },
   { name: "MealSettings", getComponent: () => MealSettingsScreen },
-  { name: "WeightEditor", getComponent: () => WeightEditorScreen, isModal: true },
+  {
+    name: "WeightEditor",
+    getComponent: () => WeightEditorScreen,
+    isModal: true,
+  },
 ];

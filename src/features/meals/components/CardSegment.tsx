@@ -1,6 +1,7 @@
-import { useAppTheme } from "../../../components/theme/themes";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+
+import { useAppTheme } from "../../../components/theme/themes";
 import { radius, spacing } from "../../../components/theme/tokens";
 
 interface CardSegmentProps {
@@ -10,12 +11,34 @@ interface CardSegmentProps {
 }
 
 /** Wraps a row of a virtualized list, so that the rows together form one card. */
-export function CardSegment({ index, rowCount, children }: CardSegmentProps): ReactNode {
+export function CardSegment({
+  index,
+  rowCount,
+  children,
+}: CardSegmentProps): ReactNode {
   const { colors } = useAppTheme();
-  return <View style={[{ backgroundColor: colors.surface }, index === 0 && styles.first, index === rowCount - 1 && styles.last]}>{children}</View>;
+  return (
+    <View
+      style={[
+        { backgroundColor: colors.surface },
+        index === 0 && styles.first,
+        index === rowCount - 1 && styles.last,
+      ]}
+    >
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  first: { paddingTop: spacing.xs, borderTopStartRadius: radius.card, borderTopEndRadius: radius.card },
-  last: { paddingBottom: spacing.xs, borderBottomStartRadius: radius.card, borderBottomEndRadius: radius.card },
+  first: {
+    paddingTop: spacing.xs,
+    borderTopStartRadius: radius.card,
+    borderTopEndRadius: radius.card,
+  },
+  last: {
+    paddingBottom: spacing.xs,
+    borderBottomStartRadius: radius.card,
+    borderBottomEndRadius: radius.card,
+  },
 });

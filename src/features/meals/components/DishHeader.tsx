@@ -1,15 +1,16 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppTheme } from "../../../components/theme/themes";
-import { useUnitFormatter } from "../hooks/useUnitFormatter";
-import { Fill, Row } from "../../../components/Row";
+import { StyleSheet, View } from "react-native";
+
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { CategoryIcon } from "../../../components/CategoryIcon";
-import { StyleSheet, View } from "react-native";
+import type { IconName } from "../../../components/Icon";
+import { Fill, Row } from "../../../components/Row";
+import { useAppTheme } from "../../../components/theme/themes";
 import { radius, spacing } from "../../../components/theme/tokens";
 import type { Nutrients } from "../../../domain/nutrition/servingTotals";
-import type { IconName } from "../../../components/Icon";
+import { useUnitFormatter } from "../hooks/useUnitFormatter";
 
 interface DishHeaderProps extends Nutrients {
   icon: IconName;
@@ -19,7 +20,14 @@ interface DishHeaderProps extends Nutrients {
   grams: number;
 }
 
-export function DishHeader({ icon, name, description, grams, kcal, proteinG }: DishHeaderProps): ReactNode {
+export function DishHeader({
+  icon,
+  name,
+  description,
+  grams,
+  kcal,
+  proteinG,
+}: DishHeaderProps): ReactNode {
   const { t } = useTranslation();
   const formatUnit = useUnitFormatter();
   return (
@@ -27,14 +35,31 @@ export function DishHeader({ icon, name, description, grams, kcal, proteinG }: D
       <Row>
         <CategoryIcon icon={icon} category="meal" size={56} />
         <Fill>
-          <AppText variant="titleLarge" role="heading">{name}</AppText>
-          {description ? <AppText variant="bodySmall" isMuted>{description}</AppText> : null}
+          <AppText variant="titleLarge" role="heading">
+            {name}
+          </AppText>
+          {description ? (
+            <AppText variant="bodySmall" isMuted>
+              {description}
+            </AppText>
+          ) : null}
         </Fill>
       </Row>
       <Row gap="sm" wraps>
-        {grams > 0 && <Figure label={t("meals.nutrients.portion")} value={formatUnit(grams, "grams")} />}
-        <Figure label={t("meals.nutrients.kcal")} value={formatUnit(kcal, "kcal")} />
-        <Figure label={t("meals.nutrients.protein")} value={formatUnit(proteinG, "grams")} />
+        {grams > 0 && (
+          <Figure
+            label={t("meals.nutrients.portion")}
+            value={formatUnit(grams, "grams")}
+          />
+        )}
+        <Figure
+          label={t("meals.nutrients.kcal")}
+          value={formatUnit(kcal, "kcal")}
+        />
+        <Figure
+          label={t("meals.nutrients.protein")}
+          value={formatUnit(proteinG, "grams")}
+        />
       </Row>
     </Card>
   );
@@ -44,8 +69,12 @@ function Figure({ label, value }: { label: string; value: string }): ReactNode {
   const { colors } = useAppTheme();
   return (
     <View style={[styles.figure, { backgroundColor: colors.background }]}>
-      <AppText variant="bodySmall" isMuted isCentered>{label}</AppText>
-      <AppText variant="titleMedium" isCentered>{value}</AppText>
+      <AppText variant="bodySmall" isMuted isCentered>
+        {label}
+      </AppText>
+      <AppText variant="titleMedium" isCentered>
+        {value}
+      </AppText>
     </View>
   );
 }

@@ -1,12 +1,13 @@
+import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
 import { mealSettingsAtom } from "../../../atoms/nutrition";
 import { Card } from "../../../components/Card";
 import { Row } from "../../../components/Row";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { SwitchRow } from "../../../components/SwitchRow";
-import { useAtomValue, useSetAtom } from "jotai";
-import { StyleSheet } from "react-native";
 import { spacing } from "../../../components/theme/tokens";
 import { FOOD_TAGS, type FoodTag, MEAT_TAGS } from "../../../models/nutrition";
 import { updateMealSettingsAtom } from "../atoms";
@@ -18,18 +19,46 @@ export function ExclusionSettings(): ReactNode {
   const updateSettings = useSetAtom(updateMealSettingsAtom);
   const isTagExcluded = (tag: FoodTag): boolean => excludedTags.includes(tag);
 
-  function setTagsExcluded(tags: readonly FoodTag[], isExcluded: boolean): void {
-    updateSettings({ excludedTags: FOOD_TAGS.filter((tag) => (tags.includes(tag) ? isExcluded : isTagExcluded(tag))) });
+  function setTagsExcluded(
+    tags: readonly FoodTag[],
+    isExcluded: boolean,
+  ): void {
+    updateSettings({
+      excludedTags: FOOD_TAGS.filter((tag) =>
+        tags.includes(tag) ? isExcluded : isTagExcluded(tag),
+      ),
+    });
   }
 
   return (
     <>
       <SectionHeader title={t("meals.settings.exclusions")} />
       <Card isList>
-        <SwitchRow icon="leaf" category="prayer" title={t("meals.dish.vegetarian")} description={t("meals.settings.vegetarianDescription")} isOn={MEAT_TAGS.every(isTagExcluded)} onChange={(isOn) => setTagsExcluded(MEAT_TAGS, isOn)} testID="vegetarian-switch" />
-        <Row wraps role="group" aria-label={t("meals.settings.exclusions")} style={styles.chips}>
+        <SwitchRow
+          icon="leaf"
+          category="prayer"
+          title={t("meals.dish.vegetarian")}
+          description={t("meals.settings.vegetarianDescription")}
+          isOn={MEAT_TAGS.every(isTagExcluded)}
+          onChange={(isOn) => setTagsExcluded(MEAT_TAGS, isOn)}
+          testID="vegetarian-switch"
+        />
+        <Row
+          wraps
+          role="group"
+          aria-label={t("meals.settings.exclusions")}
+          style={styles.chips}
+        >
           {FOOD_TAGS.map((tag) => (
-            <FilterChip key={tag} role="checkbox" label={t(`meals.tags.${tag}`)} isSelected={isTagExcluded(tag)} selectedIcon="cancel" onPress={() => setTagsExcluded([tag], !isTagExcluded(tag))} testID={`exclude-${tag}`} />
+            <FilterChip
+              key={tag}
+              role="checkbox"
+              label={t(`meals.tags.${tag}`)}
+              isSelected={isTagExcluded(tag)}
+              selectedIcon="cancel"
+              onPress={() => setTagsExcluded([tag], !isTagExcluded(tag))}
+              testID={`exclude-${tag}`}
+            />
           ))}
         </Row>
       </Card>
@@ -38,5 +67,10 @@ export function ExclusionSettings(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0, columnGap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  chips: {
+    rowGap: 0,
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -1,18 +1,27 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+
 import { AppText } from "../../../components/AppText";
 import { SectionHeader } from "../../../components/SectionHeader";
 import type { DishAmount } from "../../../domain/nutrition/portions";
 import { IngredientsCard } from "./IngredientsCard";
 
-export function IngredientsSection({ amounts }: { amounts: DishAmount[] }): ReactNode {
+export function IngredientsSection({
+  amounts,
+}: {
+  amounts: DishAmount[];
+}): ReactNode {
   const { t } = useTranslation();
   if (amounts.length === 0) return null;
   return (
     <>
       <SectionHeader title={t("meals.dish.ingredients")} />
-      {amounts.map((amount) => <IngredientsCard key={amount.dish.id} {...amount} />)}
-      <AppText variant="bodySmall" isMuted isCentered>{t("meals.dish.seasoning")}</AppText>
+      {amounts.map((amount) => (
+        <IngredientsCard key={amount.dish.id} {...amount} />
+      ))}
+      <AppText variant="bodySmall" isMuted isCentered>
+        {t("meals.dish.seasoning")}
+      </AppText>
     </>
   );
 }

@@ -1,24 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useAtomValue } from "jotai";
-import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+
 import { useFormatter } from "../../../atoms/i18n";
-import { useWriteDatabase } from "../../../atoms/writeDatabase";
 import { languageAtom } from "../../../atoms/preferences";
-import { useUnitFormatter } from "../hooks/useUnitFormatter";
-import { Fill, Row } from "../../../components/Row";
+import { useWriteDatabase } from "../../../atoms/writeDatabase";
 import { AppText } from "../../../components/AppText";
 import { CategoryIcon } from "../../../components/CategoryIcon";
 import { DoneToggle } from "../../../components/DoneToggle";
+import { Fill, Row } from "../../../components/Row";
+import { spacing } from "../../../components/theme/tokens";
 import { Touchable } from "../../../components/Touchable";
 import { useIsCompact } from "../../../components/useIsCompact";
-import { StyleSheet } from "react-native";
-import { spacing } from "../../../components/theme/tokens";
 import { setItemDone } from "../../../core/database/repositories/planRepository";
 import { getPlanItemTitle } from "../../../core/i18n/planItemText";
 import { getDishName } from "../../../core/i18n/servingText";
 import type { PlannedMeal } from "../atoms";
 import { useServingTitle } from "../hooks/useServingTitle";
+import { useUnitFormatter } from "../hooks/useUnitFormatter";
 
 export function MealRow({ planDate, item }: PlannedMeal): ReactNode {
   const { t } = useTranslation();
@@ -35,14 +36,24 @@ export function MealRow({ planDate, item }: PlannedMeal): ReactNode {
 
   return (
     <Row style={styles.row}>
-      <Touchable onPress={() => navigation.navigate("MealDetail", { date: planDate, itemId: item.id })} style={styles.meal} testID={`meal-${item.id}`}>
+      <Touchable
+        onPress={() =>
+          navigation.navigate("MealDetail", { date: planDate, itemId: item.id })
+        }
+        style={styles.meal}
+        testID={`meal-${item.id}`}
+      >
         {!isCompact && <CategoryIcon icon={icon} category="meal" />}
         <Fill>
           <Row gap="sm" style={styles.portion}>
             <Fill>
               <AppText variant="titleSmall">{name}</AppText>
             </Fill>
-            {mainPortion && <AppText variant="titleMedium">{formatUnit(mainPortion.grams, "grams")}</AppText>}
+            {mainPortion && (
+              <AppText variant="titleMedium">
+                {formatUnit(mainPortion.grams, "grams")}
+              </AppText>
+            )}
           </Row>
           {portions.slice(1).map(({ dishId, grams }) => (
             <Row key={dishId} gap="sm" style={styles.portion}>
@@ -52,16 +63,35 @@ export function MealRow({ planDate, item }: PlannedMeal): ReactNode {
               <AppText>{formatUnit(grams, "grams")}</AppText>
             </Row>
           ))}
-          <AppText variant="bodySmall" isMuted>{`${title} ${formatTime(item.plannedAt)} · ${formatUnit(kcal, "kcal")}`}</AppText>
+          <AppText
+            variant="bodySmall"
+            isMuted
+          >{`${title} ${formatTime(item.plannedAt)} · ${formatUnit(kcal, "kcal")}`}</AppText>
         </Fill>
       </Touchable>
-      <DoneToggle title={title} isDone={item.isDone} onChange={(isDone) => writeDatabase((database) => setItemDone(database, planDate, item, isDone))} testID={`meal-done-${item.id}`} />
+      <DoneToggle
+        title={title}
+        isDone={item.isDone}
+        onChange={(isDone) =>
+          writeDatabase((database) =>
+            setItemDone(database, planDate, item, isDone),
+          )
+        }
+        testID={`meal-done-${item.id}`}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: 0, paddingEnd: spacing.xs },
-  meal: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md, paddingStart: spacing.lg, paddingVertical: spacing.md },
+  meal: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingStart: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   portion: { alignItems: "flex-start" },
 });

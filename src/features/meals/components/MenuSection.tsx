@@ -1,10 +1,16 @@
-import { useAtomValue } from "jotai";
 import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+
 import { spacing } from "../../../components/theme/tokens";
-import { DISHES, isDishAllowed, MAIN_DISHES, SIDE_DISHES } from "../../../domain/nutrition/menu";
+import {
+  DISHES,
+  isDishAllowed,
+  MAIN_DISHES,
+  SIDE_DISHES,
+} from "../../../domain/nutrition/menu";
 import { type Dish, FOOD_SLOTS } from "../../../models/nutrition";
 import { dietAtom } from "../atoms";
 import { DishList } from "./DishList";
@@ -18,20 +24,35 @@ export function MenuSection(): ReactNode {
   const navigation = useNavigation();
   const diet = useAtomValue(dietAtom);
   const [selectedFilter, setSelectedFilter] = useState<Filter>("all");
-  const dishes = useMemo(() => listDishes(selectedFilter).filter((dish) => isDishAllowed(dish, diet)), [diet, selectedFilter]);
+  const dishes = useMemo(
+    () =>
+      listDishes(selectedFilter).filter((dish) => isDishAllowed(dish, diet)),
+    [diet, selectedFilter],
+  );
 
   return (
     <DishList
       dishes={dishes}
-      onSelect={(dish) => navigation.navigate("DishDetail", { dishId: dish.id })}
+      onSelect={(dish) =>
+        navigation.navigate("DishDetail", { dishId: dish.id })
+      }
       filters={
         <View role="radiogroup" aria-label={t("meals.menu.filter")}>
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.filters}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.filters}
+          >
             {FILTERS.map((filter) => (
               <FilterChip
                 key={filter}
                 role="radio"
-                label={filter === "all" || filter === "sides" ? t(`meals.menu.${filter}`) : t(`plan.slots.${filter}`)}
+                label={
+                  filter === "all" || filter === "sides"
+                    ? t(`meals.menu.${filter}`)
+                    : t(`plan.slots.${filter}`)
+                }
                 isSelected={filter === selectedFilter}
                 onPress={() => setSelectedFilter(filter)}
                 testID={`menu-filter-${filter}`}

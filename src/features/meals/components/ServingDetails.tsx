@@ -1,6 +1,7 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useAtomValue } from "jotai";
+
 import { languageAtom } from "../../../atoms/preferences";
 import { findDish } from "../../../domain/nutrition/menu";
 import type { Serving } from "../../../models/nutrition";
@@ -16,13 +17,19 @@ export function ServingDetails({ serving }: { serving: Serving }): ReactNode {
     const dish = findDish(dishId);
     return dish ? { dish, grams } : [];
   });
-  const sideNames = amounts.slice(1).map(({ dish }) => `+ ${dish.names[language]}`);
+  const sideNames = amounts
+    .slice(1)
+    .map(({ dish }) => `+ ${dish.names[language]}`);
 
   return (
     <>
       <DishHeader
         {...title}
-        description={serving.restaurantDishName === null ? sideNames.join(" ") : t("meals.detail.restaurant")}
+        description={
+          serving.restaurantDishName === null
+            ? sideNames.join(" ")
+            : t("meals.detail.restaurant")
+        }
         grams={serving.portions.reduce((sum, { grams }) => sum + grams, 0)}
         kcal={serving.kcal}
         proteinG={serving.proteinG}

@@ -1,23 +1,24 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+
 import { useFormatter } from "../../../atoms/i18n";
-import { useAppTheme } from "../../../components/theme/themes";
-import { useUnitFormatter } from "../hooks/useUnitFormatter";
-import { Fill, Row } from "../../../components/Row";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { ProgressRing } from "../../../components/ProgressRing";
+import { Fill, Row } from "../../../components/Row";
+import { useAppTheme } from "../../../components/theme/themes";
+import { MIN_TOUCH_SIZE, spacing } from "../../../components/theme/tokens";
 import { Touchable } from "../../../components/Touchable";
 import { useIsCompact } from "../../../components/useIsCompact";
-import { StyleSheet, View } from "react-native";
-import { Divider } from "react-native-paper";
-import { MIN_TOUCH_SIZE, spacing } from "../../../components/theme/tokens";
 import type { Nutrients } from "../../../domain/nutrition/servingTotals";
 import { ADULT_AGE_YEARS } from "../../../domain/nutrition/targets";
 import { calculateAge } from "../../../domain/time/localDate";
 import type { DayPlan } from "../../../models/plan";
 import type { Profile } from "../../../models/profile";
+import { useUnitFormatter } from "../hooks/useUnitFormatter";
 import { LimitNotices } from "./LimitNotices";
 import { TargetBar } from "./TargetBar";
 import { TargetsSheet } from "./TargetsSheet";
@@ -29,7 +30,11 @@ interface TargetsCardProps {
   eaten: Nutrients;
 }
 
-export function TargetsCard({ plan: { date, targets }, profile, eaten }: TargetsCardProps): ReactNode {
+export function TargetsCard({
+  plan: { date, targets },
+  profile,
+  eaten,
+}: TargetsCardProps): ReactNode {
   const { t } = useTranslation();
   const { colors, categories } = useAppTheme();
   const { formatNumber } = useFormatter();
@@ -41,13 +46,37 @@ export function TargetsCard({ plan: { date, targets }, profile, eaten }: Targets
   return (
     <Card testID="targets-card">
       <Row gap="lg" style={isCompact && styles.stacked}>
-        <ProgressRing progress={Math.min(1, eaten.kcal / targets.kcal)} size={132} strokeWidth={11} color={categories.meal.foreground} trackColor={colors.surfaceVariant}>
-          <AppText variant="headlineMedium" maxFontSizeMultiplier={1.1} testID="eaten-kcal">{formatNumber(eaten.kcal)}</AppText>
-          <AppText variant="bodySmall" isMuted maxFontSizeMultiplier={1.1} style={styles.ringCaption}>
-            {t("meals.targets.ofTarget", { target: formatUnit(targets.kcal, "kcal") })}
+        <ProgressRing
+          progress={Math.min(1, eaten.kcal / targets.kcal)}
+          size={132}
+          strokeWidth={11}
+          color={categories.meal.foreground}
+          trackColor={colors.surfaceVariant}
+        >
+          <AppText
+            variant="headlineMedium"
+            maxFontSizeMultiplier={1.1}
+            testID="eaten-kcal"
+          >
+            {formatNumber(eaten.kcal)}
+          </AppText>
+          <AppText
+            variant="bodySmall"
+            isMuted
+            maxFontSizeMultiplier={1.1}
+            style={styles.ringCaption}
+          >
+            {t("meals.targets.ofTarget", {
+              target: formatUnit(targets.kcal, "kcal"),
+            })}
           </AppText>
         </ProgressRing>
-        <View style={[styles.bars, isCompact ? styles.stackedBars : styles.inlineBars]}>
+        <View
+          style={[
+            styles.bars,
+            isCompact ? styles.stackedBars : styles.inlineBars,
+          ]}
+        >
           <TargetBar
             label={t("meals.nutrients.protein")}
             value={formatNumber(eaten.proteinG)}
@@ -60,17 +89,31 @@ export function TargetsCard({ plan: { date, targets }, profile, eaten }: Targets
       </Row>
       <LimitNotices targets={targets} />
       <Divider />
-      <Touchable onPress={() => setIsSheetOpen(true)} style={styles.explanation} testID="explain-targets">
+      <Touchable
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.explanation}
+        testID="explain-targets"
+      >
         <Fill>
-          <AppText variant="labelLarge" color={colors.primary}>{t("meals.targets.explain")}</AppText>
+          <AppText variant="labelLarge" color={colors.primary}>
+            {t("meals.targets.explain")}
+          </AppText>
           <AppText variant="bodySmall" isMuted>
             {t("meals.targets.guidance")}
-            {ageYears < ADULT_AGE_YEARS && ` ${t("meals.targets.minorGuidance")}`}
+            {ageYears < ADULT_AGE_YEARS &&
+              ` ${t("meals.targets.minorGuidance")}`}
           </AppText>
         </Fill>
         <Icon name="information-outline" size={20} color={colors.primary} />
       </Touchable>
-      {isSheetOpen && <TargetsSheet targets={targets} profile={profile} ageYears={ageYears} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <TargetsSheet
+          targets={targets}
+          profile={profile}
+          ageYears={ageYears}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Card>
   );
 }
@@ -81,5 +124,11 @@ const styles = StyleSheet.create({
   bars: { gap: spacing.md },
   inlineBars: { flex: 1 },
   stackedBars: { alignSelf: "stretch" },
-  explanation: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: spacing.sm, marginVertical: -spacing.xs },
+  explanation: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });

@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useUnitFormatter } from "../hooks/useUnitFormatter";
-import { Fill, Row } from "../../../components/Row";
+import { StyleSheet } from "react-native";
+
 import { AppText } from "../../../components/AppText";
 import { CategoryIcon } from "../../../components/CategoryIcon";
-import { Sheet } from "../../../components/Sheet";
-import { StyleSheet } from "react-native";
 import type { IconName } from "../../../components/Icon";
+import { Fill, Row } from "../../../components/Row";
+import { Sheet } from "../../../components/Sheet";
 import { type Category, spacing } from "../../../components/theme/tokens";
 import { calculateRestingKcal } from "../../../domain/nutrition/targets";
 import type { NutritionTargets } from "../../../models/nutrition";
 import type { Profile } from "../../../models/profile";
+import { useUnitFormatter } from "../hooks/useUnitFormatter";
 import { LimitNotices } from "./LimitNotices";
 
 interface TargetsSheetProps {
@@ -20,20 +21,56 @@ interface TargetsSheetProps {
   onClose: () => void;
 }
 
-export function TargetsSheet({ targets, profile, ageYears, onClose }: TargetsSheetProps): ReactNode {
+export function TargetsSheet({
+  targets,
+  profile,
+  ageYears,
+  onClose,
+}: TargetsSheetProps): ReactNode {
   const { t } = useTranslation();
   const formatUnit = useUnitFormatter();
   const kcalFormula = t("meals.targets.kcal", {
-    restingKcal: formatUnit(Math.max(0, calculateRestingKcal(profile, ageYears)), "kcal"),
+    restingKcal: formatUnit(
+      Math.max(0, calculateRestingKcal(profile, ageYears)),
+      "kcal",
+    ),
     activity: profile.activity,
   });
   return (
-    <Sheet title={t("meals.targets.explain")} onClose={onClose} testID="targets-sheet">
-      <Formula icon="fire" category="meal" title={t("meals.nutrients.kcal")} value={formatUnit(targets.kcal, "kcal")} explanation={`${kcalFormula} ${t(`meals.targets.goals.${profile.goal}`)}`} />
-      <Formula icon="arm-flex-outline" category="gym" title={t("meals.nutrients.protein")} value={formatUnit(targets.proteinG, "grams")} explanation={t("meals.targets.protein")} />
-      <Formula icon="water-outline" category="water" title={t("meals.nutrients.water")} value={formatUnit(targets.waterMl / 1000, "litres")} explanation={t("meals.targets.water")} />
+    <Sheet
+      title={t("meals.targets.explain")}
+      onClose={onClose}
+      testID="targets-sheet"
+    >
+      <Formula
+        icon="fire"
+        category="meal"
+        title={t("meals.nutrients.kcal")}
+        value={formatUnit(targets.kcal, "kcal")}
+        explanation={`${kcalFormula} ${t(`meals.targets.goals.${profile.goal}`)}`}
+      />
+      <Formula
+        icon="arm-flex-outline"
+        category="gym"
+        title={t("meals.nutrients.protein")}
+        value={formatUnit(targets.proteinG, "grams")}
+        explanation={t("meals.targets.protein")}
+      />
+      <Formula
+        icon="water-outline"
+        category="water"
+        title={t("meals.nutrients.water")}
+        value={formatUnit(targets.waterMl / 1000, "litres")}
+        explanation={t("meals.targets.water")}
+      />
       {targets.idealWeightKg !== null && (
-        <Formula icon="scale-bathroom" category="work" title={t("meals.nutrients.idealWeight")} value={formatUnit(targets.idealWeightKg, "kg")} explanation={t("meals.targets.idealWeight")} />
+        <Formula
+          icon="scale-bathroom"
+          category="work"
+          title={t("meals.nutrients.idealWeight")}
+          value={formatUnit(targets.idealWeightKg, "kg")}
+          explanation={t("meals.targets.idealWeight")}
+        />
       )}
       <LimitNotices targets={targets} />
     </Sheet>
@@ -48,7 +85,12 @@ interface FormulaProps {
   explanation: string;
 }
 
-function Formula({ title, value, explanation, ...iconProps }: FormulaProps): ReactNode {
+function Formula({
+  title,
+  value,
+  explanation,
+  ...iconProps
+}: FormulaProps): ReactNode {
   return (
     <Row style={styles.formula}>
       <CategoryIcon {...iconProps} />
@@ -57,7 +99,9 @@ function Formula({ title, value, explanation, ...iconProps }: FormulaProps): Rea
           <AppText variant="titleSmall">{title}</AppText>
           <AppText variant="titleMedium">{value}</AppText>
         </Row>
-        <AppText variant="bodySmall" isMuted>{explanation}</AppText>
+        <AppText variant="bodySmall" isMuted>
+          {explanation}
+        </AppText>
       </Fill>
     </Row>
   );

@@ -1,18 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useAtomValue } from "jotai";
-import { useNavigation } from "@react-navigation/native";
-import { useUnitFormatter } from "../hooks/useUnitFormatter";
+import { ScrollView, StyleSheet } from "react-native";
+
 import { AppButton } from "../../../components/AppButton";
 import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
 import { SectionHeader } from "../../../components/SectionHeader";
-import { ScrollView, StyleSheet } from "react-native";
 import { spacing } from "../../../components/theme/tokens";
 import { sumServings } from "../../../domain/nutrition/servingTotals";
 import type { DayPlan } from "../../../models/plan";
 import type { Profile } from "../../../models/profile";
 import { currentMealsAtom, type PlannedMeal } from "../atoms";
+import { useUnitFormatter } from "../hooks/useUnitFormatter";
 import { MealRow } from "./MealRow";
 import { TargetsCard } from "./TargetsCard";
 import { WeightSummaryRow } from "./WeightSummaryRow";
@@ -31,24 +32,61 @@ export function TodaySection({ plan, profile }: TodaySectionProps): ReactNode {
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <TargetsCard plan={plan} profile={profile} eaten={sumServings(dateMeals.map(({ item }) => item).filter((item) => item.isDone))} />
-      <MealGroup title={t("meals.today.previousDate")} meals={meals.filter(({ item }) => item.targetDate < plan.date)} />
+      <TargetsCard
+        plan={plan}
+        profile={profile}
+        eaten={sumServings(
+          dateMeals.map(({ item }) => item).filter((item) => item.isDone),
+        )}
+      />
+      <MealGroup
+        title={t("meals.today.previousDate")}
+        meals={meals.filter(({ item }) => item.targetDate < plan.date)}
+      />
       <MealGroup
         title={t("meals.today.title")}
         meals={dateMeals}
         action={
-          <AppButton label={t("meals.today.customize")} variant="text" icon="tune-variant" onPress={() => navigation.navigate("MealSettings")} style={styles.headerAction} testID="meal-settings-button" />
+          <AppButton
+            label={t("meals.today.customize")}
+            variant="text"
+            icon="tune-variant"
+            onPress={() => navigation.navigate("MealSettings")}
+            style={styles.headerAction}
+            testID="meal-settings-button"
+          />
         }
       />
       {plan.droppedMeals.map(({ id, slot, kcal }) => (
-        <Callout key={id} severity="info" icon="clock-alert-outline" message={t("meals.today.dropped", { meal: t(`plan.slots.${slot}`), kcal: formatUnit(kcal, "kcal") })} />
+        <Callout
+          key={id}
+          severity="info"
+          icon="clock-alert-outline"
+          message={t("meals.today.dropped", {
+            meal: t(`plan.slots.${slot}`),
+            kcal: formatUnit(kcal, "kcal"),
+          })}
+        />
       ))}
       {plan.proteinShortfallG > 0 && (
-        <Callout severity="warning" icon="information-outline" message={t("meals.today.shortfall", { protein: formatUnit(plan.proteinShortfallG, "grams") })} testID="protein-shortfall" />
+        <Callout
+          severity="warning"
+          icon="information-outline"
+          message={t("meals.today.shortfall", {
+            protein: formatUnit(plan.proteinShortfallG, "grams"),
+          })}
+          testID="protein-shortfall"
+        />
       )}
-      <MealGroup title={t("meals.today.nextDate")} meals={meals.filter(({ item }) => item.targetDate > plan.date)} />
+      <MealGroup
+        title={t("meals.today.nextDate")}
+        meals={meals.filter(({ item }) => item.targetDate > plan.date)}
+      />
       <Card isList>
-        <WeightSummaryRow weightKg={profile.weightKg} idealWeightKg={plan.targets.idealWeightKg} />
+        <WeightSummaryRow
+          weightKg={profile.weightKg}
+          idealWeightKg={plan.targets.idealWeightKg}
+        />
       </Card>
     </ScrollView>
   );
@@ -66,7 +104,9 @@ function MealGroup({ meals, ...headerProps }: MealGroupProps): ReactNode {
     <>
       <SectionHeader {...headerProps} />
       <Card isList>
-        {meals.map((meal) => <MealRow key={`${meal.planDate}-${meal.item.id}`} {...meal} />)}
+        {meals.map((meal) => (
+          <MealRow key={`${meal.planDate}-${meal.item.id}`} {...meal} />
+        ))}
       </Card>
     </>
   );

@@ -1,18 +1,27 @@
-import { useFormatter } from "../../../atoms/i18n";
-import { useAppTheme } from "../../../components/theme/themes";
-import { useUnitFormatter } from "../hooks/useUnitFormatter";
-import { useWriteDatabase } from "../../../atoms/writeDatabase";
-import { AppText } from "../../../components/AppText";
-import { Icon } from "../../../components/Icon";
-import { Touchable } from "../../../components/Touchable";
 import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { MIN_TOUCH_SIZE, radius, spacing } from "../../../components/theme/tokens";
+
+import { useFormatter } from "../../../atoms/i18n";
+import { useWriteDatabase } from "../../../atoms/writeDatabase";
+import { AppText } from "../../../components/AppText";
+import { Icon } from "../../../components/Icon";
+import { useAppTheme } from "../../../components/theme/themes";
+import {
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+} from "../../../components/theme/tokens";
+import { Touchable } from "../../../components/Touchable";
 import type { Database } from "../../../core/database/Database";
-import { addWater, getWaterMl, MAX_DAILY_WATER_ML } from "../../../core/database/repositories/waterRepository";
+import {
+  addWater,
+  getWaterMl,
+  MAX_DAILY_WATER_ML,
+} from "../../../core/database/repositories/waterRepository";
 import type { LocalDate } from "../../../models/time";
 import { useTableQuery } from "../hooks/useTableQuery";
+import { useUnitFormatter } from "../hooks/useUnitFormatter";
 import { TargetBar } from "./TargetBar";
 
 const GLASS_ML = 250;
@@ -28,7 +37,10 @@ export function WaterTracker({ date, targetMl }: WaterTrackerProps): ReactNode {
   const { formatNumber } = useFormatter();
   const formatUnit = useUnitFormatter();
   const writeDatabase = useWriteDatabase();
-  const waterMl = useTableQuery("water_totals", useCallback((database: Database) => getWaterMl(database, date), [date]));
+  const waterMl = useTableQuery(
+    "water_totals",
+    useCallback((database: Database) => getWaterMl(database, date), [date]),
+  );
   const volume = formatUnit(GLASS_ML, "ml");
 
   function addGlass(): void {
@@ -55,12 +67,21 @@ export function WaterTracker({ date, targetMl }: WaterTrackerProps): ReactNode {
         testID="add-water"
       >
         <Icon name="water-plus-outline" size={20} color={foreground} />
-        <AppText variant="labelLarge" color={foreground}>{volume}</AppText>
+        <AppText variant="labelLarge" color={foreground}>
+          {volume}
+        </AppText>
       </Touchable>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.sm, borderRadius: radius.pill },
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    borderRadius: radius.pill,
+  },
 });

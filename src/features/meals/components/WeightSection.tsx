@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { AppButton } from "../../../components/AppButton";
-import { EmptyState } from "../../../components/EmptyState";
-import { SectionHeader } from "../../../components/SectionHeader";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
+import { AppButton } from "../../../components/AppButton";
+import { EmptyState } from "../../../components/EmptyState";
+import { SectionHeader } from "../../../components/SectionHeader";
 import { spacing } from "../../../components/theme/tokens";
 import type { Database } from "../../../core/database/Database";
 import { listLatestWeights } from "../../../core/database/repositories/weightRepository";
@@ -22,7 +23,13 @@ export function WeightSection(summary: WeightSummary): ReactNode {
   const navigation = useNavigation();
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   // One extra entry gives the last row its change, and shows that a page follows.
-  const entries = useTableQuery("weight_entries", useCallback((database: Database) => listLatestWeights(database, rowLimit + 1), [rowLimit]));
+  const entries = useTableQuery(
+    "weight_entries",
+    useCallback(
+      (database: Database) => listLatestWeights(database, rowLimit + 1),
+      [rowLimit],
+    ),
+  );
   const rows = entries.slice(0, rowLimit);
 
   function loadNextPage(): void {
@@ -47,12 +54,27 @@ export function WeightSection(summary: WeightSummary): ReactNode {
             <WeightTrendCard {...summary} />
             <SectionHeader
               title={t("meals.weight.history")}
-              action={<AppButton label={t("meals.settings.reminder")} variant="text" icon="bell-outline" onPress={() => navigation.navigate("MealSettings")} testID="weigh-in-settings" />}
+              action={
+                <AppButton
+                  label={t("meals.settings.reminder")}
+                  variant="text"
+                  icon="bell-outline"
+                  onPress={() => navigation.navigate("MealSettings")}
+                  testID="weigh-in-settings"
+                />
+              }
             />
           </View>
         ) : null
       }
-      ListEmptyComponent={<EmptyState icon="scale-bathroom" category="work" title={t("meals.weight.emptyTitle")} message={t("meals.weight.emptyMessage")} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="scale-bathroom"
+          category="work"
+          title={t("meals.weight.emptyTitle")}
+          message={t("meals.weight.emptyMessage")}
+        />
+      }
       testID="weight-history"
     />
   );

@@ -9,7 +9,10 @@ import type { Serving } from "../../../models/nutrition";
 import { getDishIcon } from "../dishIcon";
 
 /** The name and icon of a serving's main dish or restaurant dish. */
-export function useServingTitle({ portions, restaurantDishName }: Serving): { name: string; icon: IconName } {
+export function useServingTitle({ portions, restaurantDishName }: Serving): {
+  name: string;
+  icon: IconName;
+} {
   const { t } = useTranslation();
   const language = useAtomValue(languageAtom);
   if (restaurantDishName !== null) {
@@ -17,5 +20,8 @@ export function useServingTitle({ portions, restaurantDishName }: Serving): { na
   }
   const [{ dishId }] = portions;
   const dish = findDish(dishId);
-  return { name: getDishName(dishId, t, language), icon: dish ? getDishIcon(dish) : "silverware-fork-knife" };
+  return {
+    name: getDishName(dishId, t, language),
+    icon: dish ? getDishIcon(dish) : "silverware-fork-knife",
+  };
 }

@@ -10,5 +10,8 @@ type Unit = keyof typeof FRACTION_DIGITS_BY_UNIT;
 export function useUnitFormatter(): (value: number, unit: Unit) => string {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  return (value, unit) => t(`meals.units.${unit}`, { value: formatNumber(value, FRACTION_DIGITS_BY_UNIT[unit]) });
+  return (value, unit) =>
+    t(`meals.units.${unit}`, {
+      value: formatNumber(value, FRACTION_DIGITS_BY_UNIT[unit]),
+    });
 }

@@ -5,7 +5,10 @@ import { currentDateAtom } from "../../../atoms/clock";
 import { currentPlanAtom } from "../../../atoms/plan";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
 import { setItemDone } from "../../../core/database/repositories/planRepository";
-import { deleteWeight, recordWeight } from "../../../core/database/repositories/weightRepository";
+import {
+  deleteWeight,
+  recordWeight,
+} from "../../../core/database/repositories/weightRepository";
 import type { WeightEntry } from "../../../models/nutrition";
 
 /** Each function returns false if the write failed. */

@@ -1,6 +1,7 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useAtomValue } from "jotai";
+
 import { languageAtom } from "../../../atoms/preferences";
 import { Screen } from "../../../components/Screen";
 import { findDish } from "../../../domain/nutrition/menu";
@@ -10,7 +11,9 @@ import { DishHeader } from "../components/DishHeader";
 import { IngredientsSection } from "../components/IngredientsSection";
 import { getDishIcon } from "../dishIcon";
 
-export function DishDetailScreen({ route }: RouteProps<"DishDetail">): ReactNode {
+export function DishDetailScreen({
+  route,
+}: RouteProps<"DishDetail">): ReactNode {
   const { t } = useTranslation();
   const language = useAtomValue(languageAtom);
   const { dishId } = route.params;
@@ -20,7 +23,14 @@ export function DishDetailScreen({ route }: RouteProps<"DishDetail">): ReactNode
 
   return (
     <Screen title={t("meals.dish.title")} testID="dish-detail-screen">
-      <DishHeader icon={getDishIcon(dish)} name={dish.names[language]} description={t("meals.dish.typicalPortion")} grams={dish.typicalGrams} kcal={sumKcal(amounts)} proteinG={sumProteinG(amounts)} />
+      <DishHeader
+        icon={getDishIcon(dish)}
+        name={dish.names[language]}
+        description={t("meals.dish.typicalPortion")}
+        grams={dish.typicalGrams}
+        kcal={sumKcal(amounts)}
+        proteinG={sumProteinG(amounts)}
+      />
       <IngredientsSection amounts={amounts} />
     </Screen>
   );

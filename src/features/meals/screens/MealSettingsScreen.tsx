@@ -1,6 +1,7 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useAtomValue } from "jotai";
+
 import { NoProfilePrompt } from "../../../components/NoProfilePrompt";
 import { Screen } from "../../../components/Screen";
 import { plannedWakeTimeAtom } from "../atoms";

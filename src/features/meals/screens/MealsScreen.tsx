@@ -1,15 +1,16 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useAtomValue } from "jotai";
+import { StyleSheet, View } from "react-native";
+
+import { currentPlanAtom } from "../../../atoms/plan";
 import { profileAtom } from "../../../atoms/profile";
+import { AppButton } from "../../../components/AppButton";
+import { NoProfilePrompt } from "../../../components/NoProfilePrompt";
 import { Screen } from "../../../components/Screen";
 import { SegmentedControl } from "../../../components/SegmentedControl";
-import { NoProfilePrompt } from "../../../components/NoProfilePrompt";
-import { AppButton } from "../../../components/AppButton";
-import { useNavigation } from "@react-navigation/native";
-import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
-import { StyleSheet, View } from "react-native";
-import { currentPlanAtom } from "../../../atoms/plan";
 import { spacing } from "../../../components/theme/tokens";
 import type { TabParams } from "../../../models/routes";
 import { MenuSection } from "../components/MenuSection";
@@ -18,7 +19,10 @@ import { WeightSection } from "../components/WeightSection";
 
 const SECTIONS = ["today", "menu", "weight"] as const;
 
-export function MealsScreen({ navigation: tabNavigation, route }: BottomTabScreenProps<TabParams, "Meals">): ReactNode {
+export function MealsScreen({
+  navigation: tabNavigation,
+  route,
+}: BottomTabScreenProps<TabParams, "Meals">): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useAtomValue(profileAtom);
@@ -28,7 +32,14 @@ export function MealsScreen({ navigation: tabNavigation, route }: BottomTabScree
   function renderSection(): ReactNode {
     if (section === "menu") return <MenuSection />;
     if (!profile || !plan) return <NoProfilePrompt />;
-    return section === "today" ? <TodaySection plan={plan} profile={profile} /> : <WeightSection weightKg={profile.weightKg} idealWeightKg={plan.targets.idealWeightKg} />;
+    return section === "today" ? (
+      <TodaySection plan={plan} profile={profile} />
+    ) : (
+      <WeightSection
+        weightKg={profile.weightKg}
+        idealWeightKg={plan.targets.idealWeightKg}
+      />
+    );
   }
 
   return (
@@ -36,15 +47,26 @@ export function MealsScreen({ navigation: tabNavigation, route }: BottomTabScree
       kind="tab"
       title={t("common.tabs.Meals")}
       scrolls={false}
-      footer={section === "weight" && profile && (
-        <AppButton label={t("meals.weight.add")} icon="plus" onPress={() => navigation.navigate("WeightEditor")} testID="add-weight" />
-      )}
+      footer={
+        section === "weight" &&
+        profile && (
+          <AppButton
+            label={t("meals.weight.add")}
+            icon="plus"
+            onPress={() => navigation.navigate("WeightEditor")}
+            testID="add-weight"
+          />
+        )
+      }
       testID="meals-screen"
     >
       <View style={styles.sections}>
         <SegmentedControl
           label={t("common.tabs.Meals")}
-          options={SECTIONS.map((value) => ({ value, label: t(`meals.sections.${value}`) }))}
+          options={SECTIONS.map((value) => ({
+            value,
+            label: t(`meals.sections.${value}`),
+          }))}
           value={section}
           onChange={(value) => tabNavigation.setParams({ section: value })}
           testID="meals-section"

@@ -1,8 +1,10 @@
 import { useAtomValue } from "jotai";
+import { type ReactNode, useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+
 import { currentDateAtom } from "../../../atoms/clock";
-import { profileAtom } from "../../../atoms/profile";
 import { useFormatter } from "../../../atoms/i18n";
-import { useUnitFormatter } from "../hooks/useUnitFormatter";
+import { profileAtom } from "../../../atoms/profile";
 import { AppText } from "../../../components/AppText";
 import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
@@ -12,15 +14,17 @@ import { IconAction } from "../../../components/IconAction";
 import { ListRow } from "../../../components/ListRow";
 import { DatePickerSheet } from "../../../components/pickers/DatePickerSheet";
 import { TextField } from "../../../components/TextField";
-import { type ReactNode, useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import type { Database } from "../../../core/database/Database";
 import { findAdjacentWeight } from "../../../core/database/repositories/weightRepository";
 import { needsWeightConfirmation } from "../../../domain/nutrition/weighIn";
-import { type BodyFormError, createNumberSchema } from "../../../domain/profile/bodyForm";
+import {
+  type BodyFormError,
+  createNumberSchema,
+} from "../../../domain/profile/bodyForm";
 import { PROFILE_LIMITS } from "../../../domain/profile/limits";
 import type { RouteProps } from "../../../models/routes";
 import { useTableQuery } from "../hooks/useTableQuery";
+import { useUnitFormatter } from "../hooks/useUnitFormatter";
 import { useWeightWriter } from "../hooks/useWeightWriter";
 
 const MAX_INPUT_LENGTH = 10;
@@ -31,7 +35,10 @@ interface UnconfirmedSave {
   commit: () => void;
 }
 
-export function WeightEditorScreen({ navigation, route: { params: editedEntry } }: RouteProps<"WeightEditor">): ReactNode {
+export function WeightEditorScreen({
+  navigation,
+  route: { params: editedEntry },
+}: RouteProps<"WeightEditor">): ReactNode {
   const { t } = useTranslation();
   const { formatDateWithYear } = useFormatter();
   const formatUnit = useUnitFormatter();
@@ -45,8 +52,15 @@ export function WeightEditorScreen({ navigation, route: { params: editedEntry } 
   const [date, setDate] = useState(initialDate);
   const [error, setError] = useState<BodyFormError | null>(null);
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
-  const [unconfirmedSave, setUnconfirmedSave] = useState<UnconfirmedSave | null>(null);
-  const adjacentEntry = useTableQuery("weight_entries", useCallback((database: Database) => findAdjacentWeight(database, date, editedDate), [date, editedDate]));
+  const [unconfirmedSave, setUnconfirmedSave] =
+    useState<UnconfirmedSave | null>(null);
+  const adjacentEntry = useTableQuery(
+    "weight_entries",
+    useCallback(
+      (database: Database) => findAdjacentWeight(database, date, editedDate),
+      [date, editedDate],
+    ),
+  );
   const hasChanges = text !== initialText || date !== initialDate;
 
   function changeText(nextText: string): void {
@@ -76,7 +90,17 @@ export function WeightEditorScreen({ navigation, route: { params: editedEntry } 
   return (
     <EditorScreen
       title={t(editedEntry ? "meals.weight.edit" : "meals.weight.add")}
-      actions={editedEntry && !hasChanges && <IconAction icon="trash-can-outline" label={t("common.delete")} onPress={() => deleteEntry(editedEntry) && navigation.goBack()} testID="delete-weight" />}
+      actions={
+        editedEntry &&
+        !hasChanges && (
+          <IconAction
+            icon="trash-can-outline"
+            label={t("common.delete")}
+            onPress={() => deleteEntry(editedEntry) && navigation.goBack()}
+            testID="delete-weight"
+          />
+        )
+      }
       hasChanges={hasChanges}
       onSave={submitEntry}
       testID="weight-editor-screen"
@@ -90,24 +114,57 @@ export function WeightEditorScreen({ navigation, route: { params: editedEntry } 
           inputMode="decimal"
           autoFocus={!editedEntry}
           maxLength={MAX_INPUT_LENGTH}
-          errorMessage={error && t(`profile.errors.${error}`, PROFILE_LIMITS.weightKg)}
+          errorMessage={
+            error && t(`profile.errors.${error}`, PROFILE_LIMITS.weightKg)
+          }
           testID="weigh-in-input"
         />
-        <AppText variant="bodySmall" isMuted>{t("meals.weight.tip")}</AppText>
+        <AppText variant="bodySmall" isMuted>
+          {t("meals.weight.tip")}
+        </AppText>
       </Card>
       <Card isList>
-        <ListRow icon="calendar-outline" title={t("meals.weight.date")} description={date === currentDate ? t("common.date.today") : formatDateWithYear(date)} onPress={() => setIsDatePickerOpen(true)} testID="weigh-in-date" />
+        <ListRow
+          icon="calendar-outline"
+          title={t("meals.weight.date")}
+          description={
+            date === currentDate
+              ? t("common.date.today")
+              : formatDateWithYear(date)
+          }
+          onPress={() => setIsDatePickerOpen(true)}
+          testID="weigh-in-date"
+        />
       </Card>
       {adjacentEntry?.date === date && (
-        <Callout severity="info" icon="information-outline" message={t("meals.weight.replaces", { weight: formatUnit(adjacentEntry.weightKg, "kg") })} />
+        <Callout
+          severity="info"
+          icon="information-outline"
+          message={t("meals.weight.replaces", {
+            weight: formatUnit(adjacentEntry.weightKg, "kg"),
+          })}
+        />
       )}
       {isDatePickerOpen && (
-        <DatePickerSheet title={t("meals.weight.date")} initialDate={date} allowedRange={{ startDate: profile?.birthDate ?? initialDate, endDate: currentDate }} onConfirm={setDate} onClose={() => setIsDatePickerOpen(false)} />
+        <DatePickerSheet
+          title={t("meals.weight.date")}
+          initialDate={date}
+          allowedRange={{
+            startDate: profile?.birthDate ?? initialDate,
+            endDate: currentDate,
+          }}
+          onConfirm={setDate}
+          onClose={() => setIsDatePickerOpen(false)}
+        />
       )}
       {unconfirmedSave && (
         <ConfirmSheet
-          title={t("meals.weight.confirmTitle", { weight: formatUnit(unconfirmedSave.weightKg, "kg") })}
-          message={t("meals.weight.confirmMessage", { previous: formatUnit(unconfirmedSave.previousKg, "kg") })}
+          title={t("meals.weight.confirmTitle", {
+            weight: formatUnit(unconfirmedSave.weightKg, "kg"),
+          })}
+          message={t("meals.weight.confirmMessage", {
+            previous: formatUnit(unconfirmedSave.previousKg, "kg"),
+          })}
           confirmLabel={t("meals.weight.confirm")}
           cancelLabel={t("meals.weight.correct")}
           onConfirm={unconfirmedSave.commit}
