@@ -17,5 +17,13 @@ export function createProfileArbitrary(ageRange: { min: number; max: number }) {
 
 /** 18–80 years, 148–198 cm and BMI 18–40. */
 export const typicalAdultArbitrary = fc
-  .tuple(createProfileArbitrary({ min: 18, max: 80 }), fc.integer({ min: 148, max: 198 }), fc.integer({ min: 18, max: 40 }))
-  .map(([profile, heightCm, bmi]) => ({ ...profile, heightCm, weightKg: Math.round(bmi * (heightCm / 100) ** 2) }));
+  .tuple(
+    createProfileArbitrary({ min: 18, max: 80 }),
+    fc.integer({ min: 148, max: 198 }),
+    fc.integer({ min: 18, max: 40 }),
+  )
+  .map(([profile, heightCm, bmi]) => ({
+    ...profile,
+    heightCm,
+    weightKg: Math.round(bmi * (heightCm / 100) ** 2),
+  }));

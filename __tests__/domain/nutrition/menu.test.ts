@@ -1,6 +1,14 @@
 import ingredients from "../../../src/domain/nutrition/data/ingredients.json";
-import { listMainDishes, listSwapDishes } from "../../../src/domain/nutrition/mainDishes";
-import { DISHES, findDish, MAIN_DISHES, SIDE_DISHES } from "../../../src/domain/nutrition/menu";
+import {
+  listMainDishes,
+  listSwapDishes,
+} from "../../../src/domain/nutrition/mainDishes";
+import {
+  DISHES,
+  findDish,
+  MAIN_DISHES,
+  SIDE_DISHES,
+} from "../../../src/domain/nutrition/menu";
 import { FOOD_SLOTS, FOOD_TAGS } from "../../../src/models/nutrition";
 
 test("there are at least 120 main dishes", () => {
@@ -26,19 +34,38 @@ test.each([
   ["tags", Object.values(ingredients).flatMap(({ tags }) => tags), FOOD_TAGS],
   ["slots", DISHES.flatMap((dish) => dish.slots), FOOD_SLOTS],
   ["day parities", MAIN_DISHES.map((dish) => dish.dayParity), [0, 1]],
-  ["side kinds", SIDE_DISHES.map((dish) => dish.kind), ["salad", "soup", "dairy", "fruit", "driedFruit", "starch", "nuts", "protein"]],
+  [
+    "side kinds",
+    SIDE_DISHES.map((dish) => dish.kind),
+    [
+      "salad",
+      "soup",
+      "dairy",
+      "fruit",
+      "driedFruit",
+      "starch",
+      "nuts",
+      "protein",
+    ],
+  ],
 ])("the data uses exactly the declared %s", (_name, actual, expected) => {
   expect(new Set(actual)).toEqual(new Set(expected));
 });
 
 test("each cap lies between the typical portion and 600 g", () => {
-  const invalidDishes = DISHES.filter(({ maxGrams, typicalGrams }) => maxGrams < typicalGrams || maxGrams > 600);
+  const invalidDishes = DISHES.filter(
+    ({ maxGrams, typicalGrams }) => maxGrams < typicalGrams || maxGrams > 600,
+  );
   expect(invalidDishes).toEqual([]);
 });
 
 test("nutrients are the weighted mean of the ingredients", () => {
   // 170 g of yogurt (63 kcal, 5.25 g per 100 g) and 40 g of dates (282, 2.45).
-  expect(findDish("dates-yogurt")).toMatchObject({ typicalGrams: 210, kcalPer100g: expect.closeTo(104.71), proteinPer100g: expect.closeTo(4.72) });
+  expect(findDish("dates-yogurt")).toMatchObject({
+    typicalGrams: 210,
+    kcalPer100g: expect.closeTo(104.71),
+    proteinPer100g: expect.closeTo(4.72),
+  });
 });
 
 test.each([
@@ -50,16 +77,26 @@ test.each([
   expect(findDish(dishId)).toMatchObject({ tags, isVegetarian });
 });
 
-test.each(FOOD_SLOTS)("%s has dishes of both parities under the strictest diet", (slot) => {
-  const dishes = listMainDishes(slot, { ageYears: 4, excludedTags: FOOD_TAGS });
-  expect(new Set(dishes.map((dish) => dish.dayParity))).toEqual(new Set([0, 1]));
-});
+test.each(FOOD_SLOTS)(
+  "%s has dishes of both parities under the strictest diet",
+  (slot) => {
+    const dishes = listMainDishes(slot, {
+      ageYears: 4,
+      excludedTags: FOOD_TAGS,
+    });
+    expect(new Set(dishes.map((dish) => dish.dayParity))).toEqual(
+      new Set([0, 1]),
+    );
+  },
+);
 
 test.each([
   ["dinner", "chicken-kabsa", "masoub"],
   ["shake", "dates-laban", "chicken-kabsa"],
 ])("%s can be swapped for %s but not for %s", (slot, includedId, omittedId) => {
-  const dishIds = listSwapDishes(slot, { ageYears: 30, excludedTags: [] }).map((dish) => dish.id);
+  const dishIds = listSwapDishes(slot, { ageYears: 30, excludedTags: [] }).map(
+    (dish) => dish.id,
+  );
   expect(dishIds).toContain(includedId);
   expect(dishIds).not.toContain(omittedId);
 });

@@ -1,7 +1,8 @@
 import { DISHES } from "../../../src/domain/nutrition/menu";
 import { createDishSearch } from "../../../src/domain/nutrition/searchDishes";
 
-const searchIds = (query, language = "en") => createDishSearch(DISHES, language)(query).map((dish) => dish.id);
+const searchIds = (query, language = "en") =>
+  createDishSearch(DISHES, language)(query).map((dish) => dish.id);
 
 test.each([
   ["case and word order", " KABSA chicken ", "chicken-kabsa"],

@@ -1,7 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
 import { saveMealChoice } from "../../../src/core/database/repositories/planRepository";
-import { enterText, launchApp, openRoute, openTab, pressTestId } from "../../../test/launchApp";
+import {
+  enterText,
+  launchApp,
+  openRoute,
+  openTab,
+  pressTestId,
+} from "../../../test/launchApp";
 
 const DATE = "2027-01-11";
 
@@ -24,10 +30,15 @@ describe("the menu", () => {
     await enterText("dish-search", "فته");
     await pressTestId("dish-row-chickpea-fatteh");
 
-    expect(screen.getByTestId("ingredients-chickpea-fatteh")).toHaveTextContent(/حمص مسلوق170 غ.*نباتي.*السمسم/);
+    expect(screen.getByTestId("ingredients-chickpea-fatteh")).toHaveTextContent(
+      /حمص مسلوق170 غ.*نباتي.*السمسم/,
+    );
   });
 
-  test.each([["suhoor", "yemeni-lentils"], ["sides", "lentil-soup"]])("the %s filter narrows a search", async (filter, dishId) => {
+  test.each([
+    ["suhoor", "yemeni-lentils"],
+    ["sides", "lentil-soup"],
+  ])("the %s filter narrows a search", async (filter, dishId) => {
     await launchMenu();
     await enterText("dish-search", "lentil");
     expect(screen.getByTestId("dish-row-lentil-bolognese")).toBeOnTheScreen();
@@ -59,7 +70,9 @@ describe("a planned meal", () => {
 
     await swapSnack();
 
-    expect(screen.getByTestId("ingredients-dates-laban")).toHaveTextContent(/375 gLow-fat laban323 gDates, pitted52 g/);
+    expect(screen.getByTestId("ingredients-dates-laban")).toHaveTextContent(
+      /375 gLow-fat laban323 gDates, pitted52 g/,
+    );
   });
 
   test("a swap can be undone", async () => {
@@ -68,12 +81,24 @@ describe("a planned meal", () => {
 
     await pressTestId("notice-action");
 
-    expect(screen.getByTestId("dish-header")).not.toHaveTextContent(/Dates and laban/);
+    expect(screen.getByTestId("dish-header")).not.toHaveTextContent(
+      /Dates and laban/,
+    );
   });
 
   test("a restaurant dish shows its figures until the suggestion is restored", async () => {
-    await launchSnack({ seed: (database) => saveMealChoice(database, DATE, "snack", { kind: "restaurant", name: "Kunafa", kcal: 410, proteinG: 9 }) });
-    expect(screen.getByTestId("dish-header")).toHaveTextContent(/Kunafa.*410 kcal.*9 g/);
+    await launchSnack({
+      seed: (database) =>
+        saveMealChoice(database, DATE, "snack", {
+          kind: "restaurant",
+          name: "Kunafa",
+          kcal: 410,
+          proteinG: 9,
+        }),
+    });
+    expect(screen.getByTestId("dish-header")).toHaveTextContent(
+      /Kunafa.*410 kcal.*9 g/,
+    );
 
     await pressTestId("swap-dish");
     await pressTestId("restore-dish");

@@ -3,7 +3,13 @@ import { screen } from "@testing-library/react-native";
 import { currentPlanAtom } from "../../../src/atoms/plan";
 import { findDish } from "../../../src/domain/nutrition/menu";
 import { toLocalTime } from "../../../src/domain/time/localTime";
-import { enterText, launchApp, openTab, pickTime, pressTestId } from "../../../test/launchApp";
+import {
+  enterText,
+  launchApp,
+  openTab,
+  pickTime,
+  pressTestId,
+} from "../../../test/launchApp";
 
 let store;
 
@@ -19,7 +25,10 @@ function getItemTime(itemId) {
 }
 
 function countMeatDishes() {
-  return store.get(currentPlanAtom).items.flatMap((item) => item.serving?.portions ?? []).filter(({ dishId }) => !findDish(dishId).isVegetarian).length;
+  return store
+    .get(currentPlanAtom)
+    .items.flatMap((item) => item.serving?.portions ?? [])
+    .filter(({ dishId }) => !findDish(dishId).isVegetarian).length;
 }
 
 test("the vegetarian switch removes meat from the plan", async () => {
@@ -39,7 +48,9 @@ test("an excluded allergen is hidden from the menu", async () => {
   await enterText("dish-search", "shrimp");
 
   expect(screen.getByTestId("no-dishes")).toBeOnTheScreen();
-  expect(screen.getByText("Dishes with foods you exclude are hidden.")).toBeOnTheScreen();
+  expect(
+    screen.getByText("Dishes with foods you exclude are hidden."),
+  ).toBeOnTheScreen();
 });
 
 test("a meal time moves the planned meal until it is reset", async () => {

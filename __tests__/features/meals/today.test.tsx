@@ -11,7 +11,14 @@ import { addWater } from "../../../src/core/database/repositories/waterRepositor
 import { FOOD_TAGS } from "../../../src/models/nutrition";
 import { launchApp, openTab, pressTestId } from "../../../test/launchApp";
 
-const SMALL_WOMAN = { ...SAMPLE_PROFILE, sex: "f", heightCm: 152, weightKg: 74, activity: 1.2, goal: "lose" };
+const SMALL_WOMAN = {
+  ...SAMPLE_PROFILE,
+  sex: "f",
+  heightCm: 152,
+  weightKg: 74,
+  activity: 1.2,
+  goal: "lose",
+};
 
 async function launchMeals(setup) {
   const app = await launchApp(setup);
@@ -19,7 +26,8 @@ async function launchMeals(setup) {
   return app;
 }
 
-const getMealsText = (text) => within(screen.getByTestId("meals-screen")).getByText(text);
+const getMealsText = (text) =>
+  within(screen.getByTestId("meals-screen")).getByText(text);
 
 test("acceptance 7: the reference profile shows its calories, protein, water and ideal weight", async () => {
   await launchMeals();
@@ -35,16 +43,22 @@ test("the explanation uses the user's own figures", async () => {
 
   await pressTestId("explain-targets");
 
-  expect(screen.getByTestId("targets-sheet")).toHaveTextContent(/1,780 kcal.*1\.55/);
+  expect(screen.getByTestId("targets-sheet")).toHaveTextContent(
+    /1,780 kcal.*1\.55/,
+  );
 });
 
 test("ticking a meal adds it to the progress", async () => {
   const { store } = await launchMeals();
-  const { serving } = store.get(currentPlanAtom).items.find(({ id }) => id === "breakfast");
+  const { serving } = store
+    .get(currentPlanAtom)
+    .items.find(({ id }) => id === "breakfast");
 
   await pressTestId("meal-done-breakfast");
 
-  expect(screen.getByTestId("eaten-kcal")).toHaveTextContent(String(serving.kcal));
+  expect(screen.getByTestId("eaten-kcal")).toHaveTextContent(
+    String(serving.kcal),
+  );
   expect(getMealsText(`${serving.proteinG} / 128 g`)).toBeOnTheScreen();
 });
 
@@ -61,7 +75,10 @@ describe("water", () => {
   });
 
   test("the total resets at the next wake, not at midnight", async () => {
-    const app = await launchMeals({ time: "2027-01-15T07:29", seed: (database) => addWater(database, "2027-01-14", 2000) });
+    const app = await launchMeals({
+      time: "2027-01-15T07:29",
+      seed: (database) => addWater(database, "2027-01-14", 2000),
+    });
     expect(getMealsText("2.0 / 2.8 L")).toBeOnTheScreen();
 
     await app.advanceTo("2027-01-15T07:31");
@@ -71,10 +88,19 @@ describe("water", () => {
 });
 
 test("a minor is told why there is no deficit, and sees no ideal weight", async () => {
-  await launchMeals({ seed: (database) => saveProfile(database, { ...SAMPLE_PROFILE, birthDate: "2011-01-01", goal: "lose" }) });
+  await launchMeals({
+    seed: (database) =>
+      saveProfile(database, {
+        ...SAMPLE_PROFILE,
+        birthDate: "2011-01-01",
+        goal: "lose",
+      }),
+  });
 
   expect(screen.getByTestId("limit-notice")).toHaveTextContent(/under 18/);
-  expect(screen.getByTestId("weight-summary")).toHaveTextContent(/80\.0 kgWeigh-in reminder is off/);
+  expect(screen.getByTestId("weight-summary")).toHaveTextContent(
+    /80\.0 kgWeigh-in reminder is off/,
+  );
 });
 
 test("the calorie floor is explained with its figure", async () => {
@@ -92,11 +118,15 @@ test("a protein target that the allowed dishes cannot reach shows the shortfall"
     },
   });
 
-  expect(screen.getByTestId("protein-shortfall")).toHaveTextContent(/\d+ g short/);
+  expect(screen.getByTestId("protein-shortfall")).toHaveTextContent(
+    /\d+ g short/,
+  );
 });
 
 test("a dropped meal is named with its calories", async () => {
-  await launchMeals({ seed: (database) => addLateness(database, "2027-01-11", 120) });
+  await launchMeals({
+    seed: (database) => addLateness(database, "2027-01-11", 120),
+  });
 
   expect(getMealsText(/Dinner didn’t fit today.*8\d\d kcal/)).toBeOnTheScreen();
 });
@@ -108,7 +138,7 @@ test("Suhoor counts toward the date of its fast", async () => {
 
   await app.advanceTo("2027-02-12T07:31");
 
-  expect(screen.getByTestId("eaten-kcal")).toHaveTextContent(/^9\d\d$/);
+  expect(screen.getByTestId("eaten-kcal")).toHaveTextContent(/^1,2\d\d$/);
   expect(screen.getByTestId("meal-done-suhoor-2027-02-12")).toBeChecked();
 });
 

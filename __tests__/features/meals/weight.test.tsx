@@ -2,8 +2,18 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { seedMeals } from "../../../dev/sampleData/seedMeals";
 import { currentPlanAtom } from "../../../src/atoms/plan";
-import { listLatestWeights, recordWeight } from "../../../src/core/database/repositories/weightRepository";
-import { enterText, flushUpdates, launchApp, openTab, pressTestId, selectPickerValue } from "../../../test/launchApp";
+import {
+  listLatestWeights,
+  recordWeight,
+} from "../../../src/core/database/repositories/weightRepository";
+import {
+  enterText,
+  flushUpdates,
+  launchApp,
+  openTab,
+  pressTestId,
+  selectPickerValue,
+} from "../../../test/launchApp";
 
 function seedEntries(database) {
   recordWeight(database, "2026-03-06", 78);
@@ -30,17 +40,26 @@ async function pickDay(day) {
   await pressTestId("picker-done");
 }
 
-test.each(["78.5", "٧٨٫٥", " 78,5 "])("a weigh-in typed as %p updates the weight and targets", async (text) => {
-  const { store } = await launchWeight();
+test.each(["78.5", "٧٨٫٥", " 78,5 "])(
+  "a weigh-in typed as %p updates the weight and targets",
+  async (text) => {
+    const { store } = await launchWeight();
 
-  await submitWeight(text);
+    await submitWeight(text);
 
-  expect(screen.getByTestId("current-weight")).toHaveTextContent("78.5 kg");
-  expect(screen.getByTestId("weight-row-2027-01-11")).toHaveTextContent(/−1\.5/);
-  expect(store.get(currentPlanAtom).targets.proteinG).toBe(126);
-});
+    expect(screen.getByTestId("current-weight")).toHaveTextContent("78.5 kg");
+    expect(screen.getByTestId("weight-row-2027-01-11")).toHaveTextContent(
+      /−1\.5/,
+    );
+    expect(store.get(currentPlanAtom).targets.proteinG).toBe(126);
+  },
+);
 
-test.each([["", /Enter a number/], ["heavy", /digits only/], ["800", /12 to 300/]])("%p is refused with its cause", async (text, message) => {
+test.each([
+  ["", /Enter a number/],
+  ["heavy", /digits only/],
+  ["800", /12 to 300/],
+])("%p is refused with its cause", async (text, message) => {
   await launchWeight();
 
   await submitWeight(text);
@@ -49,7 +68,10 @@ test.each([["", /Enter a number/], ["heavy", /digits only/], ["800", /12 to 300/
   expect(screen.getByTestId("weigh-in-input")).toHaveDisplayValue(text);
 });
 
-test.each([["confirm-button", 88], ["cancel-button", 80]])("after a jump over 5 kg, %s leaves %d kg", async (testId, expectedKg) => {
+test.each([
+  ["confirm-button", 88],
+  ["cancel-button", 80],
+])("after a jump over 5 kg, %s leaves %d kg", async (testId, expectedKg) => {
   const { database } = await launchWeight();
   await submitWeight("88");
 
@@ -103,10 +125,16 @@ test("a weigh-in completes the day's reminder", async () => {
 
   await submitWeight("79.6");
 
-  expect(store.get(currentPlanAtom).items).toContainEqual(expect.objectContaining({ type: "weighIn", isDone: true }));
+  expect(store.get(currentPlanAtom).items).toContainEqual(
+    expect.objectContaining({ type: "weighIn", isDone: true }),
+  );
 });
 
-test.each([["month", /once this period has two weigh-ins/], ["quarter", /Down 1\.2 kg since 6 November/], ["year", /Up 2\.0 kg since 6 March 2026/]])("the trend over a %s has a text summary", async (period, summary) => {
+test.each([
+  ["month", /once this period has two weigh-ins/],
+  ["quarter", /Down 1\.2 kg since 6 November/],
+  ["year", /Up 2\.0 kg since 6 March 2026/],
+])("the trend over a %s has a text summary", async (period, summary) => {
   await launchWeight();
 
   await pressTestId(`weight-period-${period}`);
@@ -121,8 +149,12 @@ test("an empty history says what to do", async () => {
 });
 
 test("ten years of history load one page at a time", async () => {
-  await launchWeight({ seed: (database) => seedMeals(database, { startDate: "2017-01-11", endDate: "2027-01-11" }) });
-  const getList = () => screen.UNSAFE_getAllByProps({ testID: "weight-history" })[0];
+  await launchWeight({
+    seed: (database) =>
+      seedMeals(database, { startDate: "2017-01-11", endDate: "2027-01-11" }),
+  });
+  const getList = () =>
+    screen.UNSAFE_getAllByProps({ testID: "weight-history" })[0];
   const initialRowCount = getList().props.data.length;
 
   fireEvent(getList(), "endReached");

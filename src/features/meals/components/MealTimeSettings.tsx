@@ -1,5 +1,3 @@
-import { TimeText } from "../../../components/TimeText";
-import { useAppTheme } from "../../../components/theme/themes";
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,6 +11,8 @@ import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
 import { ICON_BY_SLOT } from "../../../components/plan/planItemStyle";
 import { SectionHeader } from "../../../components/SectionHeader";
+import { useAppTheme } from "../../../components/theme/themes";
+import { TimeText } from "../../../components/TimeText";
 import { MEAL_SETTINGS } from "../../../core/database/repositories/mealSettings";
 import { updateSettings } from "../../../core/database/repositories/settingsRepository";
 import { calculateMealTime } from "../../../domain/nutrition/mealOffsets";
@@ -89,7 +89,11 @@ export function MealTimeSettings({
                   })
             }
             trailing={
-              <TimeText time={calculateMealTime(wakeTime, offsetMinBySlot[slot])} variant="titleLarge" color={colors.primary} />
+              <TimeText
+                time={calculateMealTime(wakeTime, offsetMinBySlot[slot])}
+                variant="titleLarge"
+                color={colors.primary}
+              />
             }
             onPress={() => setEditedSlot(slot)}
             testID={`meal-time-${slot}`}

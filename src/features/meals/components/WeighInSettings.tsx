@@ -55,7 +55,13 @@ export function WeighInSettings({
               testID="weigh-in-on-waking"
             />
             {weighInTime !== null && (
-              <TimeRow icon="clock-outline" title={t("meals.settings.reminderTime")} time={weighInTime} onChange={(time) => updateSettings({ weighInTime: time })} testID="weigh-in-time" />
+              <TimeRow
+                icon="clock-outline"
+                title={t("meals.settings.reminderTime")}
+                time={weighInTime}
+                onChange={(time) => updateSettings({ weighInTime: time })}
+                testID="weigh-in-time"
+              />
             )}
           </Card>
         </>

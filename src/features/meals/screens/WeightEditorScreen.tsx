@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,16 +13,21 @@ import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { EditorScreen } from "../../../components/EditorScreen";
 import { IconAction } from "../../../components/IconAction";
 import { ListRow } from "../../../components/ListRow";
+import { NoProfilePrompt } from "../../../components/NoProfilePrompt";
 import { DatePickerSheet } from "../../../components/pickers/DatePickerSheet";
+import { Screen } from "../../../components/Screen";
 import { TextField } from "../../../components/TextField";
 import type { Database } from "../../../core/database/Database";
 import { findAdjacentWeight } from "../../../core/database/repositories/weightRepository";
 import { needsWeightConfirmation } from "../../../domain/nutrition/weighIn";
 import {
   type BodyFormError,
-  createNumberSchema,
+  createBodyFormSchema,
+  toBodyForm,
 } from "../../../domain/profile/bodyForm";
 import { PROFILE_LIMITS } from "../../../domain/profile/limits";
+import type { WeightEntry } from "../../../models/nutrition";
+import type { Profile } from "../../../models/profile";
 import type { RouteProps } from "../../../models/routes";
 import { useTableQuery } from "../hooks/useTableQuery";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
@@ -35,15 +41,35 @@ interface UnconfirmedSave {
   commit: () => void;
 }
 
+interface WeightFormProps {
+  profile: Profile;
+  editedEntry: WeightEntry | undefined;
+}
+
 export function WeightEditorScreen({
-  navigation,
-  route: { params: editedEntry },
+  route,
 }: RouteProps<"WeightEditor">): ReactNode {
+  const { t } = useTranslation();
+  const profile = useAtomValue(profileAtom);
+  if (profile)
+    return <WeightForm profile={profile} editedEntry={route.params} />;
+  return (
+    <Screen
+      kind="editor"
+      title={t("meals.weight.add")}
+      testID="weight-editor-screen"
+    >
+      <NoProfilePrompt />
+    </Screen>
+  );
+}
+
+function WeightForm({ profile, editedEntry }: WeightFormProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateWithYear } = useFormatter();
   const formatUnit = useUnitFormatter();
   const currentDate = useAtomValue(currentDateAtom);
-  const profile = useAtomValue(profileAtom);
+  const navigation = useNavigation();
   const { saveEntry, deleteEntry } = useWeightWriter();
   const editedDate = editedEntry?.date ?? null;
   const initialText = editedEntry ? String(editedEntry.weightKg) : "";
@@ -69,13 +95,17 @@ export function WeightEditorScreen({
   }
 
   function submitEntry(close: () => void): void {
-    const result = createNumberSchema(PROFILE_LIMITS.weightKg).safeParse(text);
+    // A weigh-in changes the profile, so the profile's schema validates it.
+    const result = createBodyFormSchema(currentDate).safeParse({
+      ...toBodyForm(profile),
+      weightKg: text,
+    });
     if (!result.success) {
       setError(result.error.issues[0].message as BodyFormError);
       return;
     }
-    const weightKg = result.data;
-    const previousKg = (adjacentEntry ?? profile)?.weightKg ?? weightKg;
+    const { weightKg } = result.data;
+    const previousKg = (adjacentEntry ?? profile).weightKg;
     const commit = (): void => {
       setUnconfirmedSave(null);
       if (saveEntry({ date, weightKg }, editedEntry)) close();
@@ -150,7 +180,7 @@ export function WeightEditorScreen({
           title={t("meals.weight.date")}
           initialDate={date}
           allowedRange={{
-            startDate: profile?.birthDate ?? initialDate,
+            startDate: profile.birthDate,
             endDate: currentDate,
           }}
           onConfirm={setDate}
