@@ -1,11 +1,15 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { SAMPLE_PROFILE } from "../../../dev/sampleData/sampleUser";
+import {
+  OFFICE_SCHEDULE,
+  SAMPLE_PROFILE,
+} from "../../../dev/sampleData/sampleUser";
 import { seedPrayer } from "../../../dev/sampleData/seedPrayer";
 import { currentPlanAtom } from "../../../src/atoms/plan";
 import { MEAL_SETTINGS } from "../../../src/core/database/repositories/mealSettings";
 import { addLateness } from "../../../src/core/database/repositories/planRepository";
 import { saveProfile } from "../../../src/core/database/repositories/profileRepository";
+import { saveSchedule } from "../../../src/core/database/repositories/scheduleRepository";
 import { updateSettings } from "../../../src/core/database/repositories/settingsRepository";
 import { addWater } from "../../../src/core/database/repositories/waterRepository";
 import { FOOD_TAGS } from "../../../src/models/nutrition";
@@ -123,12 +127,26 @@ test("a protein target that the allowed dishes cannot reach shows the shortfall"
   );
 });
 
-test("a dropped meal is named with its calories", async () => {
+test("a dropped meal is named with its calories and reason", async () => {
   await launchMeals({
     seed: (database) => addLateness(database, "2027-01-11", 120),
   });
 
-  expect(getMealsText(/Dinner didn’t fit today.*8\d\d kcal/)).toBeOnTheScreen();
+  expect(getMealsText(/Dinner skipped · 8\d\d kcal/)).toBeOnTheScreen();
+  expect(getMealsText(/too close to bedtime/)).toBeOnTheScreen();
+});
+
+test("the day into a night shift shows targets for its waking hours", async () => {
+  const shifts = [
+    { ...OFFICE_SCHEDULE.shifts[0], startTime: "22:00", endTime: "06:00" },
+  ];
+  await launchMeals({
+    time: "2027-01-10T12:00",
+    seed: (database) => saveSchedule(database, { ...OFFICE_SCHEDULE, shifts }),
+  });
+
+  expect(screen.getByTestId("scaled-targets")).toBeOnTheScreen();
+  expect(getMealsText(/of 3,\d{3} kcal/)).toBeOnTheScreen();
 });
 
 test("Suhoor counts toward the date of its fast", async () => {

@@ -142,6 +142,15 @@ test.each([
   expect(screen.getByTestId("weight-trend")).toHaveTextContent(summary);
 });
 
+test("the reminder link opens only the weigh-in settings", async () => {
+  await launchWeight();
+
+  await pressTestId("weigh-in-settings");
+
+  expect(screen.getByTestId("weigh-in-switch")).toBeChecked();
+  expect(screen.queryByTestId("vegetarian-switch")).toBeNull();
+});
+
 test("an empty history says what to do", async () => {
   await launchWeight({ seed: undefined });
 

@@ -93,7 +93,7 @@ function suggestMeals(
   requests: ServingRequest[],
   proteinGoalG: number,
 ): Meal[] {
-  function buildMeals(listRotation: typeof listVariedDishes): Meal[] {
+  function buildMeals(listRotation: (slot: FoodSlot) => Dish[]): Meal[] {
     const meals = requests.map((request, index) => {
       const { slot } = request;
       const earlierCount = requests
@@ -103,19 +103,23 @@ function suggestMeals(
       return createMeal(
         day,
         request,
-        getRotationItem(listRotation(day, slot), rotationIndex, slot),
+        getRotationItem(listRotation(slot), rotationIndex, slot),
       );
     });
     return addProteinSides(day, meals, proteinGoalG, 0);
   }
+  const buildDenseMeals = (rotationLength: number): Meal[] =>
+    buildMeals((slot) => listDensestDishes(day, slot).slice(0, rotationLength));
   const meetsMinimum = (meals: Meal[]): boolean =>
     sumServings(meals).proteinG >= proteinGoalG * MIN_PROTEIN_RATIO;
 
-  const variedMeals = buildMeals(listVariedDishes);
+  const variedMeals = buildMeals((slot) => listVariedDishes(day, slot));
   if (meetsMinimum(variedMeals)) return variedMeals;
-  // Variety is given up only if that removes the shortfall.
-  const densestMeals = buildMeals(listDensestDishes);
-  return meetsMinimum(densestMeals) ? densestMeals : variedMeals;
+  const denseMeals = buildDenseMeals(2);
+  if (meetsMinimum(denseMeals)) return denseMeals;
+  // The last variety is given up only if that removes the shortfall.
+  const densestMeals = buildDenseMeals(1);
+  return meetsMinimum(densestMeals) ? densestMeals : denseMeals;
 }
 
 /** Null without a choice, or if the chosen dish is unknown or no longer allowed. */

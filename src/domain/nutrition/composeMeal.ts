@@ -32,7 +32,7 @@ const SIDE_KINDS_BY_SLOT: Record<FoodSlot, SideKind[]> = {
   snack: ["fruit", "nuts", "dairy", "driedFruit"],
   preWorkout: ["fruit", "driedFruit", "nuts"],
   shake: [],
-  suhoor: ["dairy", "fruit", "nuts", "starch", "driedFruit"],
+  suhoor: ["dairy", "starch", "fruit", "nuts", "driedFruit"],
   iftar: ["soup", "salad", "starch", "nuts", "dairy", "driedFruit", "fruit"],
 };
 

@@ -59,11 +59,11 @@ export function listVariedDishes(day: MenuDay, slot: FoodSlot): MainDish[] {
   );
 }
 
-/** A rotation of only the dish with the most protein per kcal. */
+/** The dishes that can be suggested on `day`, most protein per kcal first. */
 export function listDensestDishes(day: MenuDay, slot: FoodSlot): MainDish[] {
-  return listDishesOfDay(day, slot)
-    .sort((first, second) => second.proteinDensity - first.proteinDensity)
-    .slice(0, 1);
+  return listDishesOfDay(day, slot).sort(
+    (first, second) => second.proteinDensity - first.proteinDensity,
+  );
 }
 
 function listDishesOfDay(day: MenuDay, slot: FoodSlot): MainDish[] {

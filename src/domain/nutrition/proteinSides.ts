@@ -1,4 +1,4 @@
-import type { Serving } from "../../models/nutrition";
+import type { Dish, Serving } from "../../models/nutrition";
 import { composeMeal, type MealDraft } from "./composeMeal";
 import { getRotationItem, type MenuDay } from "./menuDay";
 import {
@@ -8,7 +8,7 @@ import {
   sumKcal,
 } from "./portions";
 import { sumServings } from "./servingTotals";
-import { listSideDishes } from "./sideDishes";
+import { hasCommonTag, listSideDishes } from "./sideDishes";
 
 export interface Meal {
   /** Null for a restaurant dish, which cannot be adjusted. */
@@ -69,7 +69,8 @@ function applyStrategy(
         draft,
         goalG - sumMealProteinG(meals),
       ).filter(
-        ({ dish }) => strategy === "densest" || !isDishServed(meals, dish.id),
+        ({ dish }) =>
+          strategy === "densest" || addsVariety(dish, draft.mainDish, meals),
       );
       if (options.length === 0) continue;
       const side =
@@ -122,9 +123,11 @@ function listSideOptions(
     });
 }
 
-function isDishServed(meals: Meal[], dishId: string): boolean {
-  return meals.some(({ serving }) =>
-    serving.portions.some((portion) => portion.dishId === dishId),
+/** False for a side already served that day, or for e.g. yogurt beside porridge. */
+function addsVariety(side: Dish, mainDish: Dish, meals: Meal[]): boolean {
+  if (side.isVegetarian && hasCommonTag(side, mainDish)) return false;
+  return meals.every(({ serving }) =>
+    serving.portions.every(({ dishId }) => dishId !== side.id),
   );
 }
 

@@ -5,7 +5,8 @@ import { listIngredients } from "./menu";
 
 /**
  * Indexes `dishes` in both languages. The returned function lists the matches
- * by name, then those by ingredient, each in the alphabetical order of `language`.
+ * by name, then those by ingredient, each with main dishes before sides and
+ * in the alphabetical order of `language`.
  */
 export function createDishSearch(
   dishes: Dish[],
@@ -18,7 +19,7 @@ export function createDishSearch(
       );
       return {
         dish,
-        sortKey: normalizeSearchText(dish.names[language]),
+        sortKey: `${"kind" in dish ? "side" : "main"} ${normalizeSearchText(dish.names[language])}`,
         nameText: joinNames([dish.names]),
         fullText: joinNames([dish.names, ...ingredientNames]),
       };

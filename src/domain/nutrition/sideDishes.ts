@@ -22,16 +22,19 @@ export function listSideDishes(
   );
 }
 
+export function hasCommonTag(first: Dish, second: Dish): boolean {
+  return first.tags.some((tag) => second.tags.includes(tag));
+}
+
 /** Meat and starch extend what the meal already has. Other sides add a new food. */
 function isSideCompatible(side: SideDish, mealDishes: Dish[]): boolean {
   if (mealDishes.includes(side)) return false;
-  const sharesTag = mealDishes.some((dish) =>
-    dish.tags.some((tag) => side.tags.includes(tag)),
-  );
+  const sharesTag = mealDishes.some((dish) => hasCommonTag(dish, side));
   if (!side.isVegetarian) {
     return sharesTag || mealDishes.every((dish) => dish.isVegetarian);
   }
-  if (side.kind === "dairy" && sharesTag) return false;
+  if (sharesTag && (side.kind === "dairy" || side.kind === "nuts"))
+    return false;
   const [definingIngredientId] = Object.keys(side.gramsByIngredient);
   const sharesIngredient = (dish: Dish): boolean =>
     definingIngredientId in dish.gramsByIngredient;

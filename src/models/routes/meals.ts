@@ -11,7 +11,7 @@ export type MealsRouteParams = {
   MealDetail: MealReference;
   MealSwap: MealReference;
   DishDetail: { dishId: string };
-  MealSettings: undefined;
+  MealSettings: { isWeighInOnly: boolean } | undefined;
   /** Without params, it adds an entry. */
   WeightEditor: WeightEntry | undefined;
 };

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
 
 import { useAppTheme } from "../../../components/theme/themes";
 import { radius, spacing } from "../../../components/theme/tokens";
@@ -25,6 +26,7 @@ export function CardSegment({
         index === rowCount - 1 && styles.last,
       ]}
     >
+      {index > 0 && <Divider />}
       {children}
     </View>
   );

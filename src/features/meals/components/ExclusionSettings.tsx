@@ -1,11 +1,10 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { mealSettingsAtom } from "../../../atoms/nutrition";
 import { Card } from "../../../components/Card";
-import { Row } from "../../../components/Row";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { spacing } from "../../../components/theme/tokens";
@@ -43,8 +42,7 @@ export function ExclusionSettings(): ReactNode {
           onChange={(isOn) => setTagsExcluded(MEAT_TAGS, isOn)}
           testID="vegetarian-switch"
         />
-        <Row
-          wraps
+        <View
           role="group"
           aria-label={t("meals.settings.exclusions")}
           style={styles.chips}
@@ -60,7 +58,7 @@ export function ExclusionSettings(): ReactNode {
               testID={`exclude-${tag}`}
             />
           ))}
-        </Row>
+        </View>
       </Card>
     </>
   );
@@ -68,7 +66,8 @@ export function ExclusionSettings(): ReactNode {
 
 const styles = StyleSheet.create({
   chips: {
-    rowGap: 0,
+    flexDirection: "row",
+    flexWrap: "wrap",
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,

@@ -45,6 +45,10 @@ export function MealRow({ planDate, item }: PlannedMeal): ReactNode {
       >
         {!isCompact && <CategoryIcon icon={icon} category="meal" />}
         <Fill>
+          <AppText
+            variant="bodySmall"
+            isMuted
+          >{`${title} ${formatTime(item.plannedAt)} · ${formatUnit(kcal, "kcal")}`}</AppText>
           <Row gap="sm" style={styles.portion}>
             <Fill>
               <AppText variant="titleSmall">{name}</AppText>
@@ -63,10 +67,6 @@ export function MealRow({ planDate, item }: PlannedMeal): ReactNode {
               <AppText>{formatUnit(grams, "grams")}</AppText>
             </Row>
           ))}
-          <AppText
-            variant="bodySmall"
-            isMuted
-          >{`${title} ${formatTime(item.plannedAt)} · ${formatUnit(kcal, "kcal")}`}</AppText>
         </Fill>
       </Touchable>
       <DoneToggle
@@ -84,14 +84,19 @@ export function MealRow({ planDate, item }: PlannedMeal): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 0, paddingEnd: spacing.xs },
+  row: {
+    alignItems: "flex-start",
+    gap: 0,
+    paddingEnd: spacing.xs,
+    paddingVertical: 10,
+  },
   meal: {
     flex: 1,
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     gap: spacing.md,
     paddingStart: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.xs,
   },
   portion: { alignItems: "flex-start" },
 });

@@ -31,7 +31,7 @@ interface TargetsCardProps {
 }
 
 export function TargetsCard({
-  plan: { date, targets },
+  plan: { date, targets, targetFraction },
   profile,
   eaten,
 }: TargetsCardProps): ReactNode {
@@ -42,12 +42,14 @@ export function TargetsCard({
   const isCompact = useIsCompact();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const ageYears = calculateAge(profile.birthDate, date);
+  const kcalTarget = Math.max(1, targets.kcal * targetFraction);
+  const proteinTargetG = Math.max(1, targets.proteinG * targetFraction);
 
   return (
     <Card testID="targets-card">
       <Row gap="lg" style={isCompact && styles.stacked}>
         <ProgressRing
-          progress={Math.min(1, eaten.kcal / targets.kcal)}
+          progress={Math.min(1, eaten.kcal / kcalTarget)}
           size={132}
           strokeWidth={11}
           color={categories.meal.foreground}
@@ -67,7 +69,7 @@ export function TargetsCard({
             style={styles.ringCaption}
           >
             {t("meals.targets.ofTarget", {
-              target: formatUnit(targets.kcal, "kcal"),
+              target: formatUnit(kcalTarget, "kcal"),
             })}
           </AppText>
         </ProgressRing>
@@ -80,14 +82,22 @@ export function TargetsCard({
           <TargetBar
             label={t("meals.nutrients.protein")}
             value={formatNumber(eaten.proteinG)}
-            target={formatUnit(targets.proteinG, "grams")}
-            progress={eaten.proteinG / targets.proteinG}
+            target={formatUnit(proteinTargetG, "grams")}
+            progress={eaten.proteinG / proteinTargetG}
             color={categories.gym.foreground}
           />
           <WaterTracker date={date} targetMl={targets.waterMl} />
         </View>
       </Row>
       <LimitNotices targets={targets} />
+      {targetFraction !== 1 && (
+        <Callout
+          severity="info"
+          icon="theme-light-dark"
+          message={t("meals.targets.scaled")}
+          testID="scaled-targets"
+        />
+      )}
       <Divider />
       <Touchable
         onPress={() => setIsSheetOpen(true)}

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { Divider } from "react-native-paper";
 
 import { AppButton } from "../../../components/AppButton";
 import { Callout } from "../../../components/Callout";
@@ -57,12 +58,13 @@ export function TodaySection({ plan, profile }: TodaySectionProps): ReactNode {
           />
         }
       />
-      {plan.droppedMeals.map(({ id, slot, kcal }) => (
+      {plan.droppedMeals.map(({ id, slot, reason, kcal }) => (
         <Callout
           key={id}
           severity="info"
           icon="clock-alert-outline"
-          message={t("meals.today.dropped", {
+          message={t(`meals.today.dropped.${reason}`)}
+          title={t("meals.today.dropped.title", {
             meal: t(`plan.slots.${slot}`),
             kcal: formatUnit(kcal, "kcal"),
           })}
@@ -104,8 +106,11 @@ function MealGroup({ meals, ...headerProps }: MealGroupProps): ReactNode {
     <>
       <SectionHeader {...headerProps} />
       <Card isList>
-        {meals.map((meal) => (
-          <MealRow key={`${meal.planDate}-${meal.item.id}`} {...meal} />
+        {meals.map((meal, index) => (
+          <Fragment key={`${meal.planDate}-${meal.item.id}`}>
+            {index > 0 && <Divider horizontalInset />}
+            <MealRow {...meal} />
+          </Fragment>
         ))}
       </Card>
     </>

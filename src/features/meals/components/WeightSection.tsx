@@ -59,7 +59,9 @@ export function WeightSection(summary: WeightSummary): ReactNode {
                   label={t("meals.settings.reminder")}
                   variant="text"
                   icon="bell-outline"
-                  onPress={() => navigation.navigate("MealSettings")}
+                  onPress={() =>
+                    navigation.navigate("MealSettings", { isWeighInOnly: true })
+                  }
                   testID="weigh-in-settings"
                 />
               }
