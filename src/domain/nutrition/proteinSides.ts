@@ -9,6 +9,7 @@ import {
 } from "./portions";
 import { sumServings } from "./servingTotals";
 import { hasCommonTag, listSideDishes } from "./sideDishes";
+import { ADULT_AGE_YEARS } from "./targets";
 
 export interface Meal {
   /** Null for a restaurant dish, which cannot be adjusted. */
@@ -123,8 +124,9 @@ function listSideOptions(
     });
 }
 
-/** False for a side already served that day, or for e.g. yogurt beside porridge. */
+/** False for protein powder, a side already served, or e.g. yogurt beside porridge. */
 function addsVariety(side: Dish, mainDish: Dish, meals: Meal[]): boolean {
+  if (side.minAgeYears >= ADULT_AGE_YEARS) return false;
   if (side.isVegetarian && hasCommonTag(side, mainDish)) return false;
   return meals.every(({ serving }) =>
     serving.portions.every(({ dishId }) => dishId !== side.id),

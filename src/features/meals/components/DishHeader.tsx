@@ -48,7 +48,7 @@ export function DishHeader({
       <Row gap="sm" wraps>
         {grams > 0 && (
           <Figure
-            label={t("meals.nutrients.portion")}
+            label={t("meals.nutrients.grams")}
             value={formatUnit(grams, "grams")}
           />
         )}

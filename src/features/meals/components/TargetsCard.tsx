@@ -5,6 +5,7 @@ import { Divider } from "react-native-paper";
 
 import { useFormatter } from "../../../atoms/i18n";
 import { AppText } from "../../../components/AppText";
+import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { ProgressRing } from "../../../components/ProgressRing";
