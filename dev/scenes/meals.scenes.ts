@@ -31,7 +31,7 @@ async function submitWeight(text: string): Promise<void> {
 export default [
   {
     name: "meals-today",
-    height: 1020,
+    height: 1120,
     seed: seedHistory,
     play: () => openMeals("meal-done-breakfast"),
   },

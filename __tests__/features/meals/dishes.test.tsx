@@ -55,7 +55,9 @@ describe("the menu", () => {
 
     await pressTestId("no-dishes-action");
 
-    expect(screen.getByTestId("dish-row-almonds")).toBeOnTheScreen();
+    expect(
+      screen.getByTestId("dish-row-apple-peanut-butter"),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -132,8 +132,7 @@ test("a dropped meal is named with its calories and reason", async () => {
     seed: (database) => addLateness(database, "2027-01-11", 120),
   });
 
-  expect(getMealsText(/Dinner skipped · 8\d\d kcal/)).toBeOnTheScreen();
-  expect(getMealsText(/too close to bedtime/)).toBeOnTheScreen();
+  expect(getMealsText(/Dinner.*8\d\d kcal.*bedtime/)).toBeOnTheScreen();
 });
 
 test("the day into a night shift shows targets for its waking hours", async () => {
@@ -160,11 +159,19 @@ test("Suhoor counts toward the date of its fast", async () => {
   expect(screen.getByTestId("meal-done-suhoor-2027-02-12")).toBeChecked();
 });
 
+test("eating out opens the paywall for a free user", async () => {
+  await launchMeals();
+
+  await pressTestId("eating-out");
+
+  expect(screen.getByTestId("paywall-screen")).toBeOnTheScreen();
+});
+
 test("with no profile, the tab prompts for one and the menu still opens", async () => {
   await launchMeals({ user: "noProfile" });
   expect(getMealsText("Finish setting up")).toBeOnTheScreen();
 
   await pressTestId("meals-section-menu");
 
-  expect(getMealsText("Almonds")).toBeOnTheScreen();
+  expect(getMealsText("Apple with peanut butter")).toBeOnTheScreen();
 });

@@ -112,7 +112,7 @@ test("the editor says when a date already has an entry", async () => {
 test("deleting the latest entry restores the previous weight, until undone", async () => {
   await launchWeight();
   await pressTestId("weight-row-2027-01-08");
-  await pressTestId("delete-weight");
+  await pressTestId("delete-button");
   expect(screen.getByTestId("current-weight")).toHaveTextContent("81.2 kg");
 
   await pressTestId("notice-action");

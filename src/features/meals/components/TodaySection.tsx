@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 
+import { useFormatter } from "../../../atoms/i18n";
 import { AppButton } from "../../../components/AppButton";
 import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
@@ -16,6 +17,7 @@ import type { Profile } from "../../../models/profile";
 import { currentMealsAtom, type PlannedMeal } from "../atoms";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
 import { MealRow } from "./MealRow";
+import { MenuScanRow } from "./MenuScanRow";
 import { TargetsCard } from "./TargetsCard";
 import { WeightSummaryRow } from "./WeightSummaryRow";
 
@@ -27,6 +29,7 @@ interface TodaySectionProps {
 export function TodaySection({ plan, profile }: TodaySectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatNumber } = useFormatter();
   const formatUnit = useUnitFormatter();
   const meals = useAtomValue(currentMealsAtom);
   const dateMeals = meals.filter(({ item }) => item.targetDate === plan.date);
@@ -61,12 +64,11 @@ export function TodaySection({ plan, profile }: TodaySectionProps): ReactNode {
       {plan.droppedMeals.map(({ id, slot, reason, kcal }) => (
         <Callout
           key={id}
-          severity="info"
-          icon="clock-alert-outline"
-          message={t(`meals.today.dropped.${reason}`)}
-          title={t("meals.today.dropped.title", {
+          severity="warning"
+          icon="food-off-outline"
+          message={t(`today.dropped.${reason}`, {
             meal: t(`plan.slots.${slot}`),
-            kcal: formatUnit(kcal, "kcal"),
+            kcal: formatNumber(kcal),
           })}
         />
       ))}
@@ -89,6 +91,7 @@ export function TodaySection({ plan, profile }: TodaySectionProps): ReactNode {
           weightKg={profile.weightKg}
           idealWeightKg={plan.targets.idealWeightKg}
         />
+        <MenuScanRow />
       </Card>
     </ScrollView>
   );

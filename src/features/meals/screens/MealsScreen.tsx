@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { currentPlanAtom } from "../../../atoms/plan";
 import { profileAtom } from "../../../atoms/profile";
@@ -31,7 +31,13 @@ export function MealsScreen({
 
   function renderSection(): ReactNode {
     if (section === "menu") return <MenuSection />;
-    if (!profile || !plan) return <NoProfilePrompt />;
+    if (!profile || !plan) {
+      return (
+        <ScrollView contentContainerStyle={styles.prompt}>
+          <NoProfilePrompt />
+        </ScrollView>
+      );
+    }
     return section === "today" ? (
       <TodaySection plan={plan} profile={profile} />
     ) : (
@@ -78,5 +84,6 @@ export function MealsScreen({
 }
 
 const styles = StyleSheet.create({
+  prompt: { flexGrow: 1 },
   sections: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +10,6 @@ import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { EditorScreen } from "../../../components/EditorScreen";
-import { IconAction } from "../../../components/IconAction";
 import { ListRow } from "../../../components/ListRow";
 import { NoProfilePrompt } from "../../../components/NoProfilePrompt";
 import { DatePickerSheet } from "../../../components/pickers/DatePickerSheet";
@@ -69,7 +67,6 @@ function WeightForm({ profile, editedEntry }: WeightFormProps): ReactNode {
   const { formatDateWithYear } = useFormatter();
   const formatUnit = useUnitFormatter();
   const currentDate = useAtomValue(currentDateAtom);
-  const navigation = useNavigation();
   const { saveEntry, deleteEntry } = useWeightWriter();
   const editedDate = editedEntry?.date ?? null;
   const initialText = editedEntry ? String(editedEntry.weightKg) : "";
@@ -120,17 +117,7 @@ function WeightForm({ profile, editedEntry }: WeightFormProps): ReactNode {
   return (
     <EditorScreen
       title={t(editedEntry ? "meals.weight.edit" : "meals.weight.add")}
-      actions={
-        editedEntry &&
-        !hasChanges && (
-          <IconAction
-            icon="trash-can-outline"
-            label={t("common.delete")}
-            onPress={() => deleteEntry(editedEntry) && navigation.goBack()}
-            testID="delete-weight"
-          />
-        )
-      }
+      onDelete={editedEntry && ((close) => deleteEntry(editedEntry) && close())}
       hasChanges={hasChanges}
       onSave={submitEntry}
       testID="weight-editor-screen"
