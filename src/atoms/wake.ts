@@ -72,9 +72,9 @@ const dispatchActionAtom = atom(
 
 /** For "Delete all data": call it after the database has been emptied. */
 export const resetAlarmsAtom = atom(null, async (get, set) => {
+  await get(servicesAtom).notifications.cancelAllNotifications();
   get(engineAtom)?.invalidatePlan();
   await set(dispatchActionAtom, "", { type: "reset" });
-  await get(servicesAtom).notifications.cancelAllNotifications();
 });
 
 /** Shows the prompt, or opens the system setting, that resolves a failing condition. */

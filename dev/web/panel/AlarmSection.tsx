@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect } from "react";
 
-import { getAlarmMode } from "../../../src/domain/wake/alarmStatus";
 import { setAlarmMode } from "../../alarms/setAlarmMode";
 import type { Playback } from "../../FakeSound";
 import { Checkbox, type PanelSectionProps, Select } from "./controls";
@@ -18,12 +17,8 @@ const SOUND_URLS = import.meta.glob<string>(
 
 export function AlarmSection({ services }: PanelSectionProps): ReactNode {
   const { alarms, clock, notifications, sound, system } = services;
-  const mode = getAlarmMode(
-    system.getPlatform(),
-    alarms.state.get().hasAlarmKit
-      ? [{ name: "alarmKit", status: "granted" }]
-      : [],
-  );
+  const iosMode = alarms.state.get().hasAlarmKit ? "alarmKit" : "notifications";
+  const mode = system.getPlatform() === "android" ? "android" : iosMode;
   const request = alarms.getSoundingRequest();
   const playback = request ?? sound.state.get().playbacks.at(-1);
   const nextAlarmTime = Math.min(

@@ -131,10 +131,13 @@ export class AlarmEngine {
   /** Makes the OS hold what the state and the plan ask for. Idempotent; never rejects. */
   async syncAlarms(): Promise<void> {
     await this.syncRequests();
+    await Promise.all([this.syncNotifications(), this.syncBuddyAlerts()]);
+  }
+
+  private async syncBuddyAlerts(): Promise<void> {
     if (!this.state) return;
     const { alertBuddy, holdBuddyAlerts } = this.dependencies;
     await Promise.all([
-      this.syncNotifications(),
       holdBuddyAlerts(listBuddyDeadlines(this.state)),
       ...listOngoingMisses(this.state).map(({ wake }) => alertBuddy(wake.id)),
     ]);

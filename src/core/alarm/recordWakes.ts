@@ -25,6 +25,8 @@ export function recordWakes(database: Database, state: AlarmState): AlarmState {
 
 /** Writes the history row and, once the user is up, its effects. Safe to repeat. */
 function recordWake(database: Database, state: WakeState): void {
+  // An unconfirmed "I'm already up" is not a wake yet.
+  if (state.isEarly && state.outcome === null) return;
   const { id, kind, planDate } = state.wake;
   const record = toWakeRecord(state);
   const storedRecord = findWakeRecord(database, id);

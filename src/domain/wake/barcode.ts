@@ -9,5 +9,6 @@ export function isBarcodeAccepted(
   code: string,
   lastBarcode: string | null,
 ): boolean {
-  return normalizeBarcode(code) !== normalizeBarcode(lastBarcode ?? "");
+  const refusedCodes = ["", normalizeBarcode(lastBarcode ?? "")];
+  return !refusedCodes.includes(normalizeBarcode(code));
 }

@@ -19,6 +19,7 @@ import {
   CONFIRMATION_TIMEOUT_MS,
   getWakeExpiry,
   MAX_VOLUME_PERCENT,
+  MIN_VOLUME_PERCENT,
   MISS_TIMEOUT_MS,
   RULES_BY_KIND,
 } from "./wakeRules";
@@ -36,7 +37,7 @@ const CHECK_PRIORITY = 0;
 const CALL_DELAY_MS = MINUTE_MS;
 const SCREEN_TIMEOUT_MS = 30 * SECOND_MS;
 const WATCHDOG_DELAY_MS = MINUTE_MS;
-const ALARM_KIT_RESTART_DELAY_MS = 15 * SECOND_MS;
+const ALARM_KIT_RESTART_DELAY_MS = 30 * SECOND_MS;
 
 /** A hardware button stops an AlarmKit alarm, and may skip the intent that restarts it. */
 const FOLLOW_UP_DELAYS_MIN = [2, 5, 10, 20];
@@ -126,7 +127,7 @@ function buildFirstRing(
     missTimeoutMs: MISS_TIMEOUT_MS,
     priority: RULES_BY_KIND[wake.kind].priority,
     sound: settings.sound,
-    volumePercent: settings.volumePercent,
+    volumePercent: Math.max(MIN_VOLUME_PERCENT, settings.volumePercent),
     vibrates: true,
     callDelayMs: CALL_DELAY_MS,
     restartDelayMs:

@@ -63,12 +63,14 @@
  * - Each unfired request is one AlarmKit alarm with `title` and `sound`, a stop
  *   button (`stopLabel`) and a custom secondary button (`actionLabel`) that
  *   opens the app. Its schedule is relative, weekly on one weekday, if
- *   `localDateTime` is the next occurrence of that weekday and time, because
- *   only that follows a time zone change. Otherwise it is fixed at `dueAt`.
+ *   `localDateTime` is under 6 days ahead and not skipped by daylight saving,
+ *   because only that follows a time zone change. Otherwise it is fixed at
+ *   `dueAt`. At AlarmKit's count limit, the latest alarm is evicted.
  * - Reconcile schedules what is missing or changed first. It then cancels the
  *   alarms of removed and expired requests, alerting or not. It leaves an
  *   active request's alarm alone. A request that is already due when added is
- *   scheduled at `now + restartDelayMs`.
+ *   scheduled at `now + restartDelayMs`. After an unreadable record it cancels
+ *   nothing until `replaceRequests`.
  * - AlarmKit has no firing callback, so reconcile marks a request fired, even an
  *   expired one, if its `dueAt` passed while it was registered. The event's
  *   `occurredAt` is then `dueAt`.
@@ -218,10 +220,10 @@ export interface Spec extends TurboModule {
    * count resets whenever no request is current. A fatal JavaScript error while
    * a request is current also shows the plain stop.
    *
-   * iOS: the secondary intent stores the time, unless one is stored or this
-   * process has had this call. A stop intent that runs `screenTimeoutMs` or more
-   * after that time is the plain stop. Reconcile clears the time when no
-   * request is active.
+   * iOS: the secondary intent stores the time, unless the phone is locked, one
+   * is stored or this process has had this call. A stop intent that runs
+   * `screenTimeoutMs` or more after that time is the plain stop. Reconcile
+   * clears the time when no request is active.
    */
   reportScreenReady(): void;
   /**

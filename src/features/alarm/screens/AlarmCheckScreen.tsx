@@ -10,8 +10,8 @@ import { Screen } from "../../../components/Screen";
 import { SectionHeader } from "../../../components/SectionHeader";
 import type { RouteProps } from "../../../models/routes";
 import { ConditionRow } from "../components/ConditionRow";
-import { NextWakeCard } from "../components/NextWakeCard";
 import { PhoneGuidance } from "../components/PhoneGuidance";
+import { ReadinessCard } from "../components/ReadinessCard";
 import { RecentWakes } from "../components/RecentWakes";
 import { TestAlarmButton } from "../components/TestAlarmButton";
 
@@ -36,7 +36,7 @@ export function AlarmCheckScreen({
     >
       {status ? (
         <>
-          <NextWakeCard status={status} />
+          <ReadinessCard status={status} />
           <SectionHeader title={t("alarm.status.conditions")} />
           <Card isList>
             {status.conditions.map((condition) => (

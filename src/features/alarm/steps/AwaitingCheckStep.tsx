@@ -1,6 +1,8 @@
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { prayerSettingsAtom } from "../../../atoms/prayer";
 import { AppButton } from "../../../components/AppButton";
 import { ErrorBoundary } from "../../../components/ErrorBoundary";
 import { AdhkarReader } from "../../../components/prayer/AdhkarReader";
@@ -8,6 +10,7 @@ import { useSecondsUntil } from "../../../components/useSecondsUntil";
 import { getCheckTime } from "../../../domain/wake/wakeDeadlines";
 import type { WakeState } from "../../../models/wake";
 import { SkyText } from "../components/SkyText";
+import { StepIcon } from "../components/StepIcon";
 import { StepScreen } from "../components/StepScreen";
 
 interface AwaitingCheckStepProps {
@@ -39,11 +42,20 @@ export function AwaitingCheckStep({
       testID="wake-awaiting-check-screen"
     >
       {/* The reader is optional: its failure must not offer the plain stop. */}
-      <ErrorBoundary renderFallback={() => null}>
-        <AdhkarReader occasion="waking" />
+      <ErrorBoundary renderFallback={renderSunrise}>
+        <WakingAdhkar />
       </ErrorBoundary>
     </StepScreen>
   );
+}
+
+function renderSunrise(): ReactNode {
+  return <StepIcon name="weather-sunset-up" />;
+}
+
+function WakingAdhkar(): ReactNode {
+  const { isEnabled } = useAtomValue(prayerSettingsAtom);
+  return isEnabled ? <AdhkarReader occasion="waking" /> : renderSunrise();
 }
 
 function CheckCountdown({ state }: { state: WakeState }): ReactNode {

@@ -22,7 +22,7 @@ const READINESS_ICONS: Record<AlarmStatus["readiness"], IconName> = {
 };
 
 /** The next alarm as the OS holds it. */
-export function NextWakeCard({ status }: { status: AlarmStatus }): ReactNode {
+export function ReadinessCard({ status }: { status: AlarmStatus }): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatter();
   const currentDate = useAtomValue(currentDateAtom);
@@ -30,7 +30,7 @@ export function NextWakeCard({ status }: { status: AlarmStatus }): ReactNode {
   const wake = registeredWakes.at(0);
 
   return (
-    <SkyCard phase="dawn" testID="next-wake-card">
+    <SkyCard phase="dawn" testID="readiness-card">
       {wake && (
         <>
           <AppText color={skyColors.mutedText}>

@@ -1,0 +1,218 @@
+import { HOUR_MS, MINUTE_MS } from "../../../src/domain/time/units";
+import { getWakeResult } from "../../../src/domain/wake/wakeResult";
+import { launchAlarmPhone } from "../../../test/AlarmTestPhone";
+import { parseTime } from "../../../test/time";
+
+function createReminder(id: string, fireAt: number) {
+  const channel = {
+    id: "prayer",
+    name: "Prayer",
+    sound: "prayer",
+    urgency: "normal",
+  };
+  return { id, fireAt, channel, title: id, body: "", actions: [], data: {} };
+}
+
+const HOURLY_REMINDERS = Array.from({ length: 80 }, (_, index) =>
+  createReminder(
+    `reminder-${index}`,
+    parseTime("2027-01-11T09:00") + index * HOUR_MS,
+  ),
+);
+
+function listTitles({ services }, list: "pending" | "shown") {
+  return services.notifications.state.get()[list].map(({ title }) => title);
+}
+
+describe("a reminder during an alarm", () => {
+  const reminders = [createReminder("Fajr", parseTime("2027-01-11T07:33"))];
+
+  test("waits until the sound stops, and is shown once", async () => {
+    const phone = await launchAlarmPhone({ reminders });
+    await phone.advanceTo("2027-01-11T07:45");
+    await phone.dispatchActions("correctAnswer");
+    expect(listTitles(phone, "shown")).toEqual([]);
+
+    await phone.dispatchActions("awakePressed");
+    expect(listTitles(phone, "shown")).toEqual(["Fajr"]);
+
+    await phone.services.notifications.pressNotification("Fajr");
+    await phone.advanceTo("2027-01-11T08:00");
+    expect(listTitles(phone, "shown")).toEqual([]);
+  });
+
+  test("keeps its time if the alarm was stopped before it", async () => {
+    const phone = await launchAlarmPhone({ reminders });
+    await phone.advanceTo("2027-01-11T07:31");
+    await phone.dispatchActions("correctAnswer", "awakePressed");
+
+    await phone.advanceTo("2027-01-11T07:33");
+
+    expect(listTitles(phone, "shown")).toEqual(["Fajr"]);
+  });
+});
+
+test.each([
+  ["android", 49],
+  ["alarmKit", 62],
+  ["notifications", 32],
+])("%s leaves %i notifications for reminders", async (mode, expected) => {
+  const phone = await launchAlarmPhone({ mode, reminders: HOURLY_REMINDERS });
+
+  const titles = listTitles(phone, "pending");
+
+  expect(titles.filter((title) => title.startsWith("reminder"))).toHaveLength(
+    expected,
+  );
+  expect(titles).toContain("Open Bukoor to keep your alarms");
+});
+
+test("a notification that cannot be scheduled does not block the others", async () => {
+  const warn = jest.spyOn(console, "warn").mockImplementation();
+  const phone = await launchAlarmPhone({
+    mode: "notifications",
+    seed: (_database, { notifications }) =>
+      jest
+        .spyOn(notifications, "scheduleNotification")
+        .mockRejectedValueOnce(new Error("Simulated")),
+  });
+  warn.mockRestore();
+
+  expect(phone.status.readiness).toBe("blocked");
+  expect(phone.status.registeredWakes).toHaveLength(6);
+});
+
+describe("an iPhone without AlarmKit", () => {
+  const mode = "notifications";
+
+  test.each([
+    [false, "mayBeQuiet"],
+    [true, "ready"],
+  ])(
+    "with critical alerts %s is %s",
+    async (allowsCriticalAlerts, expected) => {
+      const { status } = await launchAlarmPhone({
+        mode,
+        seed: (_database, { notifications }) =>
+          notifications.state.update({ allowsCriticalAlerts }),
+      });
+
+      expect(status.readiness).toBe(expected);
+      expect(status.registeredWakes).toHaveLength(7);
+    },
+  );
+
+  test("sounds every 30 seconds with the app closed", async () => {
+    const phone = await launchAlarmPhone({ mode });
+    phone.killProcess();
+
+    await phone.advanceTo("2027-01-11T07:32");
+
+    expect(listTitles(phone, "shown")).toEqual(Array(5).fill("Wake-up alarm"));
+  });
+
+  test("replaces the chain with the backup's at the limit of 64", async () => {
+    const phone = await launchAlarmPhone({ mode, reminders: HOURLY_REMINDERS });
+    await phone.advanceTo("2027-01-11T07:30");
+
+    await phone.dispatchActions("correctAnswer", "awakePressed");
+
+    const titles = listTitles(phone, "pending");
+    expect(titles.slice(0, 13)).toEqual([
+      "Are you awake?",
+      ...Array(12).fill("Backup alarm"),
+    ]);
+    expect(titles).toHaveLength(64);
+    expect(phone.status.registeredWakes).toHaveLength(7);
+    expect(listTitles(phone, "shown")).toEqual([]);
+  });
+
+  test("logs each wake that passed while the app was closed, once", async () => {
+    const phone = await launchAlarmPhone({ mode });
+    phone.killProcess();
+    await phone.advanceTo("2027-01-13T12:00");
+
+    await phone.openApp();
+    await phone.openApp();
+
+    expect(phone.listRecords().map(getWakeResult)).toEqual([
+      "missed",
+      "missed",
+      "missed",
+    ]);
+  });
+});
+
+describe("an iPhone with AlarmKit", () => {
+  const mode = "alarmKit";
+
+  test("registers follow-ups that follow the wall clock", async () => {
+    const { services, state } = await launchAlarmPhone({ mode });
+
+    const times = services.alarms
+      .listRequests()
+      .filter(({ wakeId }) => wakeId === state.upcomingWakes[0].id)
+      .map(({ localDateTime }) => localDateTime.slice(-5));
+
+    expect(times).toEqual(["07:30", "07:32", "07:35", "07:40", "07:50"]);
+  });
+
+  test("rings again after the system's stop button", async () => {
+    const phone = await launchAlarmPhone({ mode });
+    phone.killProcess();
+    await phone.advanceTo("2027-01-11T07:30");
+
+    phone.services.alarms.pressSystemStop();
+    expect(phone.getSoundingRequest()).toBeNull();
+
+    await phone.advanceTo("2027-01-11T07:30:30");
+    expect(phone.getSoundingRequest()).not.toBeNull();
+  });
+
+  test("plays the ring, the softened ring and the chime inside the app", async () => {
+    const phone = await launchAlarmPhone({ mode });
+    const listPlaybacks = () => phone.services.sound.state.get().playbacks;
+
+    await phone.advanceTo("2027-01-11T07:30");
+    expect(listPlaybacks()).toEqual([{ sound: "beep", volumePercent: 100 }]);
+    await phone.dispatchActions("correctAnswer");
+    expect(listPlaybacks()).toEqual([{ sound: "beep", volumePercent: 30 }]);
+    expect(phone.getSoundingRequest()).toBeNull();
+    await phone.dispatchActions("awakePressed");
+    expect(listPlaybacks()).toEqual([]);
+    await phone.advanceBy(3 * MINUTE_MS);
+    expect(listPlaybacks()).toMatchObject([{ sound: "chime" }]);
+  });
+
+  test("the check's button confirms the wake from a dead process and releases its buddy alert", async () => {
+    const phone = await launchAlarmPhone({ mode });
+    await phone.advanceTo("2027-01-11T07:30");
+    await phone.dispatchActions("correctAnswer", "awakePressed");
+    expect(phone.buddyDeadlines[0].deadlineAt).toBe(
+      parseTime("2027-01-11T07:34"),
+    );
+    phone.killProcess();
+    await phone.advanceTo("2027-01-11T07:33:30");
+    const [check] = phone.services.notifications.state.get().shown;
+
+    await phone.services.notifications.pressNotification(check.id, "awake");
+
+    expect(phone.listRecords().map(getWakeResult)).toEqual(["onTime"]);
+    expect(phone.buddyDeadlines[0].deadlineAt).toBe(
+      parseTime("2027-01-12T07:35"),
+    );
+  });
+
+  test("falls back to notifications, with the banner, when it is denied", async () => {
+    const phone = await launchAlarmPhone({ mode });
+    phone.services.alarms.setCondition("alarmKit", "denied");
+
+    await phone.openApp();
+
+    expect(phone.status).toMatchObject({
+      mode: "notifications",
+      readiness: "blocked",
+    });
+    expect(phone.status.registeredWakes).toHaveLength(7);
+  });
+});
