@@ -23,6 +23,7 @@ const SHIPPED_DEPENDENCIES: Record<string, string[]> = {
     "stacktrace-parser",
     "whatwg-fetch",
   ],
+  "react-native-nitro-sqlite": [],
   "react-native-reanimated": ["react-native-is-edge-to-edge"],
   "react-native-worklets": [],
 };

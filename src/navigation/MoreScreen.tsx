@@ -6,6 +6,8 @@ import { Screen } from "../components/Screen";
 import { BuddyCard } from "../features/buddy/components/BuddyCard";
 import { GymCard } from "../features/gym/components/GymCard";
 import { PrayerCard } from "../features/prayer/components/PrayerCard";
+import { ReportCard } from "../features/report/components/ReportCard";
+import { MenuScanCard } from "../features/scan/components/MenuScanCard";
 import { ScheduleCard } from "../features/schedule/components/ScheduleCard";
 
 export function MoreScreen(): ReactNode {
@@ -16,6 +18,8 @@ export function MoreScreen(): ReactNode {
         <ScheduleCard />
         <GymCard />
         <PrayerCard />
+        <ReportCard />
+        <MenuScanCard />
         <BuddyCard />
       </Row>
     </Screen>
