@@ -7,15 +7,13 @@ import { PROFILE_LIMITS } from "../../src/domain/profile/limits";
 import { buildWeeklySchedule } from "../../src/domain/schedule/buildWeeklySchedule";
 import { findScheduleConflict } from "../../src/domain/schedule/conflicts";
 import { MAX_COMMUTE_MIN } from "../../src/domain/schedule/defaults";
-import { normalizeDigits } from "../../src/domain/text/numberInput";
+import {
+  normalizeDigits,
+  parseDecimal,
+} from "../../src/domain/text/numberInput";
 import { calculateAge } from "../../src/domain/time/localDate";
 import type { PlanInputs } from "../../src/models/plan";
-import {
-  ACTIVITY_FACTORS,
-  type ActivityFactor,
-  GOALS,
-  SEXES,
-} from "../../src/models/profile";
+import { ACTIVITY_FACTORS, GOALS, SEXES } from "../../src/models/profile";
 import type { Schedule } from "../../src/models/schedule";
 import { type LocalDate, type Weekday, WEEKDAYS } from "../../src/models/time";
 
@@ -23,6 +21,13 @@ export interface Scenario {
   inputs: PlanInputs;
   startDate: LocalDate;
   dayCount: number;
+}
+
+type InputSchema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
+
+interface Limits {
+  min: number;
+  max: number;
 }
 
 const DAY_COUNT_LIMITS = { min: 1, max: 3660 };
@@ -46,26 +51,26 @@ const timeSchema = z
       ),
   );
 
-const weekdaySchema = createChoiceSchema<Weekday>(WEEKDAYS);
+const weekdaySchema = createChoiceSchema(WEEKDAYS);
 
-// Objects are strict, so that a misspelled optional key is an error and not a different plan.
+// Strict, so that a misspelled optional key is an error and not a different plan.
 const scenarioSchema = z.strictObject({
-  profile: z.strictObject({
-    sex: z.enum(SEXES),
+  profile: z.object({
+    sex: createChoiceSchema(SEXES),
     birthDate: dateSchema,
     heightCm: createRangeSchema(PROFILE_LIMITS.heightCm),
     weightKg: createRangeSchema(PROFILE_LIMITS.weightKg),
-    activity: createChoiceSchema<ActivityFactor>(ACTIVITY_FACTORS),
-    goal: z.enum(GOALS),
+    activity: createChoiceSchema(ACTIVITY_FACTORS),
+    goal: createChoiceSchema(GOALS),
   }),
   shifts: z
     .array(
       z
-        .strictObject({
+        .object({
           weekday: weekdaySchema,
           startTime: timeSchema,
           endTime: timeSchema,
-          commuteMin: createRangeSchema({ min: 0, max: MAX_COMMUTE_MIN }).int(),
+          commuteMin: createIntegerSchema({ min: 0, max: MAX_COMMUTE_MIN }),
         })
         .refine(
           (shift) => shift.startTime !== shift.endTime,
@@ -75,22 +80,22 @@ const scenarioSchema = z.strictObject({
     .refine(hasUniqueWeekdays, "Expected at most one shift per weekday"),
   workouts: z
     .array(
-      z.strictObject({
+      z.object({
         weekday: weekdaySchema,
         startTime: timeSchema,
-        durationMin: createRangeSchema(DURATION_MIN_LIMITS).int(),
+        durationMin: createIntegerSchema(DURATION_MIN_LIMITS),
       }),
     )
     .refine(hasUniqueWeekdays, "Expected at most one workout per weekday")
     .nullish(),
   location: z
-    .strictObject({
+    .object({
       lat: createRangeSchema({ min: -90, max: 90 }),
       lon: createRangeSchema({ min: -180, max: 180 }),
     })
     .nullish(),
   startDate: dateSchema,
-  dayCount: createRangeSchema(DAY_COUNT_LIMITS).int(),
+  dayCount: createIntegerSchema(DAY_COUNT_LIMITS),
 });
 
 /** Applies the app's default settings. Throws an error that names each invalid field. */
@@ -137,21 +142,32 @@ export function parseScenario(json: string): Scenario {
   };
 }
 
-function createRangeSchema({
-  min,
-  max,
-}: {
-  min: number;
-  max: number;
-}): z.ZodNumber {
+function createRangeSchema({ min, max }: Limits): InputSchema<number> {
   const message = `Expected a number from ${min} to ${max}`;
-  return z.number().min(min, message).max(max, message);
+  return z.preprocess(
+    (value) =>
+      typeof value === "string" ? (parseDecimal(value) ?? value) : value,
+    z.number().min(min, message).max(max, message),
+  );
 }
 
-function createChoiceSchema<Value>(values: readonly Value[]): z.ZodType<Value> {
-  return z.custom<Value>(
-    (value) => values.includes(value),
-    `Expected one of the numbers ${values.join(", ")}`,
+function createIntegerSchema(limits: Limits): InputSchema<number> {
+  return createRangeSchema(limits).pipe(z.number().int());
+}
+
+/** Ignores case, surrounding spaces, and quotes around a number. */
+function createChoiceSchema<Value>(
+  values: readonly Value[],
+): InputSchema<Value> {
+  return z.preprocess(
+    (input) =>
+      values.find(
+        (value) => String(value) === String(input).trim().toLowerCase(),
+      ),
+    z.custom<Value>(
+      (value) => value !== undefined,
+      `Expected one of ${values.join(", ")}`,
+    ),
   );
 }
 

@@ -11,27 +11,26 @@ export interface ShiftStyle {
 
 export const LEAVE_ICON: IconName = "beach";
 
-/** Neighbours differ most in hue, because most people have two or three shifts. */
-const SHIFT_CATEGORIES: Category[] = [
-  "work",
-  "wake",
-  "prayer",
-  "gym",
-  "sleep",
-  "meal",
-  "water",
-];
+const DAY_CATEGORIES: Category[] = ["wake", "prayer", "water", "meal"];
+const NIGHT_CATEGORIES: Category[] = ["sleep", "gym", "work"];
 
-/** The colour follows the shift's index in `shifts`, and the icon its time of day. */
+/** The colour follows the shift's index among the day shifts or the night shifts of `shifts`. */
 export function getShiftStyle(
   shifts: WorkShift[],
   shift: WorkShift | null,
 ): ShiftStyle {
   if (!shift) return { icon: "home-outline" };
-  const index = shifts.findIndex(({ id }) => id === shift.id);
+  // `shift` may carry Ramadan hours, which must not change its colour.
+  const isNight = shifts.some(
+    (other) => other.id === shift.id && isNightShift(other),
+  );
+  const categories = isNight ? NIGHT_CATEGORIES : DAY_CATEGORIES;
+  const index = shifts
+    .filter((other) => isNightShift(other) === isNight)
+    .findIndex(({ id }) => id === shift.id);
   return {
     icon: getShiftIcon(shift),
-    category: SHIFT_CATEGORIES[index % SHIFT_CATEGORIES.length],
+    category: categories[index % categories.length],
   };
 }
 

@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { currentDateAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
@@ -16,6 +17,7 @@ export function LeaveList(): ReactNode {
   const { t } = useTranslation();
   const { formatDayAndMonth, formatDateWithYear } = useFormatter();
   const { leaves } = useAtomValue(rosterAtom).inputs;
+  const currentDate = useAtomValue(currentDateAtom);
   const [sheet, setSheet] = useState<{ leave: DateRange | null } | null>(null);
 
   function formatRange({ startDate, endDate }: DateRange): string {
@@ -29,19 +31,21 @@ export function LeaveList(): ReactNode {
     <>
       <SectionHeader title={t("schedule.leave.title")} />
       <Card isList>
-        {leaves.map((leave) => (
-          <ListRow
-            key={leave.startDate}
-            icon={LEAVE_ICON}
-            category="water"
-            title={formatRange(leave)}
-            description={t("schedule.dayCount", {
-              count: countDaysBetween(leave.startDate, leave.endDate) + 1,
-            })}
-            onPress={() => setSheet({ leave })}
-            testID={`leave-${leave.startDate}`}
-          />
-        ))}
+        {leaves
+          .filter((leave) => leave.endDate >= currentDate)
+          .map((leave) => (
+            <ListRow
+              key={leave.startDate}
+              icon={LEAVE_ICON}
+              category="water"
+              title={formatRange(leave)}
+              description={t("schedule.dayCount", {
+                count: countDaysBetween(leave.startDate, leave.endDate) + 1,
+              })}
+              onPress={() => setSheet({ leave })}
+              testID={`leave-${leave.startDate}`}
+            />
+          ))}
         <ListRow
           icon="plus"
           title={t("schedule.leave.add")}

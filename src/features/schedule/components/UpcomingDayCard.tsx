@@ -1,7 +1,8 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useState } from "react";
+import { Fragment, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
 
 import { useFormatter } from "../../../atoms/i18n";
 import { usePlan } from "../../../atoms/plan";
@@ -15,6 +16,7 @@ import { getPlanItemStyle } from "../../../components/plan/planItemStyle";
 import { Fill, Row } from "../../../components/Row";
 import { spacing } from "../../../components/theme/tokens";
 import { getPlanItemTitle } from "../../../core/i18n/planItemText";
+import { toLocalDate } from "../../../domain/time/localDate";
 import type { LocalDate } from "../../../models/time";
 import { rosterAtom, scheduleTextAtom } from "../atoms";
 import { getShiftStyle } from "../shiftStyle";
@@ -64,17 +66,31 @@ export function UpcomingDayCard({ date }: { date: LocalDate }): ReactNode {
 
 function PlanRows({ date }: { date: LocalDate }): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatter();
-  return usePlan(date)?.items.map((item) => (
-    <Row key={item.id} gap="lg" accessible style={styles.item}>
-      <CategoryIcon {...getPlanItemStyle(item)} size={32} />
-      <Fill>
-        <AppText>{getPlanItemTitle(item, t)}</AppText>
-      </Fill>
-      <AppText variant="labelLarge" isMuted>
-        {formatTime(item.plannedAt)}
-      </AppText>
-    </Row>
+  const { formatDate, formatTime } = useFormatter();
+  const items = usePlan(date)?.items ?? [];
+  const itemDates = items.map((item) => toLocalDate(item.plannedAt));
+  return items.map((item, index) => (
+    <Fragment key={item.id}>
+      {itemDates[index] !== (itemDates[index - 1] ?? date) && (
+        <Row style={styles.item}>
+          <AppText variant="labelSmall" isMuted>
+            {formatDate(itemDates[index])}
+          </AppText>
+          <Fill>
+            <Divider />
+          </Fill>
+        </Row>
+      )}
+      <Row gap="lg" accessible style={styles.item}>
+        <CategoryIcon {...getPlanItemStyle(item)} size={32} />
+        <Fill>
+          <AppText>{getPlanItemTitle(item, t)}</AppText>
+        </Fill>
+        <AppText variant="labelLarge" isMuted>
+          {formatTime(item.plannedAt)}
+        </AppText>
+      </Row>
+    </Fragment>
   ));
 }
 

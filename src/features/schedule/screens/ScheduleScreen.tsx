@@ -29,8 +29,8 @@ export function ScheduleScreen(): ReactNode {
           <ScheduleWarning schedule={schedule} />
           <ShiftList />
           <MonthCalendar />
-          <WakingSettings />
           <LeaveList />
+          <WakingSettings />
         </>
       ) : (
         <NoProfilePrompt />

@@ -1,11 +1,10 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../../atoms/i18n";
 import { Callout } from "../../../components/Callout";
 import { EditorScreen } from "../../../components/EditorScreen";
-import { IconAction } from "../../../components/IconAction";
 import { WorkHoursFields } from "../../../components/schedule/WorkHoursFields";
 import { TextField } from "../../../components/TextField";
 import { WeekdayToggles } from "../../../components/WeekdayToggles";
@@ -32,7 +31,6 @@ const INITIAL_EARLY_WAKE_LEAD_MIN = 30;
 
 export function ShiftEditorScreen({
   route,
-  navigation,
 }: RouteProps<"ShiftEditor">): ReactNode {
   const { shiftId, showsWeekdays } = route.params;
   const { t } = useTranslation();
@@ -50,12 +48,6 @@ export function ShiftEditorScreen({
   );
   const [shift, setShift] = useState(initialShift);
   const [weekdays, setWeekdays] = useState(initialWeekdays);
-  const [isDeleted, setIsDeleted] = useState(false);
-
-  // Leaving one render after the deletion skips the question about unsaved changes.
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
 
   const draft = setShiftWeekdays(
     putShift(schedule, { ...shift, name: shift.name?.trim() || null }),
@@ -90,20 +82,11 @@ export function ShiftEditorScreen({
       title={t(
         shiftId === null ? "schedule.editor.newTitle" : "schedule.shifts.title",
       )}
-      actions={
-        shiftId !== null && (
-          <IconAction
-            icon="delete-outline"
-            label={t("schedule.editor.delete")}
-            onPress={() =>
-              setIsDeleted(editSchedule(removeShift(inputs, shiftId)))
-            }
-            testID="delete-shift"
-          />
-        )
-      }
-      hasChanges={
-        !isDeleted && (shift !== initialShift || weekdays !== initialWeekdays)
+      hasChanges={shift !== initialShift || weekdays !== initialWeekdays}
+      onDelete={
+        shiftId === null
+          ? undefined
+          : (close) => editSchedule(removeShift(inputs, shiftId)) && close()
       }
       onSave={(close) => editSchedule({ schedule: draft }) && close()}
       testID="shift-editor-screen"
