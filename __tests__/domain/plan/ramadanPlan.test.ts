@@ -60,13 +60,13 @@ describe("Ramadan in Riyadh", () => {
   });
 
   it("moves Iftar and the water reminder with the Maghrib offset", () => {
-    const offsetMinByPrayer = {
-      ...RIYADH_PRAYER_SETTINGS.offsetMinByPrayer,
+    const offsetsMin = {
+      ...RIYADH_PRAYER_SETTINGS.offsetsMin,
       maghrib: 3,
     };
     expect(
       formatIntake(FIRST_FAST, {
-        prayerSettings: { ...RIYADH_PRAYER_SETTINGS, offsetMinByPrayer },
+        prayerSettings: { ...RIYADH_PRAYER_SETTINGS, offsetsMin },
       }),
     ).toMatch(/^17:48 iftar, 18:18 water/);
   });

@@ -43,27 +43,16 @@ function planSleep(context: PlanContext, day: WakingDay): PlannedSleep {
   );
   const type = worksAfterMidnight(day.next) && !worksNight(day) ? "nap" : "bed";
 
-  const freeAt = delayPastWorkouts(day, earliestBedAt);
-  const plannedBedAt =
-    type === "nap"
-      ? wakeAt - NAP_MS
-      : (findRecoveryBedtime(day) ??
-        chooseDefaultBedtime(context, day, freeAt));
-  const defaultBedAt = Math.max(
-    freeAt,
-    Math.min(plannedBedAt, findLastSleepEnd(day) + MAX_AWAKE_MS),
-  );
-
   const chosenBedAt = getAdjustments(context.inputs, day.date).bedAt;
   const isChosenByUser =
     chosenBedAt !== null &&
     chosenBedAt >= earliestBedAt &&
     chosenBedAt < wakeAt;
-  const hasTimeToSleep = wakeAt - defaultBedAt >= MIN_TIME_IN_BED_MS;
-  const automaticBedAt = hasTimeToSleep ? defaultBedAt : wakeAt;
   return {
     type,
-    bedAt: isChosenByUser ? chosenBedAt : automaticBedAt,
+    bedAt: isChosenByUser
+      ? chosenBedAt
+      : planBedtime(context, day, type, earliestBedAt),
     wakeAt,
     earliestBedAt,
     isChosenByUser,
@@ -72,6 +61,26 @@ function planSleep(context: PlanContext, day: WakingDay): PlannedSleep {
       isPossible: suggestion.bedAt >= earliestBedAt,
     })),
   };
+}
+
+function planBedtime(
+  context: PlanContext,
+  day: WakingDay,
+  type: PlannedSleep["type"],
+  earliestBedAt: Timestamp,
+): Timestamp {
+  const { wakeAt } = day.next;
+  const freeAt = delayPastWorkouts(day, earliestBedAt);
+  const transitionBedAt =
+    type === "nap" ? wakeAt - NAP_MS : findRecoveryBedtime(day);
+  const preferredBedAt =
+    transitionBedAt ??
+    Math.min(
+      chooseDefaultBedtime(context, day, freeAt),
+      findLastSleepEnd(day) + MAX_AWAKE_MS,
+    );
+  const bedAt = Math.max(freeAt, preferredBedAt);
+  return wakeAt - bedAt >= MIN_TIME_IN_BED_MS ? bedAt : wakeAt;
 }
 
 /** No sleep precedes the wake for the second half of a double shift. */

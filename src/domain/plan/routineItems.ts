@@ -6,7 +6,7 @@ import type {
 } from "../../models/plan";
 import type { Interval } from "../../models/schedule";
 import type { Timestamp } from "../../models/time";
-import { ADULT_AGE_YEARS } from "../nutrition/targets";
+import { isWeighInReminderOn } from "../nutrition/weighIn";
 import { containsInstant, hasOverlap, listDatesAround } from "../time/interval";
 import { calculateAge, getWeekday } from "../time/localDate";
 import { toTimestamp } from "../time/localTime";
@@ -100,11 +100,9 @@ function listWeighInItems(
   day: DayOutline,
   bounds: Interval,
 ): InstantItem[] {
-  const { isWeighInOn, weighInWeekday, weighInTime } = mealSettings;
-  if (!(
-    isWeighInOn ?? calculateAge(profile.birthDate, day.date) >= ADULT_AGE_YEARS
-  ))
-    return [];
+  const { weighInWeekday, weighInTime } = mealSettings;
+  const ageYears = calculateAge(profile.birthDate, day.date);
+  if (!isWeighInReminderOn(mealSettings, ageYears)) return [];
   return (weighInTime ? listDatesAround(bounds) : [day.date])
     .filter((date) => getWeekday(date) === weighInWeekday)
     .map((date): Timestamp =>
