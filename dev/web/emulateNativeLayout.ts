@@ -29,6 +29,11 @@ export function emulateNativeLayout(direction: "ltr" | "rtl"): void {
     constants: { reactNativeVersion: { major: 0, minor: 87, patch: 0 } },
   });
   Object.assign(I18nManager, { isRTL, getConstants: () => ({ isRTL }) });
+  transformProps(
+    View,
+    ({ experimental_backgroundImage: backgroundImage, ...style }) =>
+      backgroundImage ? { style: { ...style, backgroundImage } } : {},
+  );
   if (!isRTL) return;
 
   transformProps(TextInput, () => ({ dir: "rtl" }));

@@ -1,6 +1,5 @@
-import { type ReactNode, useId } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { Defs, LinearGradient, Rect, Stop, Svg } from "react-native-svg";
 
 import type { Timestamp } from "../models/time";
 import { radius, skyGradients, type SkyPhase, spacing } from "./theme/tokens";
@@ -18,30 +17,13 @@ interface SkyProps extends ViewProps {
 }
 
 /** A view with a sky gradient behind its children. At most one per screen. */
-export function Sky({
-  phase,
-  children,
-  style,
-  ...viewProps
-}: SkyProps): ReactNode {
-  const gradientId = useId();
+export function Sky({ phase, style, ...viewProps }: SkyProps): ReactNode {
   const [topColor, bottomColor] = skyGradients[phase];
-  return (
-    <View style={[{ backgroundColor: topColor }, style]} {...viewProps}>
-      <View style={StyleSheet.absoluteFill} aria-hidden>
-        <Svg width="100%" height="100%">
-          <Defs>
-            <LinearGradient id={gradientId} x1="0.3" y1="0" x2="0.7" y2="1">
-              <Stop offset="0" stopColor={topColor} />
-              <Stop offset="1" stopColor={bottomColor} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        </Svg>
-      </View>
-      {children}
-    </View>
-  );
+  const background = {
+    backgroundColor: topColor,
+    experimental_backgroundImage: `linear-gradient(165deg, ${topColor}, ${bottomColor})`,
+  };
+  return <View style={[background, style]} {...viewProps} />;
 }
 
 export function SkyCard({ style, ...skyProps }: SkyProps): ReactNode {

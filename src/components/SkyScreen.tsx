@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import { ScrollView, StatusBar, StyleSheet, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Fill } from "./Row";
 import { Sky } from "./Sky";
+import { themes } from "./theme/themes";
 import { type SkyPhase, spacing } from "./theme/tokens";
 
 interface SkyScreenProps {
@@ -16,7 +18,10 @@ interface SkyScreenProps {
   testID: string;
 }
 
-/** A full-screen sky without an app bar. It needs no navigator. */
+/**
+ * A full-screen sky without an app bar. It needs no navigator. Its content
+ * always has the dark theme, so that no white card lights up a bedroom.
+ */
 export function SkyScreen({
   phase,
   children,
@@ -35,16 +40,18 @@ export function SkyScreen({
       testID={testID}
     >
       <StatusBar barStyle="light-content" />
-      <Fill>
-        <ScrollView
-          contentContainerStyle={styles.content}
-          alwaysBounceVertical={false}
-        >
-          {children}
-        </ScrollView>
-        {overlay}
-      </Fill>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      <ThemeProvider theme={themes.dark}>
+        <Fill>
+          <ScrollView
+            contentContainerStyle={styles.content}
+            alwaysBounceVertical={false}
+          >
+            {children}
+          </ScrollView>
+          {overlay}
+        </Fill>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </ThemeProvider>
     </Sky>
   );
 }

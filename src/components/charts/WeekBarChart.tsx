@@ -66,10 +66,10 @@ export function WeekBarChart({
             barWidth={width / bars.length - BAR_GAP}
             barBorderRadius={10}
             spacing={BAR_GAP}
-            initialSpacing={BAR_GAP / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
-            yAxisExtraHeight={0}
+            yAxisExtraHeight={spacing.sm}
             yAxisThickness={0}
             xAxisThickness={0}
             hideYAxisText
@@ -113,6 +113,6 @@ export function WeekBarChart({
 }
 
 const styles = StyleSheet.create({
-  plot: { overflow: "hidden" },
+  plot: { overflow: "hidden", paddingHorizontal: BAR_GAP / 2 },
   labels: { flexDirection: "row", marginTop: spacing.xs },
 });

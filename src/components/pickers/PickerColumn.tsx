@@ -71,7 +71,11 @@ export function PickerColumn({
 
 const styles = StyleSheet.create({
   column: { gap: spacing.xs },
-  frame: { borderRadius: radius.chip, overflow: "hidden" },
+  frame: {
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.chip,
+    overflow: "hidden",
+  },
   picker: { minHeight: 56, borderWidth: 0 },
   item: { fontFamily: fontFamilies.medium, fontSize: 18 },
 });

@@ -1,10 +1,4 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  useTheme,
-} from "react-native-paper";
+import { configureFonts, type MD3Theme, useTheme } from "react-native-paper";
 
 import {
   darkCategories,
@@ -57,19 +51,23 @@ const typeScale = configureFonts({
 
 const fonts = { ...typeScale, default: typeScale.bodyMedium };
 
+/** Not derived from MD3LightTheme, whose import would bundle all of Paper. */
 function createTheme(
-  base: MD3Theme,
+  isDark: boolean,
   colors: typeof lightColors,
   inverseColors: typeof lightColors,
   categories: typeof lightCategories,
 ): AppTheme {
   const { surface } = colors;
   return {
-    ...base,
+    version: 3,
+    isV3: true,
+    dark: isDark,
+    roundness: 4,
+    animation: { scale: 1 },
     fonts,
     categories,
     colors: {
-      ...base.colors,
       ...colors,
       onBackground: colors.onSurface,
       inverseSurface: inverseColors.surfaceVariant,
@@ -77,6 +75,8 @@ function createTheme(
       inversePrimary: inverseColors.primary,
       surfaceDisabled: colors.surfaceVariant,
       onSurfaceDisabled: colors.outline,
+      shadow: "#000000",
+      scrim: "#000000",
       backdrop: "rgba(4, 12, 13, 0.6)",
       elevation: {
         level0: "transparent",
@@ -91,8 +91,8 @@ function createTheme(
 }
 
 export const themes = {
-  light: createTheme(MD3LightTheme, lightColors, darkColors, lightCategories),
-  dark: createTheme(MD3DarkTheme, darkColors, lightColors, darkCategories),
+  light: createTheme(false, lightColors, darkColors, lightCategories),
+  dark: createTheme(true, darkColors, lightColors, darkCategories),
 };
 
 export function useAppTheme(): AppTheme {

@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { currentMinuteAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
@@ -9,7 +10,8 @@ import { DayDial, type DialSegment } from "../../../components/DayDial";
 import { getPlanItemStyle } from "../../../components/plan/planItemStyle";
 import { Fill, Row } from "../../../components/Row";
 import { getSkyPhase, SkyCard } from "../../../components/Sky";
-import { skyColors } from "../../../components/theme/tokens";
+import { skyColors, spacing } from "../../../components/theme/tokens";
+import { TimeText } from "../../../components/TimeText";
 import { useIsCompact } from "../../../components/useIsCompact";
 import { toLocalTime, toMinuteOfDay } from "../../../domain/time/localTime";
 import { MINUTE_MS } from "../../../domain/time/units";
@@ -31,6 +33,10 @@ export function NextItemCard({ plan }: { plan: DayPlan }): ReactNode {
     plan.items.find(({ plannedAt, isDone }) => plannedAt >= now && !isDone) ??
     nextWake;
   const { title, description } = useItemText(item);
+  const headlineProps = {
+    variant: isCompact ? "titleLarge" : "headlineSmall",
+    maxFontSizeMultiplier: 1.3,
+  } as const;
   const remainingMin = (item.plannedAt - now) / MINUTE_MS;
 
   return (
@@ -42,13 +48,20 @@ export function NextItemCard({ plan }: { plan: DayPlan }): ReactNode {
               ? t("today.now")
               : t("today.next", { duration: formatDuration(remainingMin) })}
           </AppText>
-          <AppText
-            variant={isCompact ? "titleLarge" : "headlineMedium"}
-            color={skyColors.text}
-            maxFontSizeMultiplier={1.3}
-          >
-            {`${title} ·\u00a0${formatTime(item.plannedAt)}`}
-          </AppText>
+          <View style={styles.headline}>
+            <AppText
+              {...headlineProps}
+              color={skyColors.text}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            <TimeText
+              {...headlineProps}
+              color={skyColors.accent}
+              time={item.plannedAt}
+            />
+          </View>
           {description && (
             <AppText
               variant="bodySmall"
@@ -102,3 +115,8 @@ function listDialSegments({ items }: DayPlan): DialSegment[] {
       "endsAt" in item ? (item.endsAt - item.plannedAt) / MINUTE_MS : 0,
   }));
 }
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+  title: { flexShrink: 1 },
+});
