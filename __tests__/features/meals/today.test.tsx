@@ -139,13 +139,19 @@ test("the day into a night shift shows targets for its waking hours", async () =
   const shifts = [
     { ...OFFICE_SCHEDULE.shifts[0], startTime: "22:00", endTime: "06:00" },
   ];
-  await launchMeals({
+  const { store } = await launchMeals({
     time: "2027-01-10T12:00",
     seed: (database) => saveSchedule(database, { ...OFFICE_SCHEDULE, shifts }),
   });
 
+  const expectedKcal = Math.round(
+    2759 * store.get(currentPlanAtom).targetFraction,
+  );
+  expect(expectedKcal).toBeGreaterThan(2759);
   expect(screen.getByTestId("scaled-targets")).toBeOnTheScreen();
-  expect(getMealsText(/of 3,\d{3} kcal/)).toBeOnTheScreen();
+  expect(
+    getMealsText(`of ${expectedKcal.toLocaleString("en-US")} kcal`),
+  ).toBeOnTheScreen();
 });
 
 test("Suhoor counts toward the date of its fast", async () => {

@@ -19,13 +19,13 @@ import { getRotationItem, type MenuDay } from "./menuDay";
 import { addProteinSides, type Meal } from "./proteinSides";
 import { type Nutrients, sumServings } from "./servingTotals";
 
-export interface ServingRequest {
+interface ServingRequest {
   slot: FoodSlot;
   kcal: number;
   choice: MealChoice | null;
 }
 
-export interface ServingInputs {
+interface ServingInputs {
   date: LocalDate;
   ageYears: number;
   settings: MealSettings;

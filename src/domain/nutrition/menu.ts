@@ -18,7 +18,7 @@ export interface Diet {
   excludedTags: FoodTag[];
 }
 
-export interface IngredientAmount {
+interface IngredientAmount {
   ingredient: Ingredient;
   grams: number;
 }
