@@ -6,9 +6,11 @@ import { AlarmEngine } from "../core/alarm/AlarmEngine";
 import { startAlarmEngine } from "../core/alarm/startAlarmEngine";
 import { listReminders } from "../core/reminders/listReminders";
 import { findForemostWake } from "../domain/wake/alarmSelectors";
+import { createPlannedWake } from "../domain/wake/createWakes";
 import { INITIAL_ALARM_STATE } from "../domain/wake/reduceAlarmState";
 import { listImminentWakes } from "../domain/wake/wakeRules";
 import type { AlarmConditionName } from "../models/alarm";
+import type { PlannedAlarm } from "../models/plan";
 import type { AlarmAction, AlarmStatus } from "../models/wake";
 import { alertBuddyAtom, holdBuddyAlertsAtom } from "./buddy";
 import { currentMinuteAtom } from "./clock";
@@ -35,6 +37,15 @@ export const isBarcodeRequiredAtom = atom(
   (get) => get(alarmStateAtom).settings.isBarcodeOn,
 );
 export const lastBarcodeAtom = atom((get) => get(alarmStateAtom).lastBarcode);
+
+const finishedWakeIdsAtom = atom((get) => get(alarmStateAtom).finishedWakeIds);
+
+/** True for a planned alarm that will not ring, such as one confirmed early. */
+export const isWakeFinishedAtom = atom((get) => {
+  const finishedWakeIds = get(finishedWakeIdsAtom);
+  return (alarm: PlannedAlarm): boolean =>
+    finishedWakeIds.includes(createPlannedWake(alarm).id);
+});
 
 export const timedOutWakeAtom = atom((get) => get(alarmStateAtom).timedOutWake);
 

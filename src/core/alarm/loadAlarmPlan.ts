@@ -1,10 +1,13 @@
 import { listPlannedAlarms } from "../../domain/plan/plannedAlarms";
 import { toLocalDate } from "../../domain/time/localDate";
 import { HOUR_MS } from "../../domain/time/units";
+import {
+  createExtraWake,
+  createPlannedWake,
+} from "../../domain/wake/createWakes";
 import type { AppNotification } from "../../models/notification";
-import type { PlannedAlarm } from "../../models/plan";
 import type { Timestamp } from "../../models/time";
-import type { AlarmSettings, ExtraAlarm, Wake } from "../../models/wake";
+import type { AlarmSettings, Wake } from "../../models/wake";
 import { ALARM_SETTINGS } from "../database/repositories/alarmSettings";
 import { getSettings } from "../database/repositories/settingsRepository";
 import { hasPremium } from "../database/repositories/subscriptionRepository";
@@ -65,8 +68,8 @@ export function loadAlarmPlan(
 
   return {
     wakes: [
-      ...plannedAlarms.map(convertPlannedAlarm),
-      ...listExtraAlarms(database).map(convertExtraAlarm),
+      ...plannedAlarms.map(createPlannedWake),
+      ...listExtraAlarms(database).map(createExtraWake),
     ]
       .filter(({ dueAt }) => dueAt > now)
       .sort((first, second) => first.dueAt - second.dueAt),
@@ -75,23 +78,5 @@ export function loadAlarmPlan(
       isBarcodeOn: settings.isBarcodeOn && hasPremium(database, now),
     },
     reminders,
-  };
-}
-
-function convertPlannedAlarm({ id, ringAt, ...alarm }: PlannedAlarm): Wake {
-  // The time is part of the id: a user who gets up, moves the shift and goes
-  // back to bed needs the alarm again.
-  const suffix = alarm.localDateTime ? `@${alarm.localDateTime}` : "";
-  return { ...alarm, id: id + suffix, dueAt: ringAt };
-}
-
-function convertExtraAlarm({ kind, ringAt }: ExtraAlarm): Wake {
-  return {
-    id: `${kind}@${ringAt}`,
-    kind,
-    planDate: null,
-    dueAt: ringAt,
-    localDateTime: null,
-    workStartsAt: null,
   };
 }
