@@ -6,14 +6,20 @@ import {
   type PlannedExercise,
   type Workout,
 } from "../../models/gym";
-import { estimateDurationSec, fitExercises } from "./duration";
+import { estimateDurationSec, fitExercises, reduceSets } from "./duration";
 import { isCompound, prescribeExercise } from "./prescription";
-import { chooseExercises, listAllowedExercises } from "./selection";
+import { applySwap, chooseExercises } from "./selection";
 import { chooseSplit } from "./split";
 import { SINGLE_WORKOUT_TEMPLATE, TEMPLATES_BY_FOCUS } from "./templates";
 import type { AgeGroup, Trainee } from "./trainee";
 
-type Selection = Pick<PlannedExercise, "exercise" | "originalId">;
+interface WorkoutDraft {
+  /** In order of priority, with cardio last. */
+  originals: Exercise[];
+  requiredCount: number;
+  durationMin: number;
+  swaps: ExerciseSwap[];
+}
 
 const MAX_EXERCISE_COUNT: Record<AgeGroup, number> = {
   child: 6,
@@ -54,86 +60,65 @@ export function buildGymPlan(
       split.size === 1
         ? SINGLE_WORKOUT_TEMPLATE
         : TEMPLATES_BY_FOCUS[focus][occurrenceIndex];
-    const dayExercises = chooseExercises(template, trainee, weekExercises);
-    weekExercises.push(...dayExercises);
-    const daySwaps = swaps.filter(({ workoutId }) => workoutId === workout.id);
-    const selections = applySwaps(dayExercises, daySwaps, trainee);
-    days.push({
-      workout,
-      focus,
-      ...scheduleExercises(
-        selections,
-        template.required.length,
-        workout.durationMin,
-        trainee,
-      ),
-    });
+    const draft: WorkoutDraft = {
+      originals: chooseExercises(template, trainee, weekExercises),
+      requiredCount: template.required.length,
+      durationMin: workout.durationMin,
+      swaps: swaps.filter(({ workoutId }) => workoutId === workout.id),
+    };
+    weekExercises.push(...draft.originals);
+    days.push({ workout, focus, ...scheduleExercises(draft, trainee) });
   }
   return days;
 }
 
-/** Ignores a swap whose replacement is no longer allowed. */
-function applySwaps(
-  exercises: readonly Exercise[],
-  swaps: readonly ExerciseSwap[],
-  trainee: Trainee,
-): Selection[] {
-  const allowedExercises = listAllowedExercises(trainee);
-  return exercises.map((original) => {
-    const swap = swaps.find(({ originalId }) => originalId === original.id);
-    const replacement = allowedExercises.find(
-      ({ id }) => id === swap?.replacementId,
-    );
-    return { exercise: replacement ?? original, originalId: original.id };
-  });
-}
-
 function scheduleExercises(
-  selections: readonly Selection[],
-  requiredCount: number,
-  durationMin: number,
+  { originals, requiredCount, durationMin, swaps }: WorkoutDraft,
   trainee: Trainee,
 ): Pick<GymPlanDay, "warmUpMin" | "exercises"> {
   const { warmUpMin, maxRestSec } = PACING.find(
     ({ maxDurationMin }) => durationMin <= maxDurationMin,
   )!;
-  const candidates = selections
-    .slice(0, -1)
-    // A swap can select an exercise that the template also lists further on.
-    .filter(
-      ({ exercise }, index) =>
-        selections.findIndex((other) => other.exercise === exercise) === index,
-    )
-    .slice(0, MAX_EXERCISE_COUNT[trainee.ageGroup])
-    .map((selection, index) => {
-      const prescription = prescribeExercise(
-        selection.exercise,
-        index,
-        trainee,
-      );
-      return {
-        ...selection,
-        ...prescription,
-        restSec: Math.min(prescription.restSec, maxRestSec),
-      };
-    });
   const { reservedMin, maxMin } = getCardioBounds(durationMin, trainee);
-  const availableMin = durationMin - warmUpMin;
+  const budgetSec = (durationMin - warmUpMin - reservedMin) * 60;
+  const planExercise = (exercise: Exercise, index: number): PlannedExercise => {
+    const { restSec, ...sets } = prescribeExercise(exercise, index, trainee);
+    return {
+      ...sets,
+      exercise,
+      originalId: originals[index].id,
+      restSec: Math.min(restSec, maxRestSec),
+    };
+  };
+
+  const candidates = originals
+    .slice(0, -1)
+    .slice(0, MAX_EXERCISE_COUNT[trainee.ageGroup])
+    .map(planExercise);
+  // Swaps follow the fitting, so that a slower replacement costs sets, never an exercise.
+  const swapped = fitExercises(
+    candidates.slice(0, requiredCount),
+    candidates.slice(requiredCount),
+    budgetSec,
+  ).map(({ exercise, setCount }, index) => ({
+    ...planExercise(applySwap(exercise, swaps, trainee), index),
+    setCount,
+  }));
   const exercises = orderExercises(
-    fitExercises(
-      candidates.slice(0, requiredCount),
-      candidates.slice(requiredCount),
-      (availableMin - reservedMin) * 60,
-    ),
+    reduceSets(removeDuplicates(swapped), 1, budgetSec),
   );
-  const remainingMin = availableMin - estimateDurationSec(exercises) / 60;
+
+  const remainingMin =
+    durationMin - warmUpMin - estimateDurationSec(exercises) / 60;
   const cardioMin = Math.min(
     maxMin,
     Math.floor(remainingMin / CARDIO_STEP_MIN) * CARDIO_STEP_MIN,
   );
   if (cardioMin > 0) {
+    const cardio = originals[originals.length - 1];
     exercises.push({
-      ...selections[selections.length - 1],
+      exercise: applySwap(cardio, swaps, trainee),
+      originalId: cardio.id,
       setCount: 1,
       amount: cardioMin,
       unit: "minutes",
@@ -141,6 +126,16 @@ function scheduleExercises(
     });
   }
   return { warmUpMin, exercises };
+}
+
+/** A longer duration can add an exercise that an earlier swap already selected. */
+function removeDuplicates(
+  exercises: readonly PlannedExercise[],
+): PlannedExercise[] {
+  return exercises.filter(
+    ({ exercise }, index) =>
+      exercises.findIndex((other) => other.exercise === exercise) === index,
+  );
 }
 
 function getCardioBounds(

@@ -48,7 +48,7 @@ export function fitExercises(
 }
 
 /** Repeatedly removes a set from the last exercise that has the most. */
-function reduceSets(
+export function reduceSets(
   exercises: readonly PlannedExercise[],
   minSetCount: number,
   budgetSec: number,

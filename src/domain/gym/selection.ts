@@ -1,6 +1,7 @@
 import {
   type Exercise,
   EXERCISE_LOADS,
+  type ExerciseSwap,
   type GymPlanDay,
   type MovementPattern,
   MUSCLE_BY_PATTERN,
@@ -60,8 +61,22 @@ export function listAlternatives(
   ];
 }
 
+/** Returns `original` if it has no swap, or if its replacement is no longer allowed. */
+export function applySwap(
+  original: Exercise,
+  swaps: readonly ExerciseSwap[],
+  trainee: Trainee,
+): Exercise {
+  const swap = swaps.find(({ originalId }) => originalId === original.id);
+  const replacement =
+    swap && EXERCISES.find(({ id }) => id === swap.replacementId);
+  return replacement && isExerciseAllowed(replacement, trainee)
+    ? replacement
+    : original;
+}
+
 /** In order of preference. */
-export function listAllowedExercises(trainee: Trainee): Exercise[] {
+function listAllowedExercises(trainee: Trainee): Exercise[] {
   const getLoadRank = ({ load }: Exercise): number =>
     EXERCISE_LOADS.indexOf(load);
   const getLevelRank = ({ level }: Exercise): number =>

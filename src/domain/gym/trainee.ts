@@ -1,6 +1,7 @@
 import type { EquipmentKind, Exercise, ExerciseLevel } from "../../models/gym";
 import type { Goal, Profile } from "../../models/profile";
 import type { LocalDate } from "../../models/time";
+import { ADULT_AGE_YEARS } from "../nutrition/targets";
 import { calculateAge } from "../time/localDate";
 
 export type AgeGroup = "child" | "teen" | "adult" | "senior" | "elder";
@@ -52,7 +53,7 @@ export function isExerciseAllowed(
 
 function getAgeGroup(ageYears: number): AgeGroup {
   if (ageYears < 13) return "child";
-  if (ageYears < 18) return "teen";
+  if (ageYears < ADULT_AGE_YEARS) return "teen";
   if (ageYears < 65) return "adult";
   return ageYears < 75 ? "senior" : "elder";
 }

@@ -102,7 +102,7 @@ export const ARM_EXERCISES: Exercise[] = [
     id: "self-resisted-curl",
     pattern: "elbowFlexion",
     equipment: [],
-    level: "gentle",
+    level: "beginner",
     load: "light",
     isPerSide: true,
     name: { en: "Self-resisted curl", ar: "ثني الذراع بمقاومة اليد" },

@@ -6,7 +6,7 @@ export const CONDITIONING_EXERCISES: Exercise[] = [
     pattern: "balance",
     equipment: [],
     level: "gentle",
-    load: "light",
+    load: "moderate",
     isPerSide: true,
     isTimed: true,
     name: { en: "Supported one-leg stand", ar: "الوقوف على ساق مع الاستناد" },
@@ -20,7 +20,7 @@ export const CONDITIONING_EXERCISES: Exercise[] = [
     pattern: "balance",
     equipment: [],
     level: "gentle",
-    load: "light",
+    load: "moderate",
     isTimed: true,
     name: { en: "Heel-to-toe walk", ar: "المشي على خط مستقيم" },
     cue: {
