@@ -30,7 +30,7 @@ const CONTROLS_BY_STATUS = {
   ready: { icon: "play", label: "start", caption: "total" },
   running: { icon: "pause", label: "pause", caption: "total" },
   paused: { icon: "play", label: "resume", caption: "paused" },
-  expired: { icon: "plus", label: "extend", caption: "expired" },
+  expired: { icon: undefined, label: "extend", caption: "expired" },
 } as const;
 
 const ADJUSTMENTS = [
@@ -138,7 +138,7 @@ export function ActiveTaskCard({
 }
 
 const styles = StyleSheet.create({
-  header: { margin: -spacing.sm },
+  header: { margin: -spacing.sm, marginBottom: -spacing.xs },
   shorten: { position: "absolute", bottom: 0, start: -spacing.sm },
   lengthen: { position: "absolute", bottom: 0, end: -spacing.sm },
   button: { flexGrow: 1, flexBasis: 120 },

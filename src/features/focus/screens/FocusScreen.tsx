@@ -11,9 +11,12 @@ import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { EmptyState } from "../../../components/EmptyState";
+import { Icon } from "../../../components/Icon";
+import { IconAction } from "../../../components/IconAction";
 import { Screen } from "../../../components/Screen";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { spacing } from "../../../components/theme/tokens";
+import { useIsCompact } from "../../../components/useIsCompact";
 import { getCountdownEnd } from "../../../domain/focus/countdown";
 import { activeTaskAtom, inboxTasksAtom } from "../atoms";
 import { ActiveTaskCard } from "../components/ActiveTaskCard";
@@ -27,6 +30,7 @@ import { useVisibleTime } from "../hooks/useVisibleTime";
 export function FocusScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
+  const isCompact = useIsCompact();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const activeTask = useAtomValue(activeTaskAtom);
   const inboxTasks = useAtomValue(inboxTasksAtom);
@@ -41,6 +45,11 @@ export function FocusScreen(): ReactNode {
     label: t("focus.addTask"),
     onPress: () => setNewTaskMode("addTask"),
   };
+  const quickNoteAction = {
+    label: t("focus.quickNote"),
+    onPress: () => setNewTaskMode("quickNote"),
+    testID: "quick-note",
+  };
   const emptyState = doneTasks.length > 0 ? "allDone" : "empty";
 
   return (
@@ -52,14 +61,20 @@ export function FocusScreen(): ReactNode {
           ? t("focus.focusedToday", { duration: formatDuration(focusedMin) })
           : undefined
       }
+      // On a compact screen a floating button would cover the timer's controls.
+      actions={
+        activeTask &&
+        isCompact && (
+          <IconAction icon="lightning-bolt" isTonal {...quickNoteAction} />
+        )
+      }
       floatingAction={
-        activeTask && (
+        activeTask &&
+        !isCompact && (
           <FAB
-            icon="lightning-bolt"
-            label={t("focus.quickNote")}
+            icon={renderQuickNoteIcon}
             variant="tertiary"
-            onPress={() => setNewTaskMode("quickNote")}
-            testID="quick-note"
+            {...quickNoteAction}
           />
         )
       }
@@ -147,6 +162,10 @@ export function FocusScreen(): ReactNode {
       )}
     </Screen>
   );
+}
+
+function renderQuickNoteIcon({ color }: { color: string }): ReactNode {
+  return <Icon name="lightning-bolt" color={color} />;
 }
 
 const styles = StyleSheet.create({

@@ -14,7 +14,7 @@ import { useAppTheme } from "../../../components/theme/themes";
 import { radius, spacing } from "../../../components/theme/tokens";
 import { saveExerciseSwap } from "../../../core/database/repositories/exerciseRepository";
 import type { Exercise, PlannedExercise } from "../../../models/gym";
-import { describeExercise, formatAmount } from "../gymText";
+import { formatAmount, formatEquipment } from "../gymText";
 
 interface ExerciseSheetProps {
   workoutId: number;
@@ -97,7 +97,9 @@ export function ExerciseSheet({
         <ListRow
           key={alternative.id}
           title={alternative.name[language]}
-          description={describeExercise(alternative, t)}
+          description={
+            formatEquipment(alternative.equipment, t) || t("gym.bodyweight")
+          }
           onPress={() => swapExercise(alternative)}
           trailing={<Icon name="swap-horizontal" />}
           testID={`swap-${alternative.id}`}

@@ -57,7 +57,7 @@ export function WorkoutDay({ day, trainee }: WorkoutDayProps): ReactNode {
         trainee={trainee}
       />
       <AppText variant="bodySmall" isMuted style={styles.advice}>
-        {t(`gym.advice.${trainee.ageGroup}`)}
+        {t("gym.exerciseHint")} {t(`gym.advice.${trainee.ageGroup}`)}
       </AppText>
     </>
   );

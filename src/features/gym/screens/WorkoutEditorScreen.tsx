@@ -8,7 +8,6 @@ import { useWriteDatabase } from "../../../atoms/writeDatabase";
 import { Card } from "../../../components/Card";
 import { EditorScreen } from "../../../components/EditorScreen";
 import { FieldError } from "../../../components/FieldError";
-import { IconAction } from "../../../components/IconAction";
 import { TimeField } from "../../../components/pickers/TimeField";
 import { Row } from "../../../components/Row";
 import { SectionHeader } from "../../../components/SectionHeader";
@@ -110,16 +109,7 @@ export function WorkoutEditorScreen({
   return (
     <EditorScreen
       title={t(original ? "gym.editWorkout" : "gym.addWorkout")}
-      actions={
-        original && (
-          <IconAction
-            icon="trash-can-outline"
-            label={t("gym.editor.delete")}
-            onPress={() => deleteWithUndo(original)}
-            testID="delete-workout"
-          />
-        )
-      }
+      onDelete={original && (() => deleteWithUndo(original))}
       hasChanges={
         !isClosing && JSON.stringify(form) !== JSON.stringify(initialForm)
       }
