@@ -1,6 +1,7 @@
 import { REQUEST_TIMEOUT_MS } from "../../domain/buddy/alertDelivery";
 import type { AlertKind } from "../../models/buddy";
 import { Emitter } from "../Emitter";
+import { parseEndpointUrl } from "../endpointUrl";
 import type { AppServices } from "../platform/AppServices";
 import type { Spec as NativePush } from "../platform/native/NativeBuddyPush";
 import {
@@ -16,7 +17,6 @@ import { DeviceTokens } from "./DeviceTokens";
 import { logUnexpectedError } from "./logUnexpectedError";
 import {
   formatAuthorization,
-  parseEndpointUrl,
   type PushRequest,
   sendPushRequest,
 } from "./pushProtocol";

@@ -3,9 +3,6 @@ import type { Clock } from "../platform/Clock";
 import { PushError, type PushFailure } from "../platform/PushService";
 import { raceTimeout } from "../raceTimeout";
 
-const HTTPS_URL = /^https:\/\/[\w.-]+(:\d+)?(\/[^\s?#]*)?$/i;
-const LOOPBACK_URL = /^http:\/\/(127\.0\.0\.1|localhost)(:\d+)?(\/[^\s?#]*)?$/i;
-
 /** An operation of docs/push-endpoint.openapi.yaml. */
 export interface PushRequest<Reply> {
   method: "GET" | "POST" | "PUT" | "DELETE";
@@ -15,12 +12,6 @@ export interface PushRequest<Reply> {
   failureByStatus?: Record<number, PushFailure>;
   /** With a schema the expected status is 200; without one it is 204. */
   replySchema?: { parse(json: unknown): Reply };
-}
-
-/** Returns null unless `endpointUrl` is HTTPS, or HTTP on loopback. */
-export function parseEndpointUrl(endpointUrl: string | null): string | null {
-  const url = endpointUrl?.replace(/\/+$/, "") ?? "";
-  return HTTPS_URL.test(url) || LOOPBACK_URL.test(url) ? url : null;
 }
 
 export function formatAuthorization(deviceToken: string): string {

@@ -2,7 +2,7 @@ import { VISION_TIMEOUT_MS } from "../../domain/scan/limits";
 import type { EquipmentKind } from "../../models/gym";
 import type { Language } from "../../models/preferences";
 import type { Photo, ScannedDish } from "../../models/scan";
-import { parseEndpointUrl } from "../buddy/pushProtocol";
+import { parseEndpointUrl } from "../endpointUrl";
 import type { Clock } from "../platform/Clock";
 import { VisionError, type VisionService } from "../platform/VisionService";
 import { raceTimeout, TimeoutError } from "../raceTimeout";
