@@ -1,4 +1,4 @@
-import { atom } from "jotai";
+import { atom, type Getter } from "jotai";
 
 import {
   generateAlertId,
@@ -6,6 +6,7 @@ import {
   runWithRetries,
 } from "../core/buddy/alertSending";
 import { logUnexpectedError } from "../core/buddy/logUnexpectedError";
+import type { Database } from "../core/database/Database";
 import {
   deleteExpiredAlerts,
   findWakeAlert,
@@ -30,20 +31,29 @@ import { type AppStore, servicesAtom } from "./services";
 const alertedWakeIdsAtom = atom(() => new Set<string>());
 const wakeDeadlinesAtom = atom<WakeDeadline[] | null>(null);
 
-/** A full disk must not stop an alert, so a failed write is only logged. */
-export const recordAlertAtom = atom(null, (get, _set, alert: BuddyAlert) => {
+/** A full disk or an unreadable database must not stop an alert. */
+function tryDatabase<Result>(
+  get: Getter,
+  operation: (database: Database) => Result,
+): Result | undefined {
   try {
-    saveAlert(get(databaseAtom), alert);
+    return operation(get(databaseAtom));
   } catch (error) {
-    logError("Recording the buddy alert", error);
+    logError("Accessing the database for a buddy alert", error);
   }
-});
+}
+
+export const recordAlertAtom = atom(null, (get, _set, alert: BuddyAlert) =>
+  tryDatabase(get, (database) => saveAlert(database, alert)),
+);
 
 const sendMissAtom = atom(
   null,
   async (get, set, pairId: string, wakeId: string) => {
     const { clock, push, system } = get(servicesAtom);
-    const storedAlert = findWakeAlert(get(databaseAtom), wakeId);
+    const storedAlert = tryDatabase(get, (database) =>
+      findWakeAlert(database, wakeId),
+    );
     if (storedAlert?.status === "sent" || storedAlert?.status === "failed")
       return;
     const alertId = storedAlert?.alertId ?? generateAlertId(system);
@@ -88,7 +98,8 @@ export const alertBuddyAtom = atom(null, async (get, set, wakeId: string) => {
   if (!push.isConfigured() || alertedWakeIds.has(wakeId)) return;
   alertedWakeIds.add(wakeId);
   const isPremium = (): boolean =>
-    hasPremium(get(databaseAtom), clock.getTime());
+    tryDatabase(get, (database) => hasPremium(database, clock.getTime())) ??
+    true;
   try {
     const pairing = await set(loadPairingAtom);
     if (pairing.role !== "owner") return;

@@ -1,3 +1,4 @@
+import { logError } from "../logError";
 import type { AppServices } from "../platform/AppServices";
 
 const TOKEN_KEY = "buddy.deviceToken";
@@ -26,12 +27,18 @@ export class DeviceTokens {
   }
 
   async revokeToken(): Promise<void> {
-    const token = await this.services.secureStore.getItem(TOKEN_KEY);
-    if (!token) return;
-    await this.loadRevokedTokens();
-    this.revokedTokens.add(token);
-    await this.saveRevokedTokens();
-    await this.services.secureStore.removeItem(TOKEN_KEY);
+    const { secureStore } = this.services;
+    try {
+      const token = await secureStore.getItem(TOKEN_KEY);
+      if (!token) return;
+      this.revokedTokens.add(token);
+      await this.loadRevokedTokens();
+      await this.saveRevokedTokens();
+    } catch (error) {
+      // An item that cannot be decrypted must not make unpairing impossible.
+      logError("Storing the revocation", error);
+    }
+    await secureStore.removeItem(TOKEN_KEY);
   }
 
   async loadRevokedTokens(): Promise<string[]> {

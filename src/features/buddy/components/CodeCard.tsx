@@ -22,6 +22,7 @@ export function CodeCard({
       </AppText>
       <LeftToRight
         accessible
+        tabIndex={0}
         role="img"
         aria-label={digits.join(" ")}
         style={styles.digits}

@@ -4,26 +4,22 @@ import { useTranslation } from "react-i18next";
 
 import { profileAtom } from "../../../atoms/profile";
 import { AppButton } from "../../../components/AppButton";
-import { AppText } from "../../../components/AppText";
 import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
 import { PremiumTag } from "../../../components/premium/PremiumTag";
 import { usePremiumGate } from "../../../components/premium/usePremiumGate";
 import { SegmentedControl } from "../../../components/SegmentedControl";
-import { TextField } from "../../../components/TextField";
 import { parsePairingCode } from "../../../domain/buddy/pairingCode";
 import type { BuddyRole } from "../../../models/buddy";
 import { createCodeAtom, joinPairAtom } from "../atoms";
 import { useBuddyAction } from "../hooks/useBuddyAction";
 import { BuddyFrame } from "./BuddyFrame";
+import { CodeField } from "./CodeField";
 import { IosDelayNote } from "./IosDelayNote";
 import { PairHero } from "./PairHero";
 
 const ROLES: BuddyRole[] = ["owner", "buddy"];
-
-/** Long enough for a pasted invitation. */
-const MAX_CODE_TEXT_LENGTH = 300;
 
 export function UnpairedView({ hasEnded }: { hasEnded: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -90,25 +86,15 @@ export function UnpairedView({ hasEnded }: { hasEnded: boolean }): ReactNode {
         <OwnerIntroduction />
       ) : (
         <>
-          <Card>
-            <AppText variant="titleLarge" role="heading">
-              {t("buddy.buddy.title")}
-            </AppText>
-            <TextField
-              label={t("buddy.buddy.codeLabel")}
-              value={codeText}
-              onChangeText={(text) => {
-                setCodeText(parsePairingCode(text) ?? text);
-                join.setErrorMessage(null);
-              }}
-              onSubmitEditing={submitCode}
-              keyboardType="number-pad"
-              autoComplete="one-time-code"
-              maxLength={MAX_CODE_TEXT_LENGTH}
-              errorMessage={join.errorMessage}
-              testID="code-input"
-            />
-          </Card>
+          <CodeField
+            value={codeText}
+            onChangeText={(text) => {
+              setCodeText(parsePairingCode(text) ?? text);
+              join.setErrorMessage(null);
+            }}
+            onSubmitEditing={submitCode}
+            errorMessage={join.errorMessage}
+          />
           <Card isList>
             <ListRow
               icon="bell-ring-outline"
