@@ -25,3 +25,11 @@ export async function seedPairing(
   if (role === "owner") push.friend.enterCode(SAMPLE_CODE);
   await savePairing(secureStore, { state: "paired", role, pairId });
 }
+
+export function seedPairedSubscriber(
+  database: Database,
+  services: FakeServices,
+): Promise<void> {
+  seedPremium(database, services);
+  return seedPairing(services, "owner");
+}

@@ -3,7 +3,11 @@ import { saveAlert } from "../../src/core/database/repositories/buddyAlertReposi
 import { CODE_LIFETIME_MS } from "../../src/domain/buddy/pairingCode";
 import { HOUR_MS } from "../../src/domain/time/units";
 import type { FakeServices } from "../createFakeServices";
-import { seedPairing, seedPremium } from "../sampleData/seedPremium";
+import {
+  seedPairedSubscriber,
+  seedPairing,
+  seedPremium,
+} from "../sampleData/seedPremium";
 import { enterValue, openRoute, pressTestIds, type Scene } from "./scene";
 
 async function openBuddy(...testIds: string[]): Promise<void> {
@@ -15,8 +19,7 @@ async function seedOwner(
   database: Database,
   services: FakeServices,
 ): Promise<void> {
-  seedPremium(database, services);
-  await seedPairing(services, "owner");
+  await seedPairedSubscriber(database, services);
   for (const [ageHours, kind, status] of [
     [5, "missed", "sent"],
     [29, "missed", "failed"],
