@@ -14,7 +14,11 @@ import { Icon } from "../../../components/Icon";
 import { NoticeBar } from "../../../components/NoticeBar";
 import { Fill, Row } from "../../../components/Row";
 import { SkyScreen } from "../../../components/SkyScreen";
-import { fontFamilies, skyColors } from "../../../components/theme/tokens";
+import {
+  fontFamilies,
+  skyColors,
+  spacing,
+} from "../../../components/theme/tokens";
 import { useIsCompact } from "../../../components/useIsCompact";
 import { LANGUAGE_NAMES } from "../../../models/preferences";
 import { useStepNavigation } from "../steps";
@@ -55,14 +59,22 @@ export function WelcomeStep(): ReactNode {
       }
       testID="welcome-screen"
     >
-      <AppButton
-        label={LANGUAGE_NAMES[otherLanguage]}
-        icon="translate"
-        variant="skyText"
-        onPress={() => updatePreferences({ language: otherLanguage })}
-        style={styles.language}
-        testID="language-button"
-      />
+      <Row wraps style={styles.topBar}>
+        <AppButton
+          label={t("onboarding.welcome.restore")}
+          icon="tray-arrow-down"
+          variant="skyText"
+          onPress={() => rootNavigation.navigate("DataSettings")}
+          testID="restore-entry"
+        />
+        <AppButton
+          label={LANGUAGE_NAMES[otherLanguage]}
+          icon="translate"
+          variant="skyText"
+          onPress={() => updatePreferences({ language: otherLanguage })}
+          testID="language-button"
+        />
+      </Row>
       <View style={styles.logo}>
         <AppLogo size={height * (isCompact ? 0.2 : 0.29)} />
       </View>
@@ -94,7 +106,7 @@ export function WelcomeStep(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  language: { alignSelf: "flex-end", paddingHorizontal: 0 },
+  topBar: { justifyContent: "space-between", marginHorizontal: -spacing.lg },
   logo: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
   name: { fontFamily: fontFamilies.semiBold },
   tagline: { fontFamily: fontFamilies.regular },
