@@ -5,6 +5,7 @@ import {
   DEFAULT_COUNTDOWN,
   getCountdownStatus,
   getRemainingMs,
+  MAX_COUNTDOWN_MIN,
   splitRunningMsByDate,
 } from "../../../src/domain/focus/countdown";
 import { MINUTE_MS } from "../../../src/domain/time/units";
@@ -37,8 +38,8 @@ test.each([
   [25, 20, -5, false],
   [25, 24, 5, true],
   [25, 26, 5, false],
-  [115, 0, 5, true],
-  [120, 0, 5, false],
+  [MAX_COUNTDOWN_MIN - 5, 0, 5, true],
+  [MAX_COUNTDOWN_MIN, 0, 5, false],
 ])(
   "%i min, at minute %i, can change by %i: %s",
   (durationMin, minutes, changeMin, expected) => {
