@@ -1,10 +1,10 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useState } from "react";
+import { Fragment, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { languageAtom } from "../../atoms/preferences";
-import { BASMALA } from "../../domain/prayer/adhkar";
+import { BASMALA, shapeVerse } from "../../domain/prayer/adhkar";
 import type { Dhikr, QuranPassage } from "../../models/prayer";
 import { AppButton } from "../AppButton";
 import { AppText } from "../AppText";
@@ -34,7 +34,7 @@ export function DhikrText({ dhikr }: { dhikr: Dhikr }): ReactNode {
     <View style={styles.dhikr}>
       {dhikr.kind === "supplication" ? (
         <>
-          <NaskhText text={dhikr.text} />
+          <NaskhText>{dhikr.text}</NaskhText>
           {language === "en" && (
             <AppText isCentered>{dhikr.englishMeaning}</AppText>
           )}
@@ -74,17 +74,30 @@ function formatVerseRange({ surah, firstAyah, verses }: QuranPassage): string {
 
 function PassageText({ passage }: { passage: QuranPassage }): ReactNode {
   const { t } = useTranslation();
+  const { categories } = useAppTheme();
   const { firstAyah, verses } = passage;
   const [isExpanded, setIsExpanded] = useState(
     verses.length <= MAX_EXPANDED_VERSE_COUNT,
   );
-  const text = (isExpanded ? verses : verses.slice(0, COLLAPSED_VERSE_COUNT))
-    .map((verse, index) => `${verse}\u00a0\ufd3f${firstAyah + index}\ufd3e`)
-    .join(" ");
+  const visibleVerses = isExpanded
+    ? verses
+    : verses.slice(0, COLLAPSED_VERSE_COUNT);
   return (
     <View>
-      {firstAyah === 1 && <NaskhText text={BASMALA} isMuted />}
-      <NaskhText text={text} />
+      {firstAyah === 1 && <NaskhText isMuted>{BASMALA}</NaskhText>}
+      <NaskhText>
+        {visibleVerses.map((verse, index) => (
+          <Fragment key={index}>
+            {shapeVerse(verse)}
+            <AppText
+              color={categories.prayer.foreground}
+              style={[styles.naskh, styles.verseNumber]}
+            >
+              {`\u00a0\ufd3f${firstAyah + index}\ufd3e `}
+            </AppText>
+          </Fragment>
+        ))}
+      </NaskhText>
       {!isExpanded && (
         <AppButton
           variant="text"
@@ -98,22 +111,17 @@ function PassageText({ passage }: { passage: QuranPassage }): ReactNode {
   );
 }
 
-function NaskhText({
-  text,
-  isMuted,
-}: {
-  text: string;
+function NaskhText(textProps: {
+  children: ReactNode;
   isMuted?: boolean;
 }): ReactNode {
   return (
     <AppText
       isCentered
-      isMuted={isMuted}
       accessibilityLanguage="ar"
       style={styles.naskh}
-    >
-      {text}
-    </AppText>
+      {...textProps}
+    />
   );
 }
 
@@ -126,4 +134,5 @@ const styles = StyleSheet.create({
     lineHeight: 48,
     writingDirection: "rtl",
   },
+  verseNumber: { fontSize: 16 },
 });

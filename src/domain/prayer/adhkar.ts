@@ -178,3 +178,15 @@ export const ADHKAR: Record<AdhkarOccasion, Dhikr[]> = {
 };
 
 export const BASMALA = quran.basmala;
+
+/**
+ * The Mushaf draws a hamza between lam and alef above their join. Noto Naskh
+ * breaks the word at Tanzil's standalone hamza (U+0621), so for display it is
+ * encoded as a combining hamza (U+0654) on the joining stroke.
+ */
+export function shapeVerse(verse: string): string {
+  return verse.replaceAll(
+    "\u0644\u064e\u0621\u064e\u0627",
+    "\u0644\u064e\u0640\u0654\u064e\u0627",
+  );
+}

@@ -2,11 +2,11 @@ import type { City } from "../../models/prayer";
 import type { Language } from "../../models/preferences";
 import { createSearchMatcher, normalizeSearchText } from "../text/search";
 import { CITY_RECORDS } from "./cities";
-import countryNames from "./data/countries.json";
+import countries from "./data/countries.json";
 
 const MAX_RESULT_COUNT = 30;
 
-const COUNTRY_NAMES: Record<string, Record<Language, string>> = countryNames;
+const COUNTRY_NAMES: Record<string, Record<Language, string>> = countries;
 
 const DISPUTED_COUNTRY_CODES = ["EH", "FK", "IL", "PS", "TW", "XK"];
 const DISPUTED_CITY_NAMES = [
@@ -19,25 +19,30 @@ const DISPUTED_CITY_NAMES = [
 ];
 
 /** Users and the list disagree on it: "Al Khobar" is listed as "Khobar". */
-const LEADING_ARTICLE = /^(?:[ae]l[\s-]+|ال)(?=\S{2})/;
+const ARABIC_ARTICLE = /(^|\s)(?:[ae]l[\s-]+|ال)(?=\S)/g;
 
-function normalizeCityName(name: string): string {
-  return normalizeSearchText(name.trim()).replace(LEADING_ARTICLE, "");
+function normalizeName(name: string): string {
+  return normalizeSearchText(name.trim()).replace(ARABIC_ARTICLE, "$1");
 }
 
 const NORMALIZED_COUNTRY_NAMES = Object.fromEntries(
   Object.entries(COUNTRY_NAMES).map(([countryCode, { en, ar }]) => [
     countryCode,
-    normalizeSearchText(`${en} ${ar}`),
+    [en, ar].map(normalizeName),
   ]),
 );
 
 const SEARCH_INDEX = CITY_RECORDS.map(({ city, alternateNames }) => {
   const names = [city.name.en, city.name.ar, alternateNames]
     .filter(Boolean)
-    .map(normalizeCityName);
-  const text = [...names, NORMALIZED_COUNTRY_NAMES[city.countryCode]].join(" ");
-  return { city, names, text };
+    .map(normalizeName);
+  const countryNames = NORMALIZED_COUNTRY_NAMES[city.countryCode];
+  return {
+    city,
+    names,
+    countryNames,
+    text: [...names, ...countryNames].join(" "),
+  };
 });
 
 /** Returns the city's country or, for a disputed place, its time zone. */
@@ -52,17 +57,19 @@ export function getCityRegion(city: City, language: Language): string {
 
 /**
  * Matches `query` against city and country names in both languages. Results
- * are ordered by a name that starts with `query`, then by being in
- * `deviceTimeZone`, then by population. An empty query matches every city.
+ * are ordered by exact name, exact country, name prefix, being in
+ * `deviceTimeZone`, and population. An empty query matches every city.
  */
 export function searchCities(query: string, deviceTimeZone: string): City[] {
-  const normalizedQuery = normalizeCityName(query.replace(/[,،]/g, " "));
+  const normalizedQuery = normalizeName(query.replace(/[,،]/g, " "));
   const isMatch = createSearchMatcher(normalizedQuery);
   return SEARCH_INDEX.filter(({ text }) => isMatch(text))
-    .map(({ city, names }, index) => ({
+    .map(({ city, names, countryNames }, index) => ({
       city,
       index,
       score:
+        (names.includes(normalizedQuery) ? 8 : 0) +
+        (countryNames.includes(normalizedQuery) ? 4 : 0) +
         (names.some((name) => name.startsWith(normalizedQuery)) ? 2 : 0) +
         (city.timeZone === deviceTimeZone ? 1 : 0),
     }))

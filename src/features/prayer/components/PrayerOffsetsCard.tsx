@@ -51,11 +51,7 @@ export function PrayerOffsetsCard(): ReactNode {
             min={-MAX_PRAYER_OFFSET_MIN}
             max={MAX_PRAYER_OFFSET_MIN}
             step={1}
-            formatValue={(offset) =>
-              t("prayer.settings.offsetMinutes", {
-                minutes: formatOffset(offset),
-              })
-            }
+            formatValue={formatOffset}
             onChange={(offset) =>
               updatePrayerSettings({
                 offsetsMin: { ...offsetsMin, [name]: offset },

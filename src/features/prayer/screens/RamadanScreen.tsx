@@ -97,7 +97,7 @@ export function RamadanScreen({
 
 function FastTimes({ day }: { day: RamadanDay }): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatter();
+  const { formatRelativeDate, formatTime } = useFormatter();
   const today = useAtomValue(currentDateAtom);
   const meals = [
     { slot: "suhoor", time: day.suhoorAt },
@@ -106,7 +106,10 @@ function FastTimes({ day }: { day: RamadanDay }): ReactNode {
   return (
     <>
       <AppText color={skyColors.mutedText}>
-        {formatRelativeDate(day.date, today)}
+        {t("prayer.ramadan.fastStart", {
+          date: formatRelativeDate(day.date, today),
+          time: formatTime(day.fajrAt),
+        })}
       </AppText>
       <Row wraps gap="sm" style={styles.meals}>
         {meals.map(({ slot, time }) => (
