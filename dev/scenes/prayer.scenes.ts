@@ -2,7 +2,13 @@ import { saveProfile } from "../../src/core/database/repositories/profileReposit
 import { createDeviceLocation } from "../../src/domain/prayer/cities";
 import { SAMPLE_PROFILE } from "../sampleData/sampleUser";
 import { createPrayerSeed, seedPrayer } from "../sampleData/seedPrayer";
-import { enterValue, openRoute, pressTestIds, type Scene } from "./scene";
+import {
+  enterValue,
+  findElement,
+  openRoute,
+  pressTestIds,
+  type Scene,
+} from "./scene";
 
 const TROMSO = createDeviceLocation({ latitude: 69.65, longitude: 18.96 }).city;
 
@@ -11,15 +17,20 @@ async function openPrayer(...testIds: string[]): Promise<void> {
   await pressTestIds(...testIds);
 }
 
-function openBeforeSleepDhikr(
+async function scrollToTestId(testId: string): Promise<void> {
+  (await findElement(testId)).scrollIntoView({ block: "nearest" });
+}
+
+async function openBeforeSleepDhikr(
   index: number,
   ...testIds: string[]
 ): Promise<void> {
-  return openPrayer(
+  await openPrayer(
     "adhkar-occasion-beforeSleep",
     ...Array(index).fill("adhkar-next"),
     ...testIds,
   );
+  await scrollToTestId("adhkar-reader");
 }
 
 async function searchCity(query: string): Promise<void> {
@@ -71,23 +82,22 @@ export default [
   { name: "prayer-city-no-match", play: () => searchCity("Atlantis") },
   {
     name: "prayer-adhkar-verses",
-    height: 1700,
     play: () => openBeforeSleepDhikr(2),
   },
   {
     name: "prayer-adhkar-surahs",
-    height: 1750,
     play: () => openBeforeSleepDhikr(3),
   },
   {
     name: "prayer-adhkar-counter",
-    height: 1060,
     play: () => openBeforeSleepDhikr(4, ...Array(12).fill("adhkar-counter")),
   },
   {
     name: "prayer-adhkar-collapsed",
-    height: 1150,
-    play: () => openBeforeSleepDhikr(13),
+    play: async () => {
+      await openPrayer(...Array(3).fill("adhkar-next"));
+      await scrollToTestId("adhkar-reader");
+    },
   },
   {
     name: "prayer-settings",
@@ -110,6 +120,14 @@ export default [
       notFastingRanges: [{ startDate: "2027-02-17", endDate: "2027-02-18" }],
     }),
     play: () => openRoute("Ramadan"),
+  },
+  {
+    name: "prayer-ramadan-timetable",
+    seed: seedPrayer,
+    play: async () => {
+      await openRoute("Ramadan");
+      await scrollToTestId("ramadan-day-2027-02-12");
+    },
   },
   {
     name: "prayer-ramadan-child",

@@ -10,7 +10,7 @@ import {
   pressTestId,
   pressText,
 } from "../../../test/launchApp";
-import { listRingTimes } from "./listRingTimes";
+import { listRingTimes } from "../../../test/listRingTimes";
 
 async function openSettings(seed = seedPrayer) {
   const app = await launchApp({ seed });

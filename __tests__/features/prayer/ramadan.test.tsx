@@ -14,7 +14,7 @@ import {
   pressTestId,
   pressText,
 } from "../../../test/launchApp";
-import { listRingTimes } from "./listRingTimes";
+import { listRingTimes } from "../../../test/listRingTimes";
 
 const EVE_TIME = "2027-02-07T18:00";
 const FASTING_TIME = "2027-02-15T10:00";
