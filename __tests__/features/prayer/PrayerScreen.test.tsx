@@ -164,7 +164,9 @@ describe("adhkar", () => {
     await pressTestId("adhkar-next");
     await pressTestId("adhkar-previous");
 
-    expect(screen.getByLabelText("Count. 2 of 33")).toBeOnTheScreen();
+    expect(screen.getByTestId("adhkar-counter")).toHaveTextContent(
+      /^2\s*of 33/,
+    );
   });
 
   test("advance after the last repeat", async () => {
@@ -172,7 +174,9 @@ describe("adhkar", () => {
 
     await pressRepeatedly("adhkar-counter", 3);
 
-    expect(screen.getByLabelText("Count. 0 of 33")).toBeOnTheScreen();
+    expect(screen.getByTestId("adhkar-counter")).toHaveTextContent(
+      /^0\s*of 33/,
+    );
   });
 
   test("show a long passage whole on request", async () => {

@@ -123,10 +123,6 @@ function RepeatCounter({
   const { foreground, container } = categories.prayer;
   return (
     <Touchable
-      aria-label={t("prayer.adhkar.counterLabel", {
-        position: count,
-        total: repeatCount,
-      })}
       onPress={onPress}
       style={[styles.counter, { backgroundColor: container }]}
       testID="adhkar-counter"
