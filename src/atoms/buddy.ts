@@ -123,18 +123,18 @@ export const holdBuddyAlertsAtom = atom(
 );
 
 const replaceHeldAlertsAtom = atom(null, async (get, set) => {
-  const services = get(servicesAtom);
+  const { push, system } = get(servicesAtom);
   let alerts: HeldAlert[] = [];
   try {
     const pairing = await set(loadPairingAtom);
     const deadlines = get(wakeDeadlinesAtom);
     if (!deadlines) return;
-    alerts = reserveAlerts(get(databaseAtom), services, pairing, deadlines);
+    alerts = reserveAlerts(get(databaseAtom), system, pairing, deadlines);
   } catch (error) {
     // Holding nothing is safer than keeping the alert of a wake that was confirmed.
     logError("Reserving buddy alerts", error);
   }
-  await services.push
+  await push
     .holdAlerts(alerts)
     .catch((error) => logError("Holding buddy alerts", error));
 });
@@ -142,20 +142,27 @@ const replaceHeldAlertsAtom = atom(null, async (get, set) => {
 /** Works offline. Rejects only if the keychain or the database cannot be written. */
 export const unpairAtom = atom(null, (_get, set) => set(leavePairAtom, "none"));
 
-/** Brings this phone and the endpoint up to date with each other. Never rejects. */
-export const syncBuddyAtom = atom(null, async (get, set) => {
-  const { clock, push } = get(servicesAtom);
-  try {
-    const pairing = await set(loadPairingAtom);
-    await Promise.all([
-      push.sendRevocations(),
-      set(pairing.role === "buddy" ? startReceivingAtom : refreshPairingAtom),
-    ]);
-    if (pairing.role) deleteExpiredAlerts(get(databaseAtom), clock.getTime());
-  } catch (error) {
-    logUnexpectedError("Synchronizing the buddy", error);
-  }
-});
+/**
+ * Brings this phone and the endpoint up to date with each other. Never rejects.
+ * A paired owner asks only on `display` of the pairing: the alarm resumes the
+ * app, so a request on each `lifecycle` event would reveal every wake time.
+ */
+export const syncBuddyAtom = atom(
+  null,
+  async (get, set, trigger: "display" | "lifecycle") => {
+    const { clock, push } = get(servicesAtom);
+    push.sendRevocations();
+    try {
+      const { role, state } = await set(loadPairingAtom);
+      if (role === "buddy") await set(startReceivingAtom);
+      else if (state === "pending" || trigger === "display")
+        await set(refreshPairingAtom);
+      if (role) deleteExpiredAlerts(get(databaseAtom), clock.getTime());
+    } catch (error) {
+      logUnexpectedError("Synchronizing the buddy", error);
+    }
+  },
+);
 
 const receiveMessageAtom = atom(null, (_get, set, message: PushMessage) => {
   if (message.kind === "pairEnded") {
@@ -176,7 +183,7 @@ const receiveMessageAtom = atom(null, (_get, set, message: PushMessage) => {
 export function watchBuddy(store: AppStore): void {
   const { network, push, system } = store.get(servicesAtom);
   if (!push.isConfigured()) return;
-  const syncBuddy = (): Promise<void> => store.set(syncBuddyAtom);
+  const syncBuddy = (): Promise<void> => store.set(syncBuddyAtom, "lifecycle");
   const replaceHeldAlerts = (): Promise<void> =>
     store.set(replaceHeldAlertsAtom);
   push.onReceive((message) => store.set(receiveMessageAtom, message));

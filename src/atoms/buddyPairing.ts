@@ -4,6 +4,7 @@ import { logUnexpectedError } from "../core/buddy/logUnexpectedError";
 import { loadPairing, savePairing } from "../core/buddy/pairingStorage";
 import { deleteAllAlerts } from "../core/database/repositories/buddyAlertRepository";
 import { isPushFailure } from "../core/platform/PushService";
+import { REQUEST_TIMEOUT_MS } from "../domain/buddy/alertDelivery";
 import type { Pairing } from "../models/buddy";
 import { currentMinuteAtom } from "./clock";
 import { databaseAtom } from "./database";
@@ -71,20 +72,25 @@ export const detectEndedPairAtom = atom(
 
 /** Asks the endpoint whether the other side has joined or left. */
 export const refreshPairingAtom = atom(null, async (get, set) => {
+  const { clock, push } = get(servicesAtom);
   const pairing = await set(loadPairingAtom);
-  if (!pairing.role) return;
+  if (
+    !pairing.role ||
+    (pairing.state === "pending" && pairing.hasExpiredUnused)
+  )
+    return;
   const { pairId, role } = pairing;
-  try {
-    const state = await get(servicesAtom).push.getPairState(pairId);
-    if (
-      state === "paired" &&
-      pairing.state === "pending" &&
-      get(pairingAtom) === pairing
-    )
-      await set(savePairingAtom, { state, role, pairId });
-  } catch (error) {
+  const requestedAt = clock.getTime();
+  const state = await push.getPairState(pairId).catch(async (error) => {
     if (!isPushFailure(error, "pairEnded")) throw error;
     await set(detectEndedPairAtom, pairId, error);
+  });
+  if (pairing.state !== "pending" || get(pairingAtom) !== pairing) return;
+  if (state === "paired") {
+    await set(savePairingAtom, { state, role, pairId });
+  } else if (requestedAt > pairing.expiresAt + REQUEST_TIMEOUT_MS) {
+    // The endpoint's expiry is later than `expiresAt` by at most one request.
+    await set(savePairingAtom, { ...pairing, hasExpiredUnused: true });
   }
 });
 

@@ -9,6 +9,8 @@ export interface PendingPairing {
   pairId: string;
   code: string;
   expiresAt: Timestamp;
+  /** True once the endpoint has confirmed that the code expired unused. */
+  hasExpiredUnused: boolean;
 }
 
 /** `ended` means that the other side unpaired. */

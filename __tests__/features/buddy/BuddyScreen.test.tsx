@@ -317,10 +317,10 @@ describe.each([
     expect(friend.isPaired()).toBe(false);
   });
 
-  test("by the friend is shown on resume", async () => {
-    const { services, friend } = await launchBuddyScreen(setup);
-    await act(async () => friend.unpair());
-    await act(async () => services.system.resumeApp());
+  test("by the friend is shown when the screen opens", async () => {
+    const { services } = await launchApp(setup);
+    await act(async () => services.push.friend.unpair());
+    await openRoute("Buddy");
     expect(screen.getByTestId("buddy-ended")).toBeOnTheScreen();
   });
 });
@@ -339,3 +339,10 @@ test.each([
     expect(screen.getByTestId("buddy-screen")).toBeOnTheScreen();
   },
 );
+
+test("the card on More tells the owner that the buddy has left", async () => {
+  const { services } = await launchApp(PAIRED_OWNER);
+  services.push.friend.unpair();
+  await openTab("more");
+  expect(screen.getByText("Your pairing has ended")).toBeOnTheScreen();
+});

@@ -155,6 +155,15 @@ describe("with a code that the owner last saw pending", () => {
     expect(listAlertStatuses(database)).toEqual([]);
   });
 
+  test("requests stop once the endpoint confirms that it expired unused", async () => {
+    const app = await launchWithCode();
+    const { services, advanceTo } = await app.relaunch("2027-01-12T07:29");
+    const getPairState = jest.spyOn(services.push, "getPairState");
+    await act(async () => services.system.resumeApp());
+    await advanceTo("2027-01-12T07:36");
+    expect(getPairState).not.toHaveBeenCalled();
+  });
+
   test("a friend who has entered it since is alerted", async () => {
     const { services, code, advanceTo } = await launchWithCode();
     services.push.friend.enterCode(code);

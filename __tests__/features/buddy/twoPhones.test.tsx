@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import type { DeviceSetup } from "../../../dev/prepareDevice";
 import { seedPremium } from "../../../dev/sampleData/seedPremium";
@@ -66,9 +66,12 @@ async function pairAndMissWake(platform: "android" | "ios") {
   await owner.advanceBy(3 * SECOND_MS);
   await owner.screen.findByText("You’re paired", {}, WAIT_OPTIONS);
 
-  const requestCount = endpoint.requests.length;
+  const fetchSpy = jest.spyOn(globalThis, "fetch");
+  await owner.advanceTo("2027-01-11T07:30");
+  await act(async () => owner.services.system.resumeApp());
   await owner.advanceTo("2027-01-11T07:34:59");
-  const overnightRequests = endpoint.requests.slice(requestCount);
+  const overnightRequests = [...fetchSpy.mock.calls];
+  fetchSpy.mockRestore();
   await owner.advanceTo(MISS_TIME);
   await buddy.screen.findByTestId("buddy-alert", {}, WAIT_OPTIONS);
   await waitFor(

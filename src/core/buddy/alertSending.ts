@@ -9,7 +9,6 @@ import {
   saveAlert,
 } from "../database/repositories/buddyAlertRepository";
 import { hasPremium } from "../database/repositories/subscriptionRepository";
-import type { AppServices } from "../platform/AppServices";
 import type { Clock } from "../platform/Clock";
 import { type HeldAlert, isPushFailure } from "../platform/PushService";
 import type { SystemService } from "../platform/SystemService";
@@ -50,14 +49,13 @@ export async function runWithRetries<Result>(
  */
 export function reserveAlerts(
   database: Database,
-  { clock, system }: AppServices,
+  system: SystemService,
   pairing: Pairing,
   deadlines: WakeDeadline[],
 ): HeldAlert[] {
   if (pairing.role !== "owner") return [];
-  // A valid code may be entered after the owner has left the app.
-  if (pairing.state === "pending" && pairing.expiresAt <= clock.getTime())
-    return [];
+  // A pending pair counts, because the buddy may join after the owner has left the app.
+  if (pairing.state === "pending" && pairing.hasExpiredUnused) return [];
   return database.runInTransaction(() =>
     deadlines
       .filter(({ deadlineAt }) => hasPremium(database, deadlineAt))

@@ -97,7 +97,14 @@ async function createPendingPair({
     const expiresAt = clock.getTime() + CODE_LIFETIME_MS;
     try {
       const pairId = await push.createPair(code);
-      return { state: "pending", role: "owner", pairId, code, expiresAt };
+      return {
+        state: "pending",
+        role: "owner",
+        pairId,
+        code,
+        expiresAt,
+        hasExpiredUnused: false,
+      };
     } catch (error) {
       if (
         !isPushFailure(error, "codeInUse") ||

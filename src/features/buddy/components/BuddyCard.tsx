@@ -1,8 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
-import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useAtomValue, useSetAtom } from "jotai";
+import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
+import { syncBuddyAtom } from "../../../atoms/buddy";
 import { buddyStatusAtom } from "../../../atoms/buddyPairing";
 import { FeatureCard } from "../../../components/FeatureCard";
 import { PREMIUM_FEATURE_STYLES } from "../../../components/premium/premiumFeatureStyle";
@@ -13,6 +14,14 @@ export function BuddyCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useAtomValue(buddyStatusAtom);
+  const syncBuddy = useSetAtom(syncBuddyAtom);
+
+  useFocusEffect(
+    useCallback(() => {
+      syncBuddy("display");
+    }, [syncBuddy]),
+  );
+
   return (
     <FeatureCard
       {...PREMIUM_FEATURE_STYLES.buddy}

@@ -30,7 +30,7 @@ function PairingView(): ReactNode {
   const [hasSynced, setHasSynced] = useState(false);
 
   useEffect(() => {
-    syncBuddy().then(() => setHasSynced(true));
+    syncBuddy("display").then(() => setHasSynced(true));
   }, [syncBuddy]);
 
   if (!pairing) {
@@ -42,7 +42,10 @@ function PairingView(): ReactNode {
             category="gym"
             title={t("buddy.unreadable.title")}
             message={t("buddy.unreadable.message")}
-            action={{ label: t("common.retry"), onPress: syncBuddy }}
+            action={{
+              label: t("common.retry"),
+              onPress: () => syncBuddy("display"),
+            }}
             testID="buddy-unreadable"
           />
         )}
