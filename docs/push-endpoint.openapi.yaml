@@ -89,7 +89,8 @@ paths:
             { "aps": { "alert": { "title-loc-key": "BUDDY_MISSED_TITLE",
                                   "loc-key": "BUDDY_MISSED_BODY" },
                        "sound": "default",
-                       "interruption-level": "time-sensitive" } }
+                       "interruption-level": "time-sensitive" },
+              "destination": "buddy" }
       requestBody:
         required: true
         content:
