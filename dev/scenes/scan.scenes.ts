@@ -3,7 +3,7 @@ import { seedWorkouts } from "../sampleData/seedGym";
 import { seedPremium } from "../sampleData/seedPremium";
 import { openRoute, pressTestIds, type Scene } from "./scene";
 
-const MENU_STEPS = ["take-photo", "confirm-button"];
+const MENU_STEPS = ["take-photo", "start-scan", "confirm-button"];
 const EQUIPMENT_STEPS = ["choose-photo", "start-scan", "confirm-button"];
 
 function createScene(
@@ -29,7 +29,7 @@ function createScene(
 
 export default [
   createScene("menu", "intro", []),
-  createScene("menu", "consent", ["take-photo"]),
+  createScene("menu", "consent", ["take-photo", "start-scan"]),
   { ...createScene("menu", "findings", MENU_STEPS), height: 1100 },
   createScene("menu", "logged", [...MENU_STEPS, "scanned-dish-0-log"]),
   createScene("menu", "meal-sheet", [...MENU_STEPS, "meal-selector"]),

@@ -72,6 +72,7 @@ export function CaptureActions({ scan }: { scan: PhotoScan }): ReactNode {
         </Row>
       )}
       <AppButton
+        key="start"
         label={t("scan.photos.analyze", { count: photos.length })}
         isLarge
         isLoading={isPicking}

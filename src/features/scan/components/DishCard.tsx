@@ -57,7 +57,7 @@ export function DishCard({
           <IconAction
             icon="plus"
             isTonal
-            label={t("scan.dishes.logNamed", { name: dish.name })}
+            label={`${t("scan.dishes.log")}: ${dish.name}`}
             onPress={onLog}
             testID={`${testID}-log`}
           />

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { equipmentAtom } from "../../../atoms/gym";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
@@ -9,14 +10,11 @@ import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
 import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
+import { CheckboxRow } from "../../../components/CheckboxRow";
 import { EmptyState } from "../../../components/EmptyState";
-import { Icon } from "../../../components/Icon";
-import { ListRow } from "../../../components/ListRow";
 import { Row } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
-import { SectionHeader } from "../../../components/SectionHeader";
 import { Tag } from "../../../components/Tag";
-import { useAppTheme } from "../../../components/theme/themes";
 import {
   addEquipment,
   removeEquipment,
@@ -100,15 +98,20 @@ export function EquipmentFindings({
         />
       ) : (
         <>
-          <SectionHeader title={t("scan.findings.title")} />
-          <AppText isMuted>{t("scan.findings.hint")}</AppText>
+          <View>
+            <AppText variant="titleMedium" role="heading">
+              {t("scan.findings.title")}
+            </AppText>
+            <AppText isMuted>{t("scan.findings.hint")}</AppText>
+          </View>
           <Card isList>
             {newKinds.map((kind) => (
-              <FindingRow
+              <CheckboxRow
                 key={kind}
-                kind={kind}
-                isSelected={selectedKinds.includes(kind)}
+                title={t(`gym.equipment.${kind}`)}
+                isChecked={selectedKinds.includes(kind)}
                 onToggle={() => toggleKind(kind)}
+                testID={`finding-${kind}`}
               />
             ))}
           </Card>
@@ -129,35 +132,5 @@ export function EquipmentFindings({
         </Card>
       )}
     </Screen>
-  );
-}
-
-interface FindingRowProps {
-  kind: EquipmentKind;
-  isSelected: boolean;
-  onToggle: () => void;
-}
-
-function FindingRow({
-  kind,
-  isSelected,
-  onToggle,
-}: FindingRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { colors } = useAppTheme();
-  return (
-    <ListRow
-      title={t(`gym.equipment.${kind}`)}
-      role="checkbox"
-      aria-checked={isSelected}
-      onPress={onToggle}
-      trailing={
-        <Icon
-          name={isSelected ? "checkbox-marked" : "checkbox-blank-outline"}
-          color={isSelected ? colors.primary : colors.outline}
-        />
-      }
-      testID={`finding-${kind}`}
-    />
   );
 }

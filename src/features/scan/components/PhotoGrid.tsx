@@ -50,7 +50,7 @@ export function PhotoGrid({ scan }: { scan: PhotoScan }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -spacing.xs },
-  cell: { width: "33.3%", aspectRatio: 1, padding: spacing.xs },
+  cell: { width: "50%", aspectRatio: 1, padding: spacing.xs },
   singleCell: { width: "100%" },
   photo: { flex: 1, borderRadius: radius.card },
   removeButton: {

@@ -36,7 +36,7 @@ const IDLE_STATE = { status: "idle", failure: null } as const;
 
 /**
  * Runs a scan from picking to findings. With `maxPhotoCount` 1, a new photo
- * replaces the previous one and its analysis starts at once.
+ * replaces the previous one and, given consent, is analyzed at once.
  */
 export function usePhotoScan<Finding>(
   maxPhotoCount: number,
@@ -65,26 +65,28 @@ export function usePhotoScan<Finding>(
       source,
       maxPhotoCount - keptPhotos.length,
     );
+    const hasConsent = await hasUploadConsent(services.keyValueStore);
     if (signal.aborted) return;
     setState({ status: "idle", failure: selection.failure });
     if (selection.photos.length === 0) return;
     setPhotos([...keptPhotos, ...selection.photos]);
-    if (maxPhotoCount === 1) await requestAnalysis(selection.photos);
+    // No consent sheet here: iOS cannot present it while the picker is closing.
+    if (maxPhotoCount === 1 && hasConsent && isOnline)
+      await uploadPhotos(selection.photos);
   }
 
-  async function requestAnalysis(selectedPhotos: Photo[]): Promise<void> {
-    if (!isOnline) return;
+  async function startAnalysis(): Promise<void> {
     const signal = beginOperation();
     const hasConsent = await hasUploadConsent(services.keyValueStore);
     if (signal.aborted) return;
-    if (hasConsent) await uploadPhotos(selectedPhotos);
+    if (hasConsent) await uploadPhotos(photos);
     else setState({ status: "awaitingConsent" });
   }
 
   async function uploadPhotos(selectedPhotos: Photo[]): Promise<void> {
     const signal = beginOperation();
     const outcome = await analyzePhotos(selectedPhotos, (photo, photoIndex) => {
-      setState({ status: "analyzing", photoIndex });
+      if (!signal.aborted) setState({ status: "analyzing", photoIndex });
       return analyzePhoto(photo, signal);
     });
     if (signal.aborted) return;
@@ -113,7 +115,7 @@ export function usePhotoScan<Finding>(
     addPhotos,
     removePhoto: (photo) =>
       replacePhotos(photos.filter((other) => other !== photo)),
-    startAnalysis: () => requestAnalysis(photos),
+    startAnalysis,
     grantConsent() {
       saveUploadConsent(services.keyValueStore);
       return uploadPhotos(photos);

@@ -1,0 +1,30 @@
+import { FakeKeyValueStore } from "../../../dev/FakeKeyValueStore";
+import { FakeStorage } from "../../../dev/FakeStorage";
+import {
+  hasUploadConsent,
+  saveUploadConsent,
+} from "../../../src/core/vision/uploadConsent";
+
+const createStore = () => new FakeKeyValueStore(new FakeStorage(), "flags");
+
+afterEach(() => jest.restoreAllMocks());
+
+test("clearing the store withdraws the consent", async () => {
+  const store = createStore();
+  await saveUploadConsent(store);
+  expect(await hasUploadConsent(store)).toBe(true);
+  await store.clear();
+  expect(await hasUploadConsent(store)).toBe(false);
+});
+
+test.each(["getItem", "setItem"] as const)(
+  "a failing %s is logged and counts as no consent",
+  async (method) => {
+    const warn = jest.spyOn(console, "warn").mockImplementation();
+    const store = createStore();
+    jest.spyOn(store, method).mockRejectedValue(new Error("I/O error"));
+    await saveUploadConsent(store);
+    expect(await hasUploadConsent(store)).toBe(false);
+    expect(warn).toHaveBeenCalledTimes(1);
+  },
+);
