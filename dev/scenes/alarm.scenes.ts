@@ -125,6 +125,17 @@ const SEQUENCE_SCENES: Scene[] = [
 export default [
   ...SEQUENCE_SCENES.map((scene) => ({ time: BEFORE_ALARM, ...scene })),
   {
+    name: "alarm-already-up",
+    time: "2027-01-11T06:30",
+    play: () => pressTestIds("already-up"),
+  },
+  {
+    name: "alarm-banner",
+    time: BEFORE_ALARM,
+    seed: (_database, { alarms }) => alarms.setCondition("battery", "denied"),
+    play: ({ clock }) => clock.advanceBy(120 * MINUTE_MS),
+  },
+  {
     name: "alarm-check",
     height: 1400,
     seed: (database) =>

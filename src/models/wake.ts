@@ -124,7 +124,7 @@ export interface AlarmStatus {
   mode: AlarmMode;
   /** `blocked` if a condition fails, even with no alarm set. */
   readiness: "ready" | "mayBeQuiet" | "blocked" | "noAlarm";
-  /** Every condition of this phone, the most serious first. */
+  /** Every condition of this phone, the failing ones first. */
   conditions: AlarmCondition[];
   /** The coming wakes that the OS holds, at the times that it will ring them. */
   registeredWakes: Wake[];

@@ -1,6 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, render, screen, within } from "@testing-library/react-native";
+import { View } from "react-native";
 
 import { seedPremium } from "../../../dev/sampleData/seedPremium";
+import { AlarmApp } from "../../../src/app/AlarmApp";
+import { App } from "../../../src/app/App";
 import { ALARM_SETTINGS } from "../../../src/core/database/repositories/alarmSettings";
 import {
   getSettings,
@@ -98,6 +101,27 @@ test("a crash of the camera library gives the math fallback, not the plain stop"
   expect(
     screen.getByText("3 problems instead of the barcode"),
   ).toBeOnTheScreen();
+});
+
+test("with both roots mounted only one opens the camera, and the other can take it", async () => {
+  const { services } = await reachBarcodeStep();
+  screen.unmount();
+  render(
+    <>
+      <View testID="main-root">
+        <App services={services} />
+      </View>
+      <AlarmApp services={services} />
+    </>,
+  );
+  await flushUpdates(100);
+  const mainRoot = within(screen.getByTestId("main-root"));
+  expect(mainRoot.queryByTestId("barcode-viewfinder")).toBeNull();
+
+  await pressTestId("barcode-open-camera");
+
+  expect(screen.getAllByTestId("barcode-viewfinder")).toHaveLength(1);
+  expect(mainRoot.getByTestId("barcode-viewfinder")).toBeOnTheScreen();
 });
 
 test("lapsed premium means math only", async () => {

@@ -51,12 +51,17 @@ export function buildAlarmStatus(
     { name: "registration", status: isRegistered ? "granted" : "denied" },
   ];
 
+  conditions.sort(
+    (first, second) =>
+      Number(first.status === "granted") - Number(second.status === "granted"),
+  );
+
   function getReadiness(): AlarmStatus["readiness"] {
     if (findFailingCondition(conditions)) return "blocked";
     if (upcomingWakes.length === 0) return "noAlarm";
-    const isMutable =
+    const canBeMuted =
       mode === "notifications" && !permission.allowsCriticalAlerts;
-    return isMutable ? "mayBeQuiet" : "ready";
+    return canBeMuted ? "mayBeQuiet" : "ready";
   }
 
   return { mode, readiness: getReadiness(), conditions, registeredWakes };

@@ -1,9 +1,10 @@
 import { type Atom, useAtomValue } from "jotai";
 import { type ReactNode, useEffect, useState } from "react";
-import { AccessibilityInfo, Animated, StyleSheet, View } from "react-native";
+import { Animated, StyleSheet, View } from "react-native";
 
 import { LeftToRight } from "../../../components/LeftToRight";
 import { radius, skyColors, spacing } from "../../../components/theme/tokens";
+import { useIsMotionReduced } from "../../../components/useIsMotionReduced";
 import { useIsShort } from "../hooks/useIsShort";
 import { SkyText } from "./SkyText";
 
@@ -24,20 +25,18 @@ export function AnswerField({
   rejectionCount,
 }: AnswerFieldProps): ReactNode {
   const [progress] = useState(() => new Animated.Value(0));
+  const isMotionReduced = useIsMotionReduced();
   const height = useIsShort() ? 50 : 60;
 
   useEffect(() => {
-    if (rejectionCount === 0) return;
-    AccessibilityInfo.isReduceMotionEnabled().then((isReduced) => {
-      if (isReduced) return;
-      progress.setValue(0);
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: SHAKE_DURATION_MS,
-        useNativeDriver: true,
-      }).start();
-    });
-  }, [progress, rejectionCount]);
+    if (rejectionCount === 0 || isMotionReduced) return;
+    progress.setValue(0);
+    Animated.timing(progress, {
+      toValue: 1,
+      duration: SHAKE_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }, [isMotionReduced, progress, rejectionCount]);
 
   const translateX = progress.interpolate(SHAKE_KEYFRAMES);
   return (

@@ -1,14 +1,17 @@
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { currentDateAtom } from "../../../atoms/clock";
 import { createQueryAtom } from "../../../atoms/database";
 import { useFormatter } from "../../../atoms/i18n";
+import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
+import { Fill, Row } from "../../../components/Row";
 import { Tag } from "../../../components/Tag";
-import type { Category } from "../../../components/theme/tokens";
+import { type Category, spacing } from "../../../components/theme/tokens";
 import { listRecentWakeRecords } from "../../../core/database/repositories/wakeRepository";
 import {
   getWakeResult,
@@ -79,16 +82,25 @@ function WakeRow({ record }: { record: WakeRecord }): ReactNode {
   ];
 
   return (
-    <ListRow
-      title={titleParts.join(" · ")}
-      description={milestones.join(" · ") || undefined}
-      trailing={
+    <View style={styles.row} testID="wake-record">
+      <Row>
+        <Fill>
+          <AppText variant="titleSmall">{titleParts.join(" · ")}</AppText>
+        </Fill>
         <Tag
           label={t(`alarm.results.${result}`)}
           category={CATEGORY_BY_RESULT[result]}
         />
-      }
-      testID="wake-record"
-    />
+      </Row>
+      {milestones.length > 0 && (
+        <AppText variant="bodySmall" isMuted>
+          {milestones.join(" · ")}
+        </AppText>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+});

@@ -32,7 +32,11 @@ export function StepScreen({
   const phase = getSkyPhase(useAtomValue(currentMinuteAtom));
   const isShort = useIsShort();
   return (
-    <SkyScreen phase={phase} testID={testID}>
+    <SkyScreen
+      phase={phase}
+      footer={<View style={styles.footer}>{footer}</View>}
+      testID={testID}
+    >
       <View>
         {header}
         {title !== undefined && (
@@ -49,7 +53,6 @@ export function StepScreen({
         )}
       </View>
       <View style={styles.body}>{children}</View>
-      <View style={styles.footer}>{footer}</View>
     </SkyScreen>
   );
 }

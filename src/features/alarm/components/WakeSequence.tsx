@@ -2,7 +2,12 @@ import { type ReactNode, useEffect } from "react";
 
 import { useServices } from "../../../atoms/services";
 import { ErrorBoundary } from "../../../components/ErrorBoundary";
+import { Fill } from "../../../components/Row";
 import type { WakeState } from "../../../models/wake";
+import {
+  type CameraOwnership,
+  useCameraOwnership,
+} from "../hooks/useCameraOwnership";
 import { AwaitingBackupStep } from "../steps/AwaitingBackupStep";
 import { AwaitingCheckStep } from "../steps/AwaitingCheckStep";
 import { BarcodeStep } from "../steps/BarcodeStep";
@@ -20,6 +25,7 @@ interface WakeSequenceProps {
 /** The current step of a wake, or the plain stop if that step crashes. */
 export function WakeSequence({ state, onClose }: WakeSequenceProps): ReactNode {
   const { alarms } = useServices();
+  const camera = useCameraOwnership();
   const wakeId = state.wake.id;
 
   useEffect(() => alarms.reportScreenReady(), [alarms, state]);
@@ -29,18 +35,24 @@ export function WakeSequence({ state, onClose }: WakeSequenceProps): ReactNode {
   }
 
   return (
-    <ErrorBoundary key={wakeId} renderFallback={renderPlainStop}>
-      <CurrentStep state={state} onClose={onClose} />
-    </ErrorBoundary>
+    <Fill onTouchStart={camera.claimCamera}>
+      <ErrorBoundary key={wakeId} renderFallback={renderPlainStop}>
+        <CurrentStep state={state} onClose={onClose} camera={camera} />
+      </ErrorBoundary>
+    </Fill>
   );
 }
 
-function CurrentStep({ state, onClose }: WakeSequenceProps): ReactNode {
+function CurrentStep({
+  state,
+  onClose,
+  camera,
+}: WakeSequenceProps & { camera: CameraOwnership }): ReactNode {
   switch (state.phase) {
     case "math":
       return <MathStep state={state} />;
     case "barcode":
-      return <BarcodeStep state={state} />;
+      return <BarcodeStep state={state} camera={camera} />;
     case "countdown":
       return <CountdownStep state={state} />;
     case "awaitingCheck":

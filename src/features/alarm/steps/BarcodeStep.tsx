@@ -12,8 +12,14 @@ import { BarcodeViewfinder } from "../components/BarcodeViewfinder";
 import { SkyText } from "../components/SkyText";
 import { StepIndicator } from "../components/StepIndicator";
 import { StepScreen } from "../components/StepScreen";
+import type { CameraOwnership } from "../hooks/useCameraOwnership";
 
-export function BarcodeStep({ state }: { state: WakeState }): ReactNode {
+interface BarcodeStepProps {
+  state: WakeState;
+  camera: CameraOwnership;
+}
+
+export function BarcodeStep({ state, camera }: BarcodeStepProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const dispatch = useWakeDispatch(state.wake.id);
@@ -66,7 +72,18 @@ export function BarcodeStep({ state }: { state: WakeState }): ReactNode {
       }
       testID="wake-barcode-screen"
     >
-      <BarcodeViewfinder onScan={handleScan} onError={skipBarcode} />
+      {camera.isOwner ? (
+        <BarcodeViewfinder onScan={handleScan} onError={skipBarcode} />
+      ) : (
+        <AppButton
+          label={t("alarm.barcode.openCamera")}
+          icon="camera-outline"
+          variant="sky"
+          isLarge
+          onPress={camera.claimCamera}
+          testID="barcode-open-camera"
+        />
+      )}
     </StepScreen>
   );
 }
