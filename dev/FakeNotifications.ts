@@ -25,10 +25,12 @@ export class FakeNotifications implements NotificationService {
   readonly state: StoredState<NotificationsState>;
   private readonly environment: FakeEnvironment;
   private readonly presses = new AsyncEmitter<NotificationPress>();
+  private readonly deliveries = new AsyncEmitter();
   private cancelTimer?: Unsubscribe;
   private startApp?: () => Promise<unknown>;
 
   readonly onPress = this.presses.subscribe;
+  readonly onDelivery = this.deliveries.subscribe;
 
   constructor(environment: FakeEnvironment) {
     this.environment = environment;
@@ -131,8 +133,18 @@ export class FakeNotifications implements NotificationService {
     if (!next) return;
     this.cancelTimer = clock.startTimer(next.fireAt - clock.getTime(), () => {
       this.setPending(remaining);
-      this.showNotification(next);
+      this.deliverNotification(next);
     });
+  }
+
+  private async deliverNotification(
+    notification: AppNotification,
+  ): Promise<void> {
+    await this.showNotification(notification);
+    const isAndroid = this.environment.system.getPlatform() === "android";
+    if (!isAndroid || !notification.data.destination) return;
+    await this.startApp?.();
+    await this.deliveries.emit();
   }
 }
 

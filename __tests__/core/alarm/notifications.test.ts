@@ -67,6 +67,19 @@ test.each([
   expect(titles).toContain("Open Bukoor to keep your alarms");
 });
 
+test("Android refills the reminders with no alarm set and the app closed", async () => {
+  const reminders = HOURLY_REMINDERS.map((reminder) => ({
+    ...reminder,
+    data: { destination: "prayer" },
+  }));
+  const phone = await launchAlarmPhone({ user: "noProfile", reminders });
+  phone.killProcess();
+
+  await phone.advanceTo("2027-01-15T00:00");
+
+  expect(listTitles(phone, "shown").at(-1)).toBe("reminder-79");
+});
+
 test("a notification that cannot be scheduled does not block the others", async () => {
   const warn = jest.spyOn(console, "warn").mockImplementation();
   const phone = await launchAlarmPhone({

@@ -1,7 +1,7 @@
 import type { i18n } from "i18next";
 
 import type { WakeDeadline } from "../../models/buddy";
-import type { AppNotification } from "../../models/notification";
+import type { Reminder } from "../../models/reminder";
 import type { Database } from "../database/Database";
 import type { Formatter } from "../i18n/Formatter";
 import type { AppServices } from "../platform/AppServices";
@@ -15,7 +15,7 @@ export interface AlarmDependencies {
   database: Database;
   getI18n(): i18n;
   getFormatter(): Formatter;
-  listReminders(query: ReminderQuery): AppNotification[];
+  listReminders(query: ReminderQuery): Reminder[];
   /** Sends at most one alert per `wakeId`, and never rejects. */
   alertBuddy(wakeId: string): Promise<void>;
   /** Never rejects. */

@@ -1,7 +1,7 @@
 import { HOUR_MS } from "../../domain/time/units";
 import { WAKE_COUNT_BY_MODE } from "../../domain/wake/buildAlarmRequests";
 import type { AlarmMode } from "../../models/alarm";
-import type { AppNotification } from "../../models/notification";
+import type { Reminder } from "../../models/reminder";
 import type { Timestamp } from "../../models/time";
 import type { AlarmState } from "../../models/wake";
 import type { AlarmDependencies } from "./AlarmDependencies";
@@ -30,7 +30,7 @@ export class AlarmPlanCache {
     this.isInvalidated = true;
   }
 
-  listReminders(): AppNotification[] {
+  listReminders(): Reminder[] {
     return this.entry?.plan.reminders ?? [];
   }
 

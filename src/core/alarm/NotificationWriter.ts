@@ -1,3 +1,4 @@
+import { allocateReminders } from "../../domain/reminders/allocateReminders";
 import {
   buildNotices,
   buildSequenceNotifications,
@@ -10,6 +11,7 @@ import type {
   AppNotification,
   NotificationPermission,
 } from "../../models/notification";
+import type { Reminder } from "../../models/reminder";
 import type { AlarmState } from "../../models/wake";
 import { logError } from "../logError";
 import type { AlarmDependencies } from "./AlarmDependencies";
@@ -20,7 +22,7 @@ interface NotificationPlan {
   state: AlarmState;
   mode: AlarmMode;
   requests: AlarmRequest[];
-  reminders: AppNotification[];
+  reminders: Reminder[];
   texts: NoticeTexts;
 }
 
@@ -60,25 +62,29 @@ export class NotificationWriter {
     // One that is past and still pending was postponed by an alarm, or by Doze.
     const isUndelivered = ({ id, fireAt }: AppNotification): boolean =>
       fireAt > now || pendingIds.has(id);
-    // In order of their claim on the OS's limit.
-    const undelivered = [
+    const alarmNotifications = [
       ...buildSequenceNotifications(plan.requests, plan.mode, now),
       ...buildNotices(plan.state, plan.mode, plan.texts).filter(isUndelivered),
-      ...postponeReminders(
-        plan.reminders.filter(isUndelivered),
-        plan.requests,
-        now,
-      ).sort((first, second) => first.fireAt - second.fireAt),
     ];
+    const reminders = postponeReminders(
+      plan.reminders.filter(isUndelivered),
+      plan.requests,
+      now,
+    );
+    const isFuture = ({ fireAt }: AppNotification): boolean => fireAt > now;
     const maxCount = MAX_PENDING_COUNT[system.getPlatform()];
-    const future = undelivered.filter(({ fireAt }) => fireAt > now);
-    await this.replacePending(future.slice(0, maxCount), pendingIds, maxCount);
+    const expected = alarmNotifications.filter(isFuture).slice(0, maxCount);
+    const freeCount = maxCount - expected.length;
+    expected.push(
+      ...allocateReminders(reminders.filter(isFuture), freeCount, now),
+    );
+    await this.replacePending(expected, pendingIds, maxCount);
 
     await this.cancel(
       listObsoleteIds(await notifications.listShownIds(), plan.requests),
     );
-    for (const notification of undelivered) {
-      if (notification.fireAt <= now)
+    for (const notification of [...alarmNotifications, ...reminders]) {
+      if (!isFuture(notification))
         await notifications.showNotification(notification);
     }
     return notifications.listPendingIds();

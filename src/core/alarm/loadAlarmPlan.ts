@@ -5,7 +5,7 @@ import {
   createExtraWake,
   createPlannedWake,
 } from "../../domain/wake/createWakes";
-import type { AppNotification } from "../../models/notification";
+import type { Reminder } from "../../models/reminder";
 import type { Timestamp } from "../../models/time";
 import type { AlarmSettings, Wake } from "../../models/wake";
 import { ALARM_SETTINGS } from "../database/repositories/alarmSettings";
@@ -28,7 +28,7 @@ export interface AlarmPlan {
   /** In time order, all after the time of loading. */
   wakes: Wake[];
   settings: AlarmSettings;
-  reminders: AppNotification[];
+  reminders: Reminder[];
 }
 
 export function affectsAlarmPlan(changedTables: ReadonlySet<string>): boolean {
@@ -52,7 +52,7 @@ export function loadAlarmPlan(
     : [];
   const settings = getSettings(database, ALARM_SETTINGS);
 
-  let reminders: AppNotification[] = [];
+  let reminders: Reminder[] = [];
   try {
     reminders = dependencies.listReminders({
       database,

@@ -34,6 +34,8 @@ export async function startAlarmEngine(
   }
 
   alarms.onEvent(handleSystemEvent);
+  // Refills the reminders during a leave, when no alarm starts JavaScript.
+  notifications.onDelivery(handleSystemEvent);
   system.onResume(() => {
     engine.invalidatePlan();
     engine.resetForegroundSound();

@@ -27,6 +27,8 @@ export interface NotificationService {
   onPress(
     listener: (press: NotificationPress) => Promise<void> | void,
   ): Unsubscribe;
-  /** Call once at the entry point. `startApp` is awaited before `onPress` listeners run. */
+  /** A reminder, which has `data.destination`, was shown. iOS reports this only in the foreground. */
+  onDelivery(listener: () => Promise<void>): Unsubscribe;
+  /** Call once at the entry point. `startApp` is awaited before listeners run. */
   registerBackgroundTask(startApp: () => Promise<unknown>): void;
 }

@@ -1,5 +1,5 @@
 import type { AlarmRequest } from "../../models/alarm";
-import type { AppNotification } from "../../models/notification";
+import type { Reminder } from "../../models/reminder";
 import type { Timestamp } from "../../models/time";
 import { MISS_TIMEOUT_MS } from "./wakeRules";
 
@@ -9,10 +9,10 @@ import { MISS_TIMEOUT_MS } from "./wakeRules";
  * synchronization corrects that in either direction.
  */
 export function postponeReminders(
-  reminders: AppNotification[],
+  reminders: Reminder[],
   requests: AlarmRequest[],
   now: Timestamp,
-): AppNotification[] {
+): Reminder[] {
   const intervals = requests
     .filter(({ type }) => type === "ring")
     .sort((first, second) => first.fireAt - second.fireAt)

@@ -19,6 +19,7 @@ function loadAdapter(platform: string, settings = {}) {
     Platform,
   } = require("react-native");
   Platform.OS = platform;
+  Linking.getInitialURL.mockResolvedValue(null);
   const getSettings = async () => ({
     authorizationStatus: 1,
     android: { alarm: 1 },
@@ -41,6 +42,7 @@ function loadAdapter(platform: string, settings = {}) {
     getDisplayedNotifications: async () => [{ id: "shown" }, {}],
     cancelAllNotificationsWithIds: jest.fn(),
     cancelAllNotifications: jest.fn(),
+    cancelTriggerNotification: jest.fn(),
     openNotificationSettings: jest.fn(),
   };
   NativeModules.NotifeeApiModule = native;
@@ -174,5 +176,36 @@ test("delivers each press once, to a listener that is added while the app starts
   expect(listener.mock.calls.flat()).toEqual([
     { notificationId: "lunch", actionId: null, data: { itemId: "lunch" } },
     { notificationId: "dinner", actionId: "done", data: {} },
+  ]);
+});
+
+test("a reminder's delivery is reported after its trigger is removed", async () => {
+  const { adapter, native, emitEvent } = loadAdapter("ios");
+  const listener = jest.fn(
+    () => native.cancelTriggerNotification.mock.lastCall,
+  );
+  adapter.registerBackgroundTask(async () => adapter.onDelivery(listener));
+
+  emitEvent({ type: 3, detail: { notification: { id: "missed" } } });
+  emitEvent({
+    type: 3,
+    detail: { notification: { id: "asr", data: { destination: "prayer" } } },
+  });
+  await flushPromises();
+
+  expect(listener.mock.results).toMatchObject([{ value: ["asr"] }]);
+});
+
+test("only the buddy URL is reported as a press", async () => {
+  const { adapter, Linking } = loadAdapter("android");
+  Linking.getInitialURL.mockResolvedValue("bukoor://buddy");
+  const listener = jest.fn();
+  adapter.registerBackgroundTask(async () => adapter.onPress(listener));
+
+  Linking.addEventListener.mock.lastCall[1]({ url: "bukoor://other" });
+  await flushPromises();
+
+  expect(listener.mock.calls).toMatchObject([
+    [{ data: { destination: "buddy" } }],
   ]);
 });

@@ -3,9 +3,6 @@ import notifee, {
   AndroidImportance,
   AndroidNotificationSetting,
   AuthorizationStatus,
-  type Event,
-  type EventDetail,
-  EventType,
   IOSNotificationSetting,
   type Notification,
   type NotificationSettings,
@@ -16,15 +13,10 @@ import { Linking, Platform } from "react-native";
 import type {
   AppNotification,
   NotificationPermission,
-  NotificationPress,
   PermissionStatus,
 } from "../../../models/notification";
-import { AsyncEmitter } from "../../AsyncEmitter";
-import { logError } from "../../logError";
 import type { NotificationService } from "../NotificationService";
-
-/** Notifee's id for a tap on the body, which opens the app. */
-const BODY_ACTION_ID = "default";
+import { BODY_ACTION_ID, notificationEvents } from "./notificationEvents";
 
 const STATUS_BY_AUTHORIZATION: Record<AuthorizationStatus, PermissionStatus> = {
   [AuthorizationStatus.NOT_DETERMINED]: "notDetermined",
@@ -33,8 +25,6 @@ const STATUS_BY_AUTHORIZATION: Record<AuthorizationStatus, PermissionStatus> = {
   // Provisional notifications are delivered without sound.
   [AuthorizationStatus.PROVISIONAL]: "denied",
 };
-
-const presses = new AsyncEmitter<NotificationPress>();
 
 export const deviceNotifications: NotificationService = {
   getPermission: async () =>
@@ -72,28 +62,7 @@ export const deviceNotifications: NotificationService = {
     (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),
   cancelNotifications: (ids) => notifee.cancelAllNotifications(ids),
   cancelAllNotifications: () => notifee.cancelAllNotifications(),
-  onPress: presses.subscribe,
-  registerBackgroundTask(startApp) {
-    let lastPressedId: string | null = null;
-    async function handlePress(detail: EventDetail): Promise<void> {
-      const press = toPress(detail);
-      // A press that launches the app can arrive both as an event and as the initial notification.
-      if (press.notificationId === lastPressedId) return;
-      lastPressedId = press.notificationId;
-      await startApp();
-      await presses.emit(press);
-    }
-    async function handleEvent({ type, detail }: Event): Promise<void> {
-      if (type === EventType.PRESS || type === EventType.ACTION_PRESS)
-        await handlePress(detail);
-    }
-    notifee.onBackgroundEvent(handleEvent);
-    notifee.onForegroundEvent(handleEvent);
-    notifee
-      .getInitialNotification()
-      .then((initial) => initial && handlePress(initial))
-      .catch((error) => logError("getInitialNotification", error));
-  },
+  ...notificationEvents,
 };
 
 function toPermission(settings: NotificationSettings): NotificationPermission {
@@ -103,18 +72,6 @@ function toPermission(settings: NotificationSettings): NotificationPermission {
     allowsCriticalAlerts:
       Platform.OS === "ios" &&
       settings.ios.criticalAlert === IOSNotificationSetting.ENABLED,
-  };
-}
-
-function toPress({
-  notification,
-  pressAction,
-}: EventDetail): NotificationPress {
-  const actionId = pressAction?.id ?? BODY_ACTION_ID;
-  return {
-    notificationId: notification?.id ?? "",
-    actionId: actionId === BODY_ACTION_ID ? null : actionId,
-    data: (notification?.data ?? {}) as Record<string, string>,
   };
 }
 
