@@ -20,6 +20,12 @@ const VARIANTS = [
   "language=en&theme=dark",
 ];
 
+const AXE_OPTIONS: axe.RunOptions = {
+  resultTypes: ["violations"],
+  // A rule for browsers only: a phone's scroll views need no keyboard focus.
+  rules: { "scrollable-region-focusable": { enabled: false } },
+};
+
 interface SceneSummary {
   name: string;
   height?: number;
@@ -113,7 +119,7 @@ async function captureScene(page: Page, scene: SceneSummary): Promise<void> {
 async function findSeriousViolations(frame: Frame): Promise<string[]> {
   await frame.evaluate(axe.source);
   const { violations } = await frame.evaluate<axe.AxeResults>(
-    'axe.run({ resultTypes: ["violations"] })',
+    `axe.run(${JSON.stringify(AXE_OPTIONS)})`,
   );
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

@@ -18,7 +18,8 @@
       }
       input,
       textarea,
-      select {
+      select,
+      [tabindex="-1"] {
         outline: none;
       }
       select {

@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -10,6 +11,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { noticeAtom } from "../atoms/notice";
 import { AppText } from "./AppText";
 import { IconAction } from "./IconAction";
 import { NoticeBar } from "./NoticeBar";
@@ -80,14 +82,21 @@ export function Screen({
           ) : (
             children
           )}
-          {floatingAction && (
-            <View style={styles.floatingAction}>{floatingAction}</View>
-          )}
+          {floatingAction && <FloatingSlot>{floatingAction}</FloatingSlot>}
           {isFocused && <NoticeBar />}
         </Fill>
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </Fill>
+  );
+}
+
+function FloatingSlot({ children }: { children: ReactNode }): ReactNode {
+  const hasNotice = useAtomValue(noticeAtom) !== null;
+  return (
+    <View style={[styles.floatingAction, hasNotice && styles.aboveNotice]}>
+      {children}
+    </View>
   );
 }
 
@@ -171,6 +180,7 @@ const styles = StyleSheet.create({
   },
   clearsFloatingAction: { paddingBottom: 88 },
   floatingAction: { position: "absolute", end: spacing.lg, bottom: spacing.lg },
+  aboveNotice: { bottom: 80 },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

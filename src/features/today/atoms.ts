@@ -2,7 +2,7 @@ import { atom } from "jotai";
 
 import { currentMinuteAtom } from "../../atoms/clock";
 import { planInputsAtom } from "../../atoms/plan";
-import { alarmStatusAtom } from "../../atoms/wake";
+import { alarmStatusAtom, isWakeFinishedAtom } from "../../atoms/wake";
 import { listPlannedAlarms } from "../../domain/plan/plannedAlarms";
 import type { Wake } from "../../models/wake";
 
@@ -11,7 +11,7 @@ export const comingAlarmsAtom = atom((get): Pick<Wake, "kind" | "dueAt">[] => {
   const registeredWakes = get(alarmStatusAtom)?.registeredWakes ?? [];
   const inputs = get(planInputsAtom);
   if (registeredWakes.length > 0 || !inputs) return registeredWakes;
-  return listPlannedAlarms(inputs, get(currentMinuteAtom), 2).map(
-    ({ kind, ringAt }) => ({ kind, dueAt: ringAt }),
-  );
+  return listPlannedAlarms(inputs, get(currentMinuteAtom), 2)
+    .filter((alarm) => !get(isWakeFinishedAtom)(alarm))
+    .map(({ kind, ringAt }) => ({ kind, dueAt: ringAt }));
 });
