@@ -57,7 +57,7 @@ describe("the calendar", () => {
     await launchOnRoute("Schedule", { seed: seedNurseSchedule });
     await pressTestIds("next-month", "next-month", "previous-month");
     expect(screen.getByTestId("date-2027-02-05")).toHaveAccessibleName(
-      "Fri 5 February, ICU, 19:00 – 07:00, Alarm at 17:30",
+      "Friday 5, 19:00 – 07:00, ICU, Alarm at 17:30",
     );
   });
 
@@ -136,7 +136,7 @@ describe("the calendar", () => {
     expect(listDateOverrides(database, "2027-01-01")).toEqual([]);
   });
 
-  it("rings again on a date that becomes a night shift after its morning alarm", async () => {
+  it("rings tonight when today becomes a night shift", async () => {
     const { listRings } = await launchOnRoute("Schedule", {
       seed: seedNurseSchedule,
     });

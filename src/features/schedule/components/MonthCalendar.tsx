@@ -95,7 +95,7 @@ function CalendarDay({
   onPress,
 }: CalendarDayProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatWeekday } = useFormatter();
   const roster = useAtomValue(rosterAtom);
   const text = useAtomValue(scheduleTextAtom);
   const dayNumber = toNoonDate(date).getDate();
@@ -121,9 +121,7 @@ function CalendarDay({
   const workIcon = isAlarmOn ? undefined : "alarm-off";
   const dayOffIcon = isOnLeave(leaves, date) ? LEAVE_ICON : undefined;
   const labelParts = [
-    formatDate(date),
-    work?.shift.name,
-    text.describeWork(roster, date),
+    `${formatWeekday(getWeekday(date))} ${dayNumber}`, text.describeWork(roster, date), work?.shift.name,
     text.describeAlarm(period),
     isChanged && t("schedule.calendar.changed"),
   ];

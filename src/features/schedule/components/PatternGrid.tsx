@@ -51,8 +51,7 @@ export function PatternGrid({
         shifts={shifts}
         label={[
           text.getPatternDayName(pattern, dayIndex),
-          text.getShiftTitle(shift),
-        ].join(t("common.listSeparator"))}
+          shift ? text.formatHours(shift) : t("schedule.dayOff"), shift?.name].filter(Boolean).join(t("common.listSeparator"))}
         onPress={() => toggleDay(dayIndex)}
         testID={`pattern-day-${dayIndex}`}
       />

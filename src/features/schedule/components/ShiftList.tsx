@@ -34,7 +34,7 @@ export function ShiftList(): ReactNode {
       .join(t("common.listSeparator"));
     return [
       weekdays,
-      shift.name ? `${text.formatHours(shift)} · ${wake}` : wake,
+      shift.name && text.formatHours(shift), wake,
     ]
       .filter(Boolean)
       .join("\n");

@@ -91,13 +91,12 @@ export function ShiftEditorScreen({
       onSave={(close) => editSchedule({ schedule: draft }) && close()}
       testID="shift-editor-screen"
     >
-      {shift.startTime !== shift.endTime && (
-        <ScheduleWarning schedule={draft} />
-      )}
+      
       {showsWeekdays && (
         <WeekdayToggles selectedWeekdays={weekdays} onToggle={toggleWeekday} />
       )}
-      <WorkHoursFields
+      {shift.startTime !== shift.endTime && (<ScheduleWarning schedule={draft} />)}
+<WorkHoursFields
         hours={shift}
         preparationMin={preparationMin}
         onChange={setShift}
