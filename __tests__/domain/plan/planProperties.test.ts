@@ -116,8 +116,12 @@ function assertForPlans(
         (_timeZone, baseInputs, changes) => {
           const inputs = { ...baseInputs, prayerSettings, ...changes };
           const key = JSON.stringify([startDate, inputs]);
-const plans = (plansByInputs[key] ??= buildDayPlans(inputs, startDate, PROPERTY_DAY_COUNT));
-assertPlans(plans, inputs);
+          const plans = (plansByInputs[key] ??= buildDayPlans(
+            inputs,
+            startDate,
+            PROPERTY_DAY_COUNT,
+          ));
+          assertPlans(plans, inputs);
         },
       ),
       { seed: SEED + index, numRuns: RUN_COUNT_PER_WEEK },

@@ -76,6 +76,14 @@ describe("mixed shifts", () => {
     );
   });
 
+  it("plans a full sleep before a first night when a nap would come over 20 h after waking", () => {
+    const schedule = createWeeklySchedule({
+      1: "02:00-10:00",
+      2: "00:00-08:00",
+    });
+    expect(formatRoutine({ schedule }, MONDAY)).toMatch(/13:15 bed$/);
+  });
+
   it("warns when two shifts leave under 7 h, and goes to bed soon after arriving", () => {
     const schedule = createWeeklySchedule({
       1: "14:00-22:00",

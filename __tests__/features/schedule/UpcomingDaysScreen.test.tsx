@@ -4,13 +4,14 @@ import { seedNurseSchedule } from "../../../dev/sampleData/seedSchedule";
 import { saveSchedule } from "../../../src/core/database/repositories/scheduleRepository";
 import { EMPTY_SCHEDULE } from "../../../src/domain/schedule/defaults";
 import { MINUTE_MS } from "../../../src/domain/time/units";
-import { pickTime } from "../../../test/launchApp";
+import { launchApp, openRoute, pickTime } from "../../../test/launchApp";
 import {
   expectText,
   launchOnRoute,
   pressTestIds,
 } from "../../../test/scheduleScreens";
 import { setTimeZone } from "../../../test/time";
+import { solveProblem } from "../../../test/wakeSteps";
 
 describe("the coming days", () => {
   it("skips the next alarm only, and restores it after the notice has gone", async () => {
@@ -57,6 +58,16 @@ describe("the coming days", () => {
     await advanceBy(MINUTE_MS);
     await pressTestIds("upcoming-2027-01-12");
     expectText("upcoming-2027-01-12", "Alarm at 07:30");
+  });
+
+  it("does not name an alarm that getting up early has cancelled", async () => {
+    const { advanceBy } = await launchApp({ time: "2027-01-11T06:30" });
+    await pressTestIds("already-up");
+    await solveProblem();
+    await advanceBy(3 * MINUTE_MS);
+    await pressTestIds("check-button");
+    await openRoute("UpcomingDays");
+    expectText("next-alarm", "Next alarm · Tomorrow");
   });
 
   it("leads to the schedule when no alarm is set", async () => {

@@ -27,7 +27,7 @@ export interface ServedFood extends TimedFood {
 }
 
 /** The food that counts toward one date's targets. */
-export interface DateMenu {
+interface DateMenu {
   foods: ServedFood[];
   targets: NutritionTargets;
   targetFraction: number;

@@ -41,7 +41,7 @@ function planSleep(context: PlanContext, day: WakingDay): PlannedSleep {
     lastWakeAt,
     day.work?.arrivesHomeAt ?? lastWakeAt,
   );
-  const type = worksAfterMidnight(day.next) && !worksNight(day) ? "nap" : "bed";
+  const type = endsWithNap(day) ? "nap" : "bed";
 
   const chosenBedAt = getAdjustments(context.inputs, day.date).bedAt;
   const isChosenByUser =
@@ -61,6 +61,14 @@ function planSleep(context: PlanContext, day: WakingDay): PlannedSleep {
       isPossible: suggestion.bedAt >= earliestBedAt,
     })),
   };
+}
+
+/** A nap precedes a first night that starts after midnight, if the user can stay up for it. */
+function endsWithNap(day: WakingDay): boolean {
+  const awakeMs = day.next.wakeAt - NAP_MS - findLastSleepEnd(day);
+  return (
+    worksAfterMidnight(day.next) && !worksNight(day) && awakeMs <= MAX_AWAKE_MS
+  );
 }
 
 function planBedtime(

@@ -53,7 +53,11 @@ export function listAlarms(
   );
 }
 
-function createWakeAlarm({ date, work, alarmAt }: WakingPeriod): PlannedAlarm {
+export function createWakeAlarm({
+  date,
+  work,
+  alarmAt,
+}: WakingPeriod): PlannedAlarm {
   const ringDate = toLocalDate(alarmAt);
   const ringTime = toLocalTime(alarmAt);
   // A wall-clock time cannot name the second pass through a repeated hour.

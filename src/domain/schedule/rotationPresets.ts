@@ -10,7 +10,7 @@ const DAYS_BY_PRESET = {
   twoTwoThree: "DD--DDD--DD---",
 };
 
-export type RotationPreset = keyof typeof DAYS_BY_PRESET;
+type RotationPreset = keyof typeof DAYS_BY_PRESET;
 export const ROTATION_PRESETS = Object.keys(DAYS_BY_PRESET) as RotationPreset[];
 
 /**

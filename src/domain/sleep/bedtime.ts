@@ -3,8 +3,8 @@ import type { Timestamp } from "../../models/time";
 import { ADULT_AGE_YEARS } from "../nutrition/targets";
 import { MINUTE_MS } from "../time/units";
 
-export const SLEEP_CYCLE_MIN = 90;
-export const SLEEP_LATENCY_MIN = 15;
+const SLEEP_CYCLE_MIN = 90;
+const SLEEP_LATENCY_MIN = 15;
 
 const SUGGESTED_CYCLE_COUNTS = [6, 5, 4];
 
@@ -27,7 +27,7 @@ export function suggestBedtimes(wakeAt: Timestamp): BedtimeSuggestion[] {
 }
 
 /** Both bounds are inclusive. */
-export function getHealthySleepHours(ageYears: number): {
+function getHealthySleepHours(ageYears: number): {
   min: number;
   max: number;
 } {

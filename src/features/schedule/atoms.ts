@@ -5,12 +5,14 @@ import { createQueryAtom } from "../../atoms/database";
 import { formatterAtom, i18nAtom } from "../../atoms/i18n";
 import { noticeAtom } from "../../atoms/notice";
 import { utcOffsetAtom } from "../../atoms/utcOffset";
+import { isWakeFinishedAtom } from "../../atoms/wake";
 import { writeDatabaseAtom } from "../../atoms/writeDatabase";
 import { replaceScheduleState } from "../../core/database/repositories/scheduleRepository";
 import {
   loadScheduleInputs,
   SCHEDULE_TABLES,
 } from "../../core/plan/loadScheduleInputs";
+import { createWakeAlarm } from "../../domain/plan/plannedAlarms";
 import { listRingingPeriods } from "../../domain/schedule/ringingPeriods";
 import { Roster } from "../../domain/schedule/Roster";
 import { applyScheduleChanges } from "../../domain/schedule/scheduleEdits";
@@ -26,7 +28,12 @@ export const rosterAtom = createQueryAtom(SCHEDULE_TABLES, (database, get) => {
 
 export const nextWakeAtom = atom((get): WakingPeriod | null => {
   const from = get(currentMinuteAtom) + MINUTE_MS;
-  return listRingingPeriods(get(rosterAtom), from, 1)[0] ?? null;
+  const isWakeFinished = get(isWakeFinishedAtom);
+  // The first may have been cancelled by getting up early.
+  const periods = listRingingPeriods(get(rosterAtom), from, 2);
+  return (
+    periods.find((period) => !isWakeFinished(createWakeAlarm(period))) ?? null
+  );
 });
 
 export const scheduleTextAtom = atom(

@@ -121,7 +121,9 @@ function CalendarDay({
   const workIcon = isAlarmOn ? undefined : "alarm-off";
   const dayOffIcon = isOnLeave(leaves, date) ? LEAVE_ICON : undefined;
   const labelParts = [
-    `${formatWeekday(getWeekday(date))} ${dayNumber}`, text.describeWork(roster, date), work?.shift.name,
+    `${formatWeekday(getWeekday(date))} ${dayNumber}`,
+    text.describeWork(roster, date),
+    work?.shift.name,
     text.describeAlarm(period),
     isChanged && t("schedule.calendar.changed"),
   ];

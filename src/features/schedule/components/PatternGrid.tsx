@@ -51,7 +51,11 @@ export function PatternGrid({
         shifts={shifts}
         label={[
           text.getPatternDayName(pattern, dayIndex),
-          shift ? text.formatHours(shift) : t("schedule.dayOff"), shift?.name].filter(Boolean).join(t("common.listSeparator"))}
+          shift ? text.formatHours(shift) : t("schedule.dayOff"),
+          shift?.name,
+        ]
+          .filter(Boolean)
+          .join(t("common.listSeparator"))}
         onPress={() => toggleDay(dayIndex)}
         testID={`pattern-day-${dayIndex}`}
       />

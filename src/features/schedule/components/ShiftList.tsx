@@ -32,10 +32,7 @@ export function ShiftList(): ReactNode {
     const weekdays = listShiftWeekdays(schedule, shift.id)
       .map(formatShortWeekday)
       .join(t("common.listSeparator"));
-    return [
-      weekdays,
-      shift.name && text.formatHours(shift), wake,
-    ]
+    return [weekdays, shift.name && text.formatHours(shift), wake]
       .filter(Boolean)
       .join("\n");
   }

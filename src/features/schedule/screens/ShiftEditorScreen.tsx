@@ -91,12 +91,13 @@ export function ShiftEditorScreen({
       onSave={(close) => editSchedule({ schedule: draft }) && close()}
       testID="shift-editor-screen"
     >
-      
       {showsWeekdays && (
         <WeekdayToggles selectedWeekdays={weekdays} onToggle={toggleWeekday} />
       )}
-      {shift.startTime !== shift.endTime && (<ScheduleWarning schedule={draft} />)}
-<WorkHoursFields
+      {shift.startTime !== shift.endTime && (
+        <ScheduleWarning schedule={draft} />
+      )}
+      <WorkHoursFields
         hours={shift}
         preparationMin={preparationMin}
         onChange={setShift}
