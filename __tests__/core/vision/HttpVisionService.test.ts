@@ -5,8 +5,8 @@ import { FakeClock } from "../../../dev/FakeClock";
 import { FakeStorage } from "../../../dev/FakeStorage";
 import { HttpVisionService } from "../../../src/core/vision/HttpVisionService";
 import { EQUIPMENT_KINDS } from "../../../src/models/gym";
+import { closeLoopback } from "../../../test/pushLoopback";
 import {
-  closeVisionEndpoints,
   formatCompletion,
   startVisionEndpoint,
 } from "../../../test/visionLoopback";
@@ -50,7 +50,7 @@ async function startPendingRequest() {
   return { ...client, outcome, response, closed: once(response, "close") };
 }
 
-afterEach(closeVisionEndpoints);
+afterEach(closeLoopback);
 
 describe("request", () => {
   test("is a chat completion with the image and a JSON schema", async () => {

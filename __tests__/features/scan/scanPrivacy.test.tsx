@@ -6,9 +6,9 @@ import { seedNurseSchedule } from "../../../dev/sampleData/seedSchedule";
 import { saveProfile } from "../../../src/core/database/repositories/profileRepository";
 import { HttpVisionService } from "../../../src/core/vision/HttpVisionService";
 import { openRoute, pressTestId } from "../../../test/launchApp";
+import { closeLoopback } from "../../../test/pushLoopback";
 import { launchSubscriberApp, runFirstScan } from "../../../test/scanSteps";
 import {
-  closeVisionEndpoints,
   formatCompletion,
   startVisionEndpoint,
 } from "../../../test/visionLoopback";
@@ -52,7 +52,7 @@ async function runPremiumSession(
   screen.unmount();
 }
 
-afterEach(closeVisionEndpoints);
+afterEach(closeLoopback);
 
 test("users with different health data and schedules send identical requests", async () => {
   const fetchSpy = jest.spyOn(globalThis, "fetch");

@@ -34,6 +34,8 @@ export function CaptureScreen({
   const failure = scan.isOnline ? lastFailure : "offline";
   return (
     <Screen
+      // Resets the scroll offset, so that the progress or failure is visible.
+      key={String(state.status === "analyzing")}
       title={t(`premium.features.${feature}.title`)}
       footer={<CaptureActions scan={scan} />}
       testID={testID}
