@@ -174,6 +174,15 @@ describe("launch", () => {
     expect(getBuildSettings("Release")).not.toHaveProperty("ENTRY_FILE");
   });
 
+  it("does not unwrap the dev menu configuration, which is nil in release builds", () => {
+    const [argument] = listCaptures(
+      hostCode,
+      /initializeReactHost\([^]*?devMenuConfiguration: (.+)/g,
+    );
+
+    expect(argument).toMatch(/\?\? RCTDevMenuConfiguration\(\)$/);
+  });
+
   it("excludes the database and the key-value store from backups", () => {
     const [location] = listCaptures(
       readCode("src/core/platform/device/deviceSqlite.ts"),
