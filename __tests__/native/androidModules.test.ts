@@ -67,6 +67,10 @@ function findUnimplementedMethods(project: AndroidProject): string[] {
   );
 }
 
+function listAppUrls(project: AndroidProject, pathPattern: RegExp): string[] {
+  return listCaptures(project.joinTexts(pathPattern), /"(bukoor:\/\/\w+)"/g);
+}
+
 function findUnregisteredModules(project: AndroidProject): string[] {
   const { text } = project.getFile("BukoorPackage.kt");
   return listModuleNames(project).filter(
@@ -229,6 +233,12 @@ describe("roots and headless tasks that Kotlin starts", () => {
     const project = realProject.replaceText(fileName, `"${name}"`, '"Unknown"');
     expect(findUnregisteredEntryNames(project)).toEqual(["Unknown"]);
   });
+});
+
+test("Kotlin opens the app URLs that JavaScript handles", () => {
+  const handledUrls = listAppUrls(realProject, /^src\/.*\.ts$/);
+  expect(handledUrls).not.toEqual([]);
+  expect(listAppUrls(realProject, /\.kt$/)).toEqual(handledUrls);
 });
 
 describe("imports from the app and from npm packages", () => {

@@ -86,7 +86,8 @@
             android:screenOrientation="portrait"
             android:showWhenLocked="true"
             android:taskAffinity="app.bukoor.alarm"
-            android:theme="@style/Theme.Bukoor.Alarm" />
+            android:theme="@style/Theme.Bukoor.Alarm"
+            android:turnScreenOn="true" />
 
         <activity
             android:name=".alarm.AlarmReactActivity"
@@ -98,7 +99,8 @@
             android:screenOrientation="portrait"
             android:showWhenLocked="true"
             android:taskAffinity="app.bukoor.alarm"
-            android:theme="@style/Theme.Bukoor.Alarm" />
+            android:theme="@style/Theme.Bukoor.Alarm"
+            android:turnScreenOn="true" />
 
         <receiver
             android:name=".alarm.AlarmReceiver"

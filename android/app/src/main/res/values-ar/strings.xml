@@ -6,5 +6,5 @@
     <string name="widget_small_label">التالي</string>
     <string name="widget_small_description">ما التالي في يومك</string>
     <string name="widget_wide_label">خطة اليوم</string>
-    <string name="widget_wide_description">بقية يومك ومنبّهك القادم</string>
+    <string name="widget_wide_description">منبّهك ونشاطك وصلاتك القادمة</string>
 </resources>

@@ -6,5 +6,5 @@
     <string name="widget_small_label">Up next</string>
     <string name="widget_small_description">What’s next in your day</string>
     <string name="widget_wide_label">Today’s plan</string>
-    <string name="widget_wide_description">The rest of your day and your next alarm</string>
+    <string name="widget_wide_description">Your next alarm, activity and prayer</string>
 </resources>
