@@ -68,6 +68,15 @@ describe("Sleep Now", () => {
     expect(listLogs(app)).toEqual(["14:00–14:40 sleepNow"]);
   });
 
+  test("I'm up an hour late on a day off shifts the meals", async () => {
+    const app = await startSleep("2027-01-14T23:00");
+    await app.advanceTo("2027-01-15T08:30");
+
+    await pressText("I’m up");
+
+    expect(screen.getByTestId("item-lunch")).toHaveTextContent(/14:00/);
+  });
+
   test("a log under 15 min is discarded", async () => {
     const app = await startSleep("2027-01-15T14:00");
     await app.advanceTo("2027-01-15T14:14");

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { currentMinuteAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
+import { planInputsAtom } from "../../../atoms/plan";
 import { openSleepAtom } from "../../../atoms/sleep";
 import { alarmStatusAtom } from "../../../atoms/wake";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
@@ -17,6 +18,7 @@ import { NoticeBar } from "../../../components/NoticeBar";
 import { AdhkarReader } from "../../../components/prayer/AdhkarReader";
 import { SkyScreen } from "../../../components/SkyScreen";
 import { skyColors, spacing } from "../../../components/theme/tokens";
+import { recordWakeTime } from "../../../core/database/repositories/planRepository";
 import {
   closeOpenSleepLog,
   discardOpenSleep,
@@ -26,6 +28,7 @@ import {
   addExtraAlarm,
   removeExtraAlarm,
 } from "../../../core/database/repositories/wakeRepository";
+import { findStartedPlanDate } from "../../../domain/sleep/plannedSleep";
 import { HOUR_MS, MINUTE_MS } from "../../../domain/time/units";
 import type { RouteProps } from "../../../models/routes";
 import type { Timestamp } from "../../../models/time";
@@ -42,6 +45,7 @@ export function SleepNowScreen({
   const { formatDuration, formatTime } = useFormatter();
   const writeDatabase = useWriteDatabase();
   const now = useAtomValue(currentMinuteAtom);
+  const planInputs = useAtomValue(planInputsAtom);
   const openSleep = useAtomValue(openSleepAtom);
   const sleepNowAlarm = useAtomValue(sleepNowAlarmAtom);
   const nextWake = useAtomValue(alarmStatusAtom)?.registeredWakes.find(
@@ -52,9 +56,13 @@ export function SleepNowScreen({
     if (!openSleep) navigation.goBack();
   }, [navigation, openSleep]);
 
-  function finishSleep(): void {
+  function finishSleep(bedAt: Timestamp): void {
+    const startedDate =
+      planInputs && findStartedPlanDate(planInputs, { bedAt, wakeAt: now });
     writeDatabase((database) => {
+      if (startedDate) recordWakeTime(database, startedDate, now);
       closeOpenSleepLog(database, now);
+      // Still open only if the clock was set back to before `bedAt`.
       discardOpenSleep(database);
       removeExtraAlarm(database, "sleepNow");
     });
@@ -87,7 +95,7 @@ export function SleepNowScreen({
               label={t("sleep.now.up")}
               variant="sky"
               isLarge
-              onPress={finishSleep}
+              onPress={() => finishSleep(openSleep.bedAt)}
               testID="finish-sleep"
             />
             <AppButton
