@@ -98,7 +98,7 @@ describe("Alarm check", () => {
     );
 
     expect(screen.getByTestId("wake-record")).toHaveTextContent(
-      /Rang 07:30 · Missed 07:35 · Solved 07:38 · Confirmed 07:41.*Late/,
+      /Late.*Rang 07:30 · Missed 07:35 · Solved 07:38 · Confirmed 07:41/,
     );
   });
 });
