@@ -1,4 +1,7 @@
 import type { AppNotification } from "./notification";
+import type { FoodSlot } from "./nutrition";
+import type { PrayerName } from "./prayer";
+import type { LocalDate, Timestamp } from "./time";
 
 /** Prayers and the weigh-in have their switches in their own settings groups. */
 export const SWITCHABLE_REMINDER_KINDS = [
@@ -24,3 +27,29 @@ export interface Reminder extends AppNotification {
   /** Replaces `body` if no later reminder is scheduled. It asks to open the app. */
   finalBody?: string;
 }
+
+/** What a reminder is about. `key` is unique across plans and unchanged when it moves. */
+export type ReminderEvent = { key: string; fireAt: Timestamp } & (
+  | { kind: "prayer"; prayerName: PrayerName }
+  | {
+      kind: "meal" | "workout" | "fasting";
+      planDate: LocalDate;
+      itemId: string;
+      slot: FoodSlot;
+    }
+  | { kind: "workout" | "water" | "weighIn" | "focus" }
+  | { kind: "windDown"; bedAt: Timestamp }
+);
+
+/** The screen that a tap opens, stored in a notification's `data.destination`. */
+export type NotificationDestination =
+  | "prayer"
+  | "meal"
+  | "workout"
+  | "water"
+  | "weighIn"
+  | "windDown"
+  | "focus"
+  | "buddy";
+
+export const DONE_ACTION_ID = "done";

@@ -5,7 +5,7 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAtomValue } from "jotai";
-import { type ComponentType, type ReactNode, useMemo } from "react";
+import { type ComponentType, type ReactNode, useMemo, useState } from "react";
 
 import { preferencesAtom } from "../atoms/preferences";
 import { useAppTheme } from "../components/theme/themes";
@@ -26,6 +26,7 @@ import { SLEEP_ROUTES } from "../features/sleep/routes";
 import type { StackParams } from "../models/routes";
 import { navigationRef } from "./navigationRef";
 import { TabNavigator } from "./TabNavigator";
+import { useNotificationRouting } from "./useNotificationRouting";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -54,8 +55,14 @@ const MODAL_OPTIONS = {
 export function RootNavigator(): ReactNode {
   const { isOnboardingClosed } = useAtomValue(preferencesAtom);
   const navigationTheme = useNavigationTheme();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationRouting(isReady);
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isOnboardingClosed ? (
           <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />

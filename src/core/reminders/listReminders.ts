@@ -1,13 +1,28 @@
 import type { i18n } from "i18next";
 
-import type { AppNotification } from "../../models/notification";
+import {
+  listPlanEvents,
+  type SleepNowPeriod,
+} from "../../domain/reminders/planEvents";
 import type { PlanInputs } from "../../models/plan";
+import type { Reminder, ReminderEvent } from "../../models/reminder";
 import type { Timestamp } from "../../models/time";
 import type { Database } from "../database/Database";
+import { getFocusTimerEnd } from "../database/repositories/focusTimeRepository";
+import { REMINDER_SETTINGS } from "../database/repositories/reminderSettings";
+import { getSettings } from "../database/repositories/settingsRepository";
+import { getOpenSleep } from "../database/repositories/sleepRepository";
+import { listExtraAlarms } from "../database/repositories/wakeRepository";
 import type { Formatter } from "../i18n/Formatter";
+import { buildReminders } from "./buildReminders";
+import { memoizeTranslations } from "./memoizeTranslations";
 
 /** The tables that `listReminders` reads beyond `PLAN_TABLES`. */
-export const REMINDER_TABLES: readonly string[] = [];
+export const REMINDER_TABLES: readonly string[] = [
+  "focus_tasks",
+  "open_sleep",
+  "extra_alarms",
+];
 
 export interface ReminderQuery {
   database: Database;
@@ -18,7 +33,46 @@ export interface ReminderQuery {
   formatter: Formatter;
 }
 
-/** The ordinary notifications from `from` on. The earliest get what the alarms leave of the OS's limit. */
-export function listReminders(_query: ReminderQuery): AppNotification[] {
-  return [];
+/** The ordinary notifications from `from` on. `allocateReminders` selects those that fit. */
+export function listReminders({
+  database,
+  planInputs,
+  from,
+  i18n,
+  formatter,
+}: ReminderQuery): Reminder[] {
+  const { disabledKinds } = getSettings(database, REMINDER_SETTINGS);
+  const planEvents = planInputs
+    ? listPlanEvents(planInputs, {
+        from,
+        disabledKinds,
+        openSleep: loadOpenSleep(database),
+      })
+    : [];
+  const focusEvents = disabledKinds.includes("focus")
+    ? []
+    : listFocusEvents(database, from);
+  return buildReminders(
+    [...planEvents, ...focusEvents],
+    memoizeTranslations(i18n.t),
+    formatter,
+  );
+}
+
+/** Sounds during planned sleep too, because a user who started the timer is awake. */
+function listFocusEvents(database: Database, from: Timestamp): ReminderEvent[] {
+  const timerEnd = getFocusTimerEnd(database);
+  if (!timerEnd || timerEnd.endsAt < from) return [];
+  const fireAt = timerEnd.endsAt;
+  // Each countdown has its own id, because a second press of one id is ignored.
+  return [{ kind: "focus", key: `focus-${fireAt}`, fireAt }];
+}
+
+function loadOpenSleep(database: Database): SleepNowPeriod | null {
+  const sleep = getOpenSleep(database);
+  if (!sleep) return null;
+  const alarm = listExtraAlarms(database).find(
+    ({ kind, ringAt }) => kind === "sleepNow" && ringAt > sleep.bedAt,
+  );
+  return { bedAt: sleep.bedAt, wakeAt: alarm?.ringAt ?? null };
 }

@@ -1,3 +1,6 @@
 import type { StackRoute } from "../../models/routes";
+import { ReminderSettingsScreen } from "./screens/ReminderSettingsScreen";
 
-export const REMINDERS_ROUTES: StackRoute[] = [];
+export const REMINDERS_ROUTES: StackRoute[] = [
+  { name: "ReminderSettings", getComponent: () => ReminderSettingsScreen },
+];
