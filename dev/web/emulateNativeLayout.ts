@@ -1,4 +1,5 @@
 import {
+  Dimensions,
   I18nManager,
   Platform,
   StyleSheet,
@@ -8,7 +9,12 @@ import {
 } from "react-native";
 
 type Style = Record<string, unknown>;
-type Props = { style?: Style; dir?: unknown };
+type Props = {
+  style?: Style;
+  dir?: unknown;
+  allowFontScaling?: boolean;
+  maxFontSizeMultiplier?: number;
+};
 
 const LOGICAL_EDGES: Record<string, string> = {
   left: "start",
@@ -51,9 +57,29 @@ export function emulateNativeLayout(direction: "ltr" | "rtl"): void {
   }));
 }
 
+/** Applies the phone's font size setting, which react-native-web ignores. */
+export function emulateFontScale(fontScale: number): void {
+  if (fontScale === 1) return;
+  const getDimensions = Dimensions.get.bind(Dimensions);
+  Dimensions.get = (name) => ({ ...getDimensions(name), fontScale });
+  for (const component of [Text, TextInput]) {
+    transformProps(component, (style, props) => {
+      if (props.allowFontScaling === false) return {};
+      const scale = Math.min(
+        fontScale,
+        props.maxFontSizeMultiplier ?? fontScale,
+      );
+      const scaledEntries = ["fontSize", "lineHeight"]
+        .filter((property) => typeof style[property] === "number")
+        .map((property) => [property, Number(style[property]) * scale]);
+      return { style: { ...style, ...Object.fromEntries(scaledEntries) } };
+    });
+  }
+}
+
 function transformProps(
   component: unknown,
-  getOverrides: (style: Style) => Props,
+  getOverrides: (style: Style, props: Props) => Props,
 ): void {
   const forwardRef = component as {
     render: (props: Props, ref: unknown) => unknown;
@@ -61,7 +87,10 @@ function transformProps(
   const { render } = forwardRef;
   forwardRef.render = (props, ref) =>
     render(
-      { ...props, ...getOverrides(StyleSheet.flatten<Style>([props.style])) },
+      {
+        ...props,
+        ...getOverrides(StyleSheet.flatten<Style>([props.style]), props),
+      },
       ref,
     );
 }

@@ -1,4 +1,4 @@
-import { emulateNativeLayout } from "./emulateNativeLayout";
+import { emulateFontScale, emulateNativeLayout } from "./emulateNativeLayout";
 import { loadFonts } from "./loadFonts";
 import { createPreviewServices } from "./previewServices";
 
@@ -9,8 +9,9 @@ await loadFonts();
 // Platform when they are evaluated.
 if (query.has("scene")) {
   emulateNativeLayout(query.get("language") === "ar" ? "rtl" : "ltr");
-  const { playScene } = await import("./playScene");
-  await playScene(query);
+  emulateFontScale(Number(query.get("fontScale") ?? 1));
+  const { installScenePlayer } = await import("./playScene");
+  await installScenePlayer(query);
 } else {
   const services = await createPreviewServices();
   emulateNativeLayout(services.system.state.get().direction);

@@ -4,11 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { App } from "../../src/app/App";
 import type { AppServices } from "../../src/core/platform/AppServices";
 
-export function mountApp(services: AppServices, Root = App): void {
+/** Returns the function that unmounts the app. */
+export function mountApp(services: AppServices, Root = App): () => void {
   const directionProps = { dir: document.documentElement.dir };
-  createRoot(document.getElementById("root")!).render(
+  const root = createRoot(document.getElementById("root")!);
+  root.render(
     <View style={StyleSheet.absoluteFill} {...directionProps}>
       <Root services={services} />
     </View>,
   );
+  return () => root.unmount();
 }

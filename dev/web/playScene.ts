@@ -13,36 +13,51 @@ const scenes = Object.values(
   }),
 ).flat();
 
+/** What the screenshot script calls in each frame, as `window.scenePlayer`. */
+interface ScenePlayer {
+  scenes: Pick<Scene, "name" | "height">[];
+  playScene: (name: string) => Promise<void>;
+}
+
+let unmountApp: (() => void) | undefined;
+
 /**
- * Plays the scene that `query` names and reports the outcome in the body's
- * `data-scene-status`. An empty name only publishes the list of scenes.
+ * Publishes the player, and plays the scene that `query` names, if any. One
+ * page plays many scenes because evaluating the bundle costs more than a scene.
  */
-export async function playScene(query: URLSearchParams): Promise<void> {
-  document.body.dataset.scenes = JSON.stringify(
-    scenes.map(({ name, height }) => ({ name, height })),
-  );
-  const scene = scenes.find(({ name }) => name === query.get("scene"));
-  if (!scene) return;
-  try {
-    const services = createFakeServices({
-      backend: new Map(),
-      sqlite: await createBrowserSqlite(),
-      initialTime: new Date(scene.time ?? SAMPLE_TIME).getTime(),
-    });
-    services.system.state.update({
-      uses24HourClock: query.get("clock") !== "12",
-    });
-    await prepareDevice(services, {
-      ...scene,
-      language: (query.get("language") ?? "en") as Language,
-      themeMode: (query.get("theme") ?? "system") as ThemeMode,
-    });
-    mountApp(services, scene.root);
-    await findElement(/-screen$/);
-    await waitForRender();
-    await scene.play?.(services);
-    document.body.dataset.sceneStatus = "ready";
-  } catch (error) {
-    document.body.dataset.sceneStatus = String(error);
-  }
+export async function installScenePlayer(
+  query: URLSearchParams,
+): Promise<void> {
+  const scenePlayer: ScenePlayer = {
+    scenes: scenes.map(({ name, height }) => ({ name, height })),
+    playScene: (name) => playScene(name, query),
+  };
+  Object.assign(window, { scenePlayer });
+  const initialName = query.get("scene");
+  if (!initialName) return;
+  await playScene(initialName, query);
+  document.body.dataset.sceneStatus = "ready";
+}
+
+async function playScene(name: string, query: URLSearchParams): Promise<void> {
+  const scene = scenes.find((candidate) => candidate.name === name);
+  if (!scene) throw new Error(`No scene has the name "${name}".`);
+  unmountApp?.();
+  const services = createFakeServices({
+    backend: new Map(),
+    sqlite: await createBrowserSqlite(),
+    initialTime: new Date(scene.time ?? SAMPLE_TIME).getTime(),
+  });
+  services.system.state.update({
+    uses24HourClock: query.get("clock") !== "12",
+  });
+  await prepareDevice(services, {
+    ...scene,
+    language: (query.get("language") ?? "en") as Language,
+    themeMode: (query.get("theme") ?? "system") as ThemeMode,
+  });
+  unmountApp = mountApp(services, scene.root);
+  await findElement(/-screen$/);
+  await waitForRender();
+  await scene.play?.(services);
 }
