@@ -3,6 +3,7 @@ import wasmUrl from "sql.js/dist/sql-wasm-browser.wasm?url";
 
 import { createFakeServices, type FakeServices } from "../createFakeServices";
 import { FakeSqlite } from "../FakeSqlite";
+import { BrowserDocuments } from "./BrowserDocuments";
 
 const DATABASE_KEY = "database";
 const TICK_INTERVAL_MS = 250;
@@ -28,7 +29,9 @@ export async function createPreviewServices(): Promise<FakeServices> {
     sqlite,
     initialTime: Date.now(),
   });
-  sqlite.onCommit(() => saveDatabaseFile(sqlite));
+  services.documents = new BrowserDocuments(services);
+  // Deferred, so that the saved file includes a VACUUM that follows the commit.
+  sqlite.onCommit(() => queueMicrotask(() => saveDatabaseFile(sqlite)));
   services.system.onReload(() => location.reload());
   followRealTime(services);
   return services;

@@ -1,3 +1,6 @@
 import type { StackRoute } from "../../models/routes";
+import { DataSettingsScreen } from "./screens/DataSettingsScreen";
 
-export const DATA_ROUTES: StackRoute[] = [];
+export const DATA_ROUTES: StackRoute[] = [
+  { name: "DataSettings", getComponent: () => DataSettingsScreen },
+];

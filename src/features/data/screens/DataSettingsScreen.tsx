@@ -1,0 +1,30 @@
+import { useAtomValue } from "jotai";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { preferencesAtom } from "../../../atoms/preferences";
+import { Callout } from "../../../components/Callout";
+import { Screen } from "../../../components/Screen";
+import { DeleteCard } from "../components/DeleteCard";
+import { ExportCard } from "../components/ExportCard";
+import { ImportCard } from "../components/ImportCard";
+
+/** Opened from the welcome screen, it offers only the import. */
+export function DataSettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isOnboardingClosed } = useAtomValue(preferencesAtom);
+  const mode = isOnboardingClosed ? "settings" : "newPhone";
+  return (
+    <Screen title={t(`data.${mode}.title`)} testID="data-screen">
+      <Callout
+        severity="info"
+        icon={isOnboardingClosed ? "cellphone-lock" : "cellphone-arrow-down"}
+        title={t(`data.${mode}.heading`)}
+        message={t(`data.${mode}.message`)}
+      />
+      {isOnboardingClosed && <ExportCard />}
+      <ImportCard />
+      {isOnboardingClosed && <DeleteCard />}
+    </Screen>
+  );
+}
