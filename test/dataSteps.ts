@@ -1,0 +1,24 @@
+import { screen, waitFor, within } from "@testing-library/react-native";
+
+import { flushUpdates, pressTestId } from "./launchApp";
+
+const NAVIGATION_DELAY_MS = 60;
+
+/** Presses a button of the data screen and waits until its operation has ended. */
+export async function pressAndSettle(testId: string) {
+  await pressTestId(testId);
+  await waitFor(() =>
+    expect(screen.queryAllByRole("button", { busy: true }).length).toBe(0),
+  );
+  await flushUpdates(NAVIGATION_DELAY_MS);
+}
+
+export function expectFailure(title: string) {
+  expect(
+    within(screen.getByTestId("data-failure")).getByText(title),
+  ).toBeOnTheScreen();
+}
+
+export function silenceWarnings() {
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+}
