@@ -171,3 +171,13 @@ test.each(["secureStore", "keyValueStore", "alarms"] as const)(
     expect(screen.getByTestId("welcome-screen")).toBeOnTheScreen();
   },
 );
+
+test("an incomplete deletion can be repeated after a restart", async () => {
+  const { services, relaunch } = await openDeleteSheet();
+  silenceWarnings();
+  services.secureStore.state.update({ failsWrites: true });
+  await pressAndSettle("confirm-button");
+  await relaunch();
+  await openRoute("DataSettings");
+  expect(screen.getByTestId("delete-all-button")).toBeOnTheScreen();
+});

@@ -47,10 +47,11 @@ export const deleteAllDataAtom = atom(null, async (get, set) => {
       await set(unpairAtom);
       await services.secureStore.clear();
     },
-    () => services.keyValueStore.clear(),
-    // Last, to include any row that a pending task wrote during the other steps.
+    // Also deletes any row that a pending task wrote during the steps above.
     () => eraseDatabase(database),
   ]);
+  // Last: without the preferences a restart opens onboarding, which offers no retry.
+  await runAllSteps([() => services.keyValueStore.clear()]);
 
   // The language stays, in memory only. A change of direction would reload the
   // app and lose an unpairing that is waiting for the network.
