@@ -260,6 +260,15 @@ describe("the lock-screen root", () => {
     expect(screen.queryAllByTestId(/-screen$/)).toEqual([]);
   });
 
+  test("keeps the main root's sheets hidden until its activity is gone", async () => {
+    const { store } = await showLockScreen("2027-01-11T07:29");
+    expect(store.get(isAppCoveredAtom)).toBe(true);
+
+    screen.unmount();
+
+    expect(store.get(isAppCoveredAtom)).toBe(false);
+  });
+
   test("closes at once when no alarm is in progress", async () => {
     const { closeScreen } = await showLockScreen("2027-01-11T07:29");
 

@@ -1,6 +1,7 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useEffect, useState } from "react";
 
+import { isLockScreenMountedAtom } from "../../../atoms/overlay";
 import { useServices } from "../../../atoms/services";
 import {
   foremostWakeAtom,
@@ -17,8 +18,14 @@ export function LockScreenWake(): ReactNode {
   const wakeState = useAtomValue(foremostWakeAtom);
   const redundantWake = useAtomValue(redundantWakeAtom);
   const restoreWakeState = useSetAtom(restoreWakeStateAtom);
+  const setIsMounted = useSetAtom(isLockScreenMountedAtom);
   const [isRestored, setIsRestored] = useState(false);
   const isFinished = isRestored && !wakeState && !redundantWake;
+
+  useEffect(() => {
+    setIsMounted(true);
+    return () => setIsMounted(false);
+  }, [setIsMounted]);
 
   // In a process that was already running, this root can mount before the event arrives.
   useEffect(() => {

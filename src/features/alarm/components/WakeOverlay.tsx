@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 
 import { currentMinuteAtom } from "../../../atoms/clock";
-import { isAppCoveredAtom } from "../../../atoms/overlay";
+import { isWakeOverlayShownAtom } from "../../../atoms/overlay";
 import {
   alreadyUpWakeIdAtom,
   foremostWakeAtom,
@@ -61,20 +61,20 @@ export function WakeOverlay(): ReactNode {
 }
 
 function AppCover({ children }: { children: ReactNode }): ReactNode {
-  const setIsAppCovered = useSetAtom(isAppCoveredAtom);
+  const setIsShown = useSetAtom(isWakeOverlayShownAtom);
 
   useEffect(() => {
     Keyboard.dismiss();
-    setIsAppCovered(true);
+    setIsShown(true);
     const subscription = BackHandler.addEventListener(
       "hardwareBackPress",
       () => true,
     );
     return () => {
       subscription.remove();
-      setIsAppCovered(false);
+      setIsShown(false);
     };
-  }, [setIsAppCovered]);
+  }, [setIsShown]);
 
   return <View style={StyleSheet.absoluteFill}>{children}</View>;
 }
