@@ -1,9 +1,16 @@
 import { useAtomValue } from "jotai";
-import type { ReactNode } from "react";
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -29,9 +36,15 @@ interface SheetProps {
   testID?: string;
 }
 
+/** Tells the enclosing sheet whether a nested one is mounted. */
+const ParentSheetContext = createContext<((isMounted: boolean) => void) | null>(
+  null,
+);
+
 /**
  * A modal bottom sheet, open for as long as it is mounted. iOS presents a
- * second sheet only if it is rendered among the first one's children.
+ * second sheet only if it is rendered among the first one's children. Never
+ * unmount both at once: iOS would leave the first one frozen on screen.
  */
 export function Sheet({
   title,
@@ -44,18 +57,9 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const isAppCovered = useAtomValue(isAppCoveredAtom);
 
   return (
-    <Modal
-      visible={!isAppCovered}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-      aria-label={title}
-    >
+    <SheetModal title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -102,6 +106,37 @@ export function Sheet({
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
+    </SheetModal>
+  );
+}
+
+/** Hides while the app is covered. On iOS it waits for a nested sheet to be dismissed first. */
+function SheetModal({ title, onClose, children }: SheetProps): ReactNode {
+  const isAppCovered = useAtomValue(isAppCoveredAtom);
+  const [hasNestedSheet, setHasNestedSheet] = useState(false);
+  const reportToParent = useContext(ParentSheetContext);
+
+  useEffect(() => {
+    reportToParent?.(true);
+    return () => reportToParent?.(false);
+  }, [reportToParent]);
+
+  return (
+    <Modal
+      visible={!isAppCovered || hasNestedSheet}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+      onDismiss={reportToParent ? onClose : undefined}
+      aria-label={title}
+    >
+      <ParentSheetContext
+        value={Platform.OS === "ios" ? setHasNestedSheet : null}
+      >
+        {children}
+      </ParentSheetContext>
     </Modal>
   );
 }

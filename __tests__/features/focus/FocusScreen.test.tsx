@@ -318,6 +318,16 @@ describe("the task form", () => {
     expectOpenTasks();
   });
 
+  test("discards typed text without a second modal, which would freeze iOS", async () => {
+    await launchFocus();
+    await pressTestId("quick-note");
+    await enterText("task-title-field", "Invoice");
+    await pressTestId("sheet-close");
+    expect(screen.getAllByTestId("sheet-close")).toHaveLength(1);
+    await pressTestId("confirm-button");
+    expect(screen.queryByTestId("task-sheet")).toBeNull();
+  });
+
   test("asks before it discards typed text", async () => {
     await launchFocus();
     await pressTestId("quick-note");

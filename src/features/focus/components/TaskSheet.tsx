@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 
 import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { Sheet } from "../../../components/Sheet";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { TextField } from "../../../components/TextField";
@@ -57,12 +56,19 @@ export function TaskSheet({
         title === initialDraft.title ? onClose : () => setIsConfirming(true)
       }
       footer={
-        <AppButton
-          label={t(isEditing ? "common.save" : "common.add")}
-          isLarge
-          onPress={submitForm}
-          testID="save-task"
-        />
+        isConfirming ? (
+          <DiscardPrompt
+            onDiscard={onClose}
+            onCancel={() => setIsConfirming(false)}
+          />
+        ) : (
+          <AppButton
+            label={t(isEditing ? "common.save" : "common.add")}
+            isLarge
+            onPress={submitForm}
+            testID="save-task"
+          />
+        )
       }
       testID="task-sheet"
     >
@@ -98,18 +104,37 @@ export function TaskSheet({
         </View>
       )}
       {renderActions?.(submitForm)}
-      {isConfirming && (
-        <ConfirmSheet
-          title={t("common.discard.title")}
-          message={t("common.discard.message")}
-          confirmLabel={t("common.discard.confirm")}
-          cancelLabel={t("common.discard.cancel")}
-          isDestructive
-          onConfirm={onClose}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </Sheet>
+  );
+}
+
+interface DiscardPromptProps {
+  onDiscard: () => void;
+  onCancel: () => void;
+}
+
+/** Not a nested ConfirmSheet, because discarding would unmount both sheets at once. */
+function DiscardPrompt({ onDiscard, onCancel }: DiscardPromptProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AppText variant="titleMedium" role="alert" isCentered>
+        {t("common.discard.title")}
+      </AppText>
+      <AppButton
+        label={t("common.discard.confirm")}
+        variant="danger"
+        isLarge
+        onPress={onDiscard}
+        testID="confirm-button"
+      />
+      <AppButton
+        label={t("common.discard.cancel")}
+        variant="text"
+        onPress={onCancel}
+        testID="cancel-button"
+      />
+    </>
   );
 }
 
