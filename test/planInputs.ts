@@ -34,6 +34,7 @@ export function createPlanInputs(
     workouts: [],
     mealSettings: MEAL_SETTINGS.defaults,
     prayerSettings: DEFAULT_PRAYER_SETTINGS,
+    openSleep: null,
     adjustmentsByDate: {},
     ...changes,
   };

@@ -135,6 +135,7 @@ export function parseScenario(json: string): Scenario {
             longitude: location.lon,
           })
         : DEFAULT_PRAYER_SETTINGS,
+      openSleep: null,
       adjustmentsByDate: {},
     },
     startDate,

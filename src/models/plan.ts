@@ -9,6 +9,7 @@ import type {
 import type { PrayerName } from "./prayer";
 import type { Profile } from "./profile";
 import type { ScheduleInputs, WorkPeriod } from "./schedule";
+import type { OpenSleep } from "./sleep";
 import type { LocalDate, LocalTime, Timestamp } from "./time";
 
 interface BaseItem {
@@ -148,5 +149,7 @@ export interface PlanInputs extends ScheduleInputs {
   profile: Profile;
   mealSettings: MealSettings;
   workouts: Workout[];
+  /** Non-null while Sleep Now is on. */
+  openSleep: OpenSleep | null;
   adjustmentsByDate: Partial<Record<LocalDate, DayAdjustments>>;
 }

@@ -149,3 +149,17 @@ test("a first week is not compared with zero", () => {
       .focusMin,
   ).toBeNull();
 });
+
+test("a work alarm cancelled after a Sleep Now alarm is not a second wake", () => {
+  const wokeAt = DUE_AT - HOUR_MS;
+  const sleepNowWake = createWake({
+    kind: "sleepNow",
+    dueAt: wokeAt,
+    solvedAt: wokeAt,
+  });
+  const cancelledWake = createWake({ rangAt: null, solvedAt: wokeAt });
+
+  expect(buildReport({ wakeRecords: [sleepNowWake, cancelledWake] })).toEqual(
+    buildReport({ wakeRecords: [sleepNowWake] }),
+  );
+});

@@ -6,6 +6,7 @@ import { MEAL_SETTINGS } from "../database/repositories/mealSettings";
 import { getAdjustmentsByDate } from "../database/repositories/planRepository";
 import { getProfile } from "../database/repositories/profileRepository";
 import { getSettings } from "../database/repositories/settingsRepository";
+import { getOpenSleep } from "../database/repositories/sleepRepository";
 import { listWorkouts } from "../database/repositories/workoutRepository";
 import { loadScheduleInputs, SCHEDULE_TABLES } from "./loadScheduleInputs";
 
@@ -14,6 +15,7 @@ export const PLAN_TABLES: readonly string[] = [
   ...SCHEDULE_TABLES,
   "profile",
   "workouts",
+  "open_sleep",
   "plan_days",
   "lateness_entries",
   "done_items",
@@ -37,6 +39,7 @@ export function loadPlanInputs(
     profile,
     mealSettings: getSettings(database, MEAL_SETTINGS),
     workouts: listWorkouts(database),
+    openSleep: getOpenSleep(database),
     adjustmentsByDate: getAdjustmentsByDate(database, {
       startDate: addDaysToDate(date, -2),
       endDate: addDaysToDate(date, ADJUSTMENT_DAY_COUNT),

@@ -20,7 +20,6 @@ import { memoizeTranslations } from "./memoizeTranslations";
 /** The tables that `listReminders` reads beyond `PLAN_TABLES`. */
 export const REMINDER_TABLES: readonly string[] = [
   "focus_tasks",
-  "open_sleep",
   "extra_alarms",
 ];
 

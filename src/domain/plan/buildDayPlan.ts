@@ -75,7 +75,7 @@ function createPlanBuilder(inputs: PlanInputs): (date: LocalDate) => DayPlan {
       items: overlayDoneItems(
         items,
         getAdjustments(inputs, date).doneItems,
-      ).sort((first, second) => first.plannedAt - second.plannedAt),
+      ).sort(compareItems),
       alarms: listAlarms(context, [day], bounds),
       work: day.work,
       sleep: day.sleep,
@@ -83,6 +83,14 @@ function createPlanBuilder(inputs: PlanInputs): (date: LocalDate) => DayPlan {
       warnings: listWarnings(context, day, bounds),
     };
   };
+}
+
+/** Iftar leads the items at Maghrib, so that Today counts down to it. */
+function compareItems(first: PlanItem, second: PlanItem): number {
+  return (
+    first.plannedAt - second.plannedAt ||
+    Number(second.type === "iftar") - Number(first.type === "iftar")
+  );
 }
 
 function toFoodItem({

@@ -48,7 +48,9 @@ export function buildDateMenu(context: PlanContext, day: DayOutline): DateMenu {
   const shakeCount = foods.filter((food) => food.share === null).length;
   const mealKcal = Math.max(
     0,
-    targets.kcal * targetFraction - shakeKcal * shakeCount,
+    targets.kcal * targetFraction -
+      shakeKcal * shakeCount -
+      sumUnplannedKcal(context.inputs, date, foods),
   );
   const totalShare = sumValues(foods.map((food) => food.share ?? 0));
   const requests = foods.map((food) => ({
@@ -99,6 +101,22 @@ function calculateTargetFraction(
     sumValues(awakeIntervals.map(({ startsAt, endsAt }) => endsAt - startsAt)) /
     FULL_DAY_AWAKE_MS
   );
+}
+
+/** Food that was eaten but has left the plan, such as the Suhoor of a cancelled fast. */
+function sumUnplannedKcal(
+  inputs: PlanInputs,
+  date: LocalDate,
+  foods: TimedFood[],
+): number {
+  const eatenFoods = listDates(addDaysToDate(date, -1), 2)
+    .flatMap((planDate) => getAdjustments(inputs, planDate).doneItems)
+    .filter((item) => "serving" in item)
+    .filter(
+      ({ id, targetDate }) =>
+        targetDate === date && !foods.some((food) => food.id === id),
+    );
+  return sumValues(eatenFoods.map((food) => food.serving.kcal));
 }
 
 /** A choice is stored under the plan that holds the item, which for Suhoor is often the previous one. */

@@ -7,7 +7,7 @@ import {
 } from "../schedule/sleepLimits";
 import { calculateTimeInBedMs, suggestBedtimes } from "../sleep/bedtime";
 import { MINUTE_MS } from "../time/units";
-import { getAdjustments } from "./adjustments";
+import { getAdjustments, getArrivalTime } from "./adjustments";
 import { chooseDefaultBedtime } from "./defaultBedtime";
 import type { PlanContext } from "./planContext";
 import {
@@ -39,7 +39,7 @@ function planSleep(context: PlanContext, day: WakingDay): PlannedSleep {
   const lastWakeAt = day.nap?.endsAt ?? day.wakeAt;
   const earliestBedAt = Math.max(
     lastWakeAt,
-    day.work?.arrivesHomeAt ?? lastWakeAt,
+    day.work ? getArrivalTime(context.inputs, day.date, day.work) : lastWakeAt,
   );
   const type = endsWithNap(day) ? "nap" : "bed";
 

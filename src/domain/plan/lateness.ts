@@ -81,15 +81,18 @@ export function applyLateness(
     ];
   });
 
-  const lateWakeEntries: Lateness[] = lateWake
-    ? [
-        {
-          id: "lateWake",
-          reason: "lateWake",
-          durationMin: lateWake.durationMin,
-        },
-      ]
-    : [];
+  const hasChanges =
+    droppedMeals.length > 0 || keptFoods.some((food) => food.shiftedMin > 0);
+  const lateWakeEntries: Lateness[] =
+    lateWake && hasChanges
+      ? [
+          {
+            id: "lateWake",
+            reason: "lateWake",
+            durationMin: lateWake.durationMin,
+          },
+        ]
+      : [];
   return {
     foods: keptFoods,
     droppedMeals,

@@ -2,6 +2,7 @@ import type { PlanInputs, PlannedAlarm } from "../../models/plan";
 import type { Interval, WakingPeriod } from "../../models/schedule";
 import type { LocalDate, Timestamp } from "../../models/time";
 import { listRingingPeriods } from "../schedule/ringingPeriods";
+import { getSleepMinutes, MAX_PLAUSIBLE_SLEEP_MIN } from "../sleep/sleepLog";
 import { containsInstant, listDatesAround } from "../time/interval";
 import { toLocalDate } from "../time/localDate";
 import { toLocalTime, toTimestamp } from "../time/localTime";
@@ -87,9 +88,16 @@ function findSuhoorAlarm(
   const wakesByAlarm = isAlarmOn && alarmAt === wakeAt;
   const mayBeAsleep =
     ringAt >= sleep.bedAt ||
+    isInOpenSleep(context.inputs, ringAt) ||
     (nap !== null && containsInstant(nap, ringAt)) ||
     (!wakesByAlarm && ringAt < wakeAt + OVERSLEEP_MARGIN_MS);
   return mayBeAsleep ? alarm : null;
+}
+
+function isInOpenSleep({ openSleep }: PlanInputs, instant: Timestamp): boolean {
+  if (!openSleep) return false;
+  const sleepMin = getSleepMinutes({ ...openSleep, wakeAt: instant });
+  return sleepMin > 0 && sleepMin <= MAX_PLAUSIBLE_SLEEP_MIN;
 }
 
 /** "Wake me for Fajr" does not ring at work or during the commute. */

@@ -11,7 +11,7 @@ import { containsInstant, hasOverlap, listDatesAround } from "../time/interval";
 import { calculateAge, getWeekday } from "../time/localDate";
 import { toTimestamp } from "../time/localTime";
 import { HOUR_MS, MINUTE_MS } from "../time/units";
-import { getAdjustments } from "./adjustments";
+import { getAdjustments, getArrivalTime } from "./adjustments";
 import type { DayOutline } from "./dayOutline";
 import { matchPlannedWake } from "./lateness";
 
@@ -123,11 +123,7 @@ function findRest(
   { date, work, nap, sessions, sleep }: DayOutline,
 ): Interval | null {
   if (!work) return null;
-  const overtime = getAdjustments(inputs, date).latenessEntries.find(
-    (entry) => entry.reason === "leftWork",
-  );
-  const startsAt =
-    work.arrivesHomeAt + (overtime?.durationMin ?? 0) * MINUTE_MS;
+  const startsAt = getArrivalTime(inputs, date, work);
   const nextHour = { startsAt, endsAt: startsAt + HOUR_MS + MINUTE_MS };
   const activities = [
     ...sessions,

@@ -4,8 +4,11 @@ import type { LocalDate } from "../../models/time";
 import type { WakeRecord } from "../../models/wake";
 import { summarizeSleepWeek } from "../sleep/sleepWeek";
 import { toLocalDate } from "../time/localDate";
+import { HOUR_MS } from "../time/units";
 import { getWakeResult } from "../wake/wakeResult";
 import { RULES_BY_KIND } from "../wake/wakeRules";
+
+const SAME_MORNING_MS = 3 * HOUR_MS;
 
 /** Stored history. Entries outside the summarized week are ignored. */
 export interface ReportHistory {
@@ -73,6 +76,22 @@ export function summarizeWeek(
   };
 }
 
+/** A wake that was cancelled after a Sleep Now alarm is the same morning, not a second one. */
+function isReplacedBySleepNow(
+  record: WakeRecord,
+  records: WakeRecord[],
+): boolean {
+  return (
+    getWakeResult(record) === "early" &&
+    records.some(
+      ({ kind, dueAt }) =>
+        kind === "sleepNow" &&
+        dueAt < record.dueAt &&
+        record.dueAt - dueAt <= SAME_MORNING_MS,
+    )
+  );
+}
+
 /** Suhoor and Fajr alarms, and alarms that are in progress or never rang, are not wakes. */
 function summarizeActivity(
   { wakeRecords, doneItems, focusSecondsByDate }: ReportHistory,
@@ -83,6 +102,7 @@ function summarizeActivity(
       (record) =>
         record.date === date && RULES_BY_KIND[record.kind].closesSleepLog,
     )
+    .filter((record) => !isReplacedBySleepNow(record, wakeRecords))
     .map(getWakeResult)
     .filter((result) => result !== "inProgress" && result !== "notRung");
   return {
