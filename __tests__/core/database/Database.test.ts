@@ -73,9 +73,9 @@ describe("applyMigrations", () => {
 
   test("applies only the pending migrations", async () => {
     const connection = (await createTestDevice()).sqlite.openConnection();
-    applyMigrations(connection, [FIRST_MIGRATION]);
+    applyMigrations(connection, [() => FIRST_MIGRATION]);
 
-    applyMigrations(connection, [FIRST_MIGRATION, [ADD_COLUMN]]);
+    applyMigrations(connection, [() => FIRST_MIGRATION, () => [ADD_COLUMN]]);
 
     expect(connection.execute("SELECT * FROM notes")).toEqual([
       { title: "stored", body: null },
@@ -86,7 +86,10 @@ describe("applyMigrations", () => {
     const connection = (await createTestDevice()).sqlite.openConnection();
 
     expect(() =>
-      applyMigrations(connection, [FIRST_MIGRATION, [ADD_COLUMN, "INVALID"]]),
+      applyMigrations(connection, [
+        () => FIRST_MIGRATION,
+        () => [ADD_COLUMN, "INVALID"],
+      ]),
     ).toThrow("syntax error");
     expect(connection.execute("SELECT * FROM notes")).toEqual([
       { title: "stored" },

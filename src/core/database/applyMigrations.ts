@@ -15,7 +15,7 @@ export class NewerDatabaseError extends Error {
 /** Applies each pending migration in its own transaction. */
 export function applyMigrations(
   connection: SqlConnection,
-  migrations: readonly Migration[],
+  migrations: readonly (() => Migration)[],
 ): void {
   const storedVersion = Number(
     connection.execute("PRAGMA user_version")[0].user_version,
@@ -25,7 +25,7 @@ export function applyMigrations(
   }
   for (let version = storedVersion; version < migrations.length; version++) {
     runTransaction(connection, () => {
-      for (const statement of migrations[version])
+      for (const statement of migrations[version]())
         connection.execute(statement);
       connection.execute(`PRAGMA user_version = ${version + 1}`);
     });

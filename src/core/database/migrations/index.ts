@@ -9,15 +9,18 @@ import { gymMigration } from "./007-gym";
 import { focusMigration } from "./008-focus";
 import { premiumMigration } from "./009-premium";
 
-/** Append only: a released migration is never edited, removed or reordered. */
-export const MIGRATIONS: readonly Migration[] = [
-  profileMigration,
-  scheduleMigration,
-  planMigration,
-  wakeMigration,
-  sleepMigration,
-  nutritionMigration,
-  gymMigration,
-  focusMigration,
-  premiumMigration,
+/**
+ * Append only: a released migration is never edited, removed or reordered.
+ * The entries are functions so that only pending migrations are evaluated.
+ */
+export const MIGRATIONS: readonly (() => Migration)[] = [
+  () => profileMigration,
+  () => scheduleMigration,
+  () => planMigration,
+  () => wakeMigration,
+  () => sleepMigration,
+  () => nutritionMigration,
+  () => gymMigration,
+  () => focusMigration,
+  () => premiumMigration,
 ];

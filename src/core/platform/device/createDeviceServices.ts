@@ -1,5 +1,6 @@
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 
+import { createLazyObject } from "../../createLazyObject";
 import type { AppServices } from "../AppServices";
 import { deviceAlarms } from "./deviceAlarms";
 import { deviceBarcode } from "./deviceBarcode";
@@ -19,24 +20,25 @@ import { deviceVision } from "./deviceVision";
 import { deviceWidget } from "./deviceWidget";
 
 export function createDeviceServices(): AppServices {
-  return {
-    clock: deviceClock,
-    getRandom: Math.random,
-    system: deviceSystem,
-    sqlite: deviceSqlite,
-    keyValueStore: createAsyncStorage("bukoor"),
-    secureStore: deviceSecureStore,
-    alarms: deviceAlarms,
-    notifications: deviceNotifications,
-    sound: deviceSound,
-    location: deviceLocation,
-    network: deviceNetwork,
-    barcode: deviceBarcode,
-    photos: devicePhotos,
-    documents: deviceDocuments,
-    widget: deviceWidget,
-    billing: deviceBilling,
-    push: devicePush,
-    vision: deviceVision,
-  };
+  const keyValueStore = createAsyncStorage("bukoor");
+  return createLazyObject<AppServices>({
+    clock: () => deviceClock,
+    getRandom: () => Math.random,
+    system: () => deviceSystem,
+    sqlite: () => deviceSqlite,
+    keyValueStore: () => keyValueStore,
+    secureStore: () => deviceSecureStore,
+    alarms: () => deviceAlarms,
+    notifications: () => deviceNotifications,
+    sound: () => deviceSound,
+    location: () => deviceLocation,
+    network: () => deviceNetwork,
+    barcode: () => deviceBarcode,
+    photos: () => devicePhotos,
+    documents: () => deviceDocuments,
+    widget: () => deviceWidget,
+    billing: () => deviceBilling,
+    push: () => devicePush,
+    vision: () => deviceVision,
+  });
 }

@@ -1,3 +1,4 @@
+import { createLazyObject } from "../../../createLazyObject";
 import alarm from "./alarm.json";
 import buddy from "./buddy.json";
 import common from "./common.json";
@@ -19,25 +20,25 @@ import sleep from "./sleep.json";
 import today from "./today.json";
 import widget from "./widget.json";
 
-export const ar = {
-  common,
-  onboarding,
-  profile,
-  today,
-  plan,
-  schedule,
-  alarm,
-  sleep,
-  meals,
-  gym,
-  focus,
-  prayer,
-  premium,
-  buddy,
-  scan,
-  report,
-  settings,
-  data,
-  reminders,
-  widget,
-};
+export const ar = createLazyObject({
+  common: () => common,
+  onboarding: () => onboarding,
+  profile: () => profile,
+  today: () => today,
+  plan: () => plan,
+  schedule: () => schedule,
+  alarm: () => alarm,
+  sleep: () => sleep,
+  meals: () => meals,
+  gym: () => gym,
+  focus: () => focus,
+  prayer: () => prayer,
+  premium: () => premium,
+  buddy: () => buddy,
+  scan: () => scan,
+  report: () => report,
+  settings: () => settings,
+  data: () => data,
+  reminders: () => reminders,
+  widget: () => widget,
+});
