@@ -38,10 +38,12 @@ export function createQueryAtom<Result>(
   });
 }
 
+/** The value keeps its identity across commits that leave `group` unchanged. */
 export function createSettingsAtom<Settings>(
   group: SettingsGroup<Settings>,
 ): Atom<Settings> {
-  return createQueryAtom(["settings"], (database) =>
-    getSettings(database, group),
+  const jsonAtom = createQueryAtom(["settings"], (database) =>
+    JSON.stringify(getSettings(database, group)),
   );
+  return atom((get) => JSON.parse(get(jsonAtom)));
 }
