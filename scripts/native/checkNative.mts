@@ -12,7 +12,7 @@ import {
   readReleaseBundle,
 } from "./releaseBundle";
 import { runPackageScript } from "./runCommand";
-import { runReleaseBundle } from "./vm/runReleaseBundle";
+import { ReleaseApp } from "./vm/ReleaseApp";
 
 const FIRST_SCREEN_TEST_ID = "welcome-screen";
 
@@ -40,12 +40,11 @@ for (const platform of ["android", "ios"] as const) {
 }
 
 const { Database } = await initSqlJs();
-const evaluatedPaths = await runReleaseBundle({
+const app = new ReleaseApp({
   bundle: readReleaseBundle("android"),
-  rootName: "Bukoor",
-  expectedTestId: FIRST_SCREEN_TEST_ID,
   database: new Database(),
 });
+const evaluatedPaths = await app.launchRoot("Bukoor", FIRST_SCREEN_TEST_ID);
 console.log(
   `android: ${FIRST_SCREEN_TEST_ID} committed after ${evaluatedPaths.length} modules`,
 );

@@ -1,13 +1,6 @@
 import { createStubObject, type Stub } from "./stub";
 
 const DISPLAY = { width: 390, height: 844, scale: 3, fontScale: 1 };
-const ALARM_CONDITION_NAMES = [
-  "exactAlarms",
-  "fullScreen",
-  "channel",
-  "doNotDisturb",
-  "battery",
-];
 
 /** React Native takes a fallback path when these are missing. */
 const ABSENT_MODULE_NAMES = ["NativePerformanceCxx", "UIManager"];
@@ -28,15 +21,6 @@ const DEFAULT_STUBS: Record<string, Stub> = {
   }),
   SourceCode: stubConstants({ scriptURL: "assets://index.android.bundle" }),
 
-  NotifeeApiModule: {
-    getDisplayedNotifications: async () => [],
-    getNotificationSettings: async () => ({
-      authorizationStatus: 1,
-      android: { alarm: 1 },
-    }),
-    getTriggerNotificationIds: async () => [],
-    getTriggerNotifications: async () => [],
-  },
   RNCConfigModule: { getConfig: () => ({ config: {} }) },
   RNCNetInfo: {
     getCurrentState: async () => ({
@@ -68,17 +52,6 @@ const DEFAULT_STUBS: Record<string, Stub> = {
     onPurchasesChanged: stubSubscription,
     queryProducts: async () => [],
     queryPurchases: async () => [],
-  },
-  NativeWakeAlarm: {
-    getSnapshot: async () => ({
-      requests: [],
-      state: "",
-      events: [],
-      conditions: ALARM_CONDITION_NAMES.map((name) => ({
-        name,
-        status: "granted",
-      })),
-    }),
   },
 };
 

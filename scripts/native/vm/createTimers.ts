@@ -1,51 +1,55 @@
+import type { Unsubscribe } from "../../../src/core/Emitter";
+import type { Clock } from "../../../src/core/platform/Clock";
 import type { Stub } from "./stub";
 
-const FRAME_DURATION_MS = 16;
+export const FRAME_DURATION_MS = 16;
 
-/** Timer globals for a VM context. After `stopTimers`, none of them fires or keeps Node alive. */
-export function createTimers(onError: (error: unknown) => void): {
-  timerGlobals: Stub;
-  stopTimers(): void;
-} {
-  const timerIds: number[] = [];
-  let isStopped = false;
+/** Source code for a VM context. It makes `Date` read the clock of `createTimers`. */
+export const DATE_OVERRIDE = `
+  Date.now = getClockTime;
+  Date = new Proxy(Date, {
+    construct: (target, args, newTarget) =>
+      Reflect.construct(target, args.length > 0 ? args : [target.now()], newTarget),
+  });
+`;
 
-  function startTimer(
-    schedule: typeof setInterval,
+/** Timer globals for a VM context. They fire only as `clock` advances. */
+export function createTimers(clock: Clock): Stub {
+  const startedAt = clock.getTime();
+  const cancelById = new Map<number, Unsubscribe>();
+  const getUptimeMs = (): number => clock.getTime() - startedAt;
+
+  function startTimeout(
     callback: () => void,
-    delayMs?: number,
+    delayMs = 0,
+    timerId = cancelById.size + 1,
   ): number {
-    if (isStopped) return 0;
-    const timer = schedule(() => {
-      try {
-        callback();
-      } catch (error) {
-        onError(error);
-      }
+    cancelById.set(timerId, clock.startTimer(delayMs, callback));
+    return timerId;
+  }
+
+  function startInterval(callback: () => void, delayMs: number): number {
+    const timerId = startTimeout(function handleTick() {
+      startTimeout(handleTick, delayMs, timerId);
+      callback();
     }, delayMs);
-    timerIds.push(Number(timer));
-    return Number(timer);
+    return timerId;
+  }
+
+  function cancelTimer(timerId: number): void {
+    cancelById.get(timerId)?.();
   }
 
   return {
-    timerGlobals: {
-      setTimeout: (callback: () => void, delayMs?: number) =>
-        startTimer(setTimeout, callback, delayMs),
-      setInterval: (callback: () => void, delayMs?: number) =>
-        startTimer(setInterval, callback, delayMs),
-      requestAnimationFrame: (callback: (time: number) => void) =>
-        startTimer(
-          setTimeout,
-          () => callback(performance.now()),
-          FRAME_DURATION_MS,
-        ),
-      clearTimeout,
-      clearInterval,
-      cancelAnimationFrame: clearTimeout,
-    },
-    stopTimers() {
-      isStopped = true;
-      for (const timerId of timerIds) clearTimeout(timerId);
-    },
+    getClockTime: () => clock.getTime(),
+    nativePerformanceNow: getUptimeMs,
+    setTimeout: (callback: () => void, delayMs?: number) =>
+      startTimeout(callback, delayMs),
+    setInterval: startInterval,
+    requestAnimationFrame: (callback: (time: number) => void) =>
+      startTimeout(() => callback(getUptimeMs()), FRAME_DURATION_MS),
+    clearTimeout: cancelTimer,
+    clearInterval: cancelTimer,
+    cancelAnimationFrame: cancelTimer,
   };
 }
