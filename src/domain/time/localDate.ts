@@ -5,9 +5,16 @@ import { formatISO } from "date-fns/formatISO";
 
 import type { LocalDate, Timestamp, Weekday } from "../../models/time";
 
+/** Slices `date`, because parsing a date string is several times slower. */
+export function createDate(date: LocalDate, minuteOfDay: number): Date {
+  const year = Number(date.slice(0, 4));
+  const monthIndex = Number(date.slice(5, 7)) - 1;
+  return new Date(year, monthIndex, Number(date.slice(8)), 0, minuteOfDay);
+}
+
 /** Returns local noon of `date`, an hour that no daylight saving change skips. */
 export function toNoonDate(date: LocalDate): Date {
-  return new Date(`${date}T12:00:00`);
+  return createDate(date, 12 * 60);
 }
 
 export function toLocalDate(instant: Timestamp | Date): LocalDate {

@@ -1,4 +1,5 @@
 import type { LocalDate, LocalTime, Timestamp } from "../../models/time";
+import { createDate } from "./localDate";
 import { MINUTE_MS, MINUTES_PER_DAY } from "./units";
 
 export function toMinuteOfDay(time: LocalTime): number {
@@ -19,8 +20,7 @@ export function floorToMinute(timestamp: Timestamp): Timestamp {
 }
 
 export function toLocalTime(timestamp: Timestamp): LocalTime {
-  const date = new Date(timestamp);
-  return fromMinuteOfDay(date.getHours() * 60 + date.getMinutes());
+  return fromMinuteOfDay(getMinuteOfDay(new Date(timestamp)));
 }
 
 /**
@@ -29,16 +29,16 @@ export function toLocalTime(timestamp: Timestamp): LocalTime {
  * instant at which the clock jumps.
  */
 export function toTimestamp(date: LocalDate, time: LocalTime): Timestamp {
-  const [year, month, day] = date.split("-").map(Number);
-  const timestamp = new Date(
-    year,
-    month - 1,
-    day,
-    0,
-    toMinuteOfDay(time),
-  ).getTime();
-  const isSkipped = toLocalTime(timestamp) !== time;
-  return isSkipped ? findPreviousOffsetChange(timestamp) : timestamp;
+  const minuteOfDay = toMinuteOfDay(time);
+  const resolved = createDate(date, minuteOfDay);
+  const isSkipped = getMinuteOfDay(resolved) !== minuteOfDay;
+  return isSkipped
+    ? findPreviousOffsetChange(resolved.getTime())
+    : resolved.getTime();
+}
+
+function getMinuteOfDay(date: Date): number {
+  return date.getHours() * 60 + date.getMinutes();
 }
 
 function findPreviousOffsetChange(timestamp: Timestamp): Timestamp {
