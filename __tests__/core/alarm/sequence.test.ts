@@ -246,3 +246,39 @@ describe("in Ramadan", () => {
     expect(phone.getSoundingRequest().title).toBe("Fajr alarm");
   });
 });
+
+test.each([
+  [
+    "the main sleep starts the plan",
+    "2027-01-15T01:30",
+    "2027-01-15T09:15",
+    true,
+  ],
+  [
+    "a nap leaves the plan unchanged",
+    "2027-01-15T14:00",
+    "2027-01-15T14:20",
+    false,
+  ],
+])("a Sleep Now alarm after %s", async (_name, time, wakeTime, startsPlan) => {
+  const ringAt = parseTime(wakeTime);
+  const phone = await launchAlarmPhone({
+    time,
+    seed(database) {
+      openSleepLog(database, parseTime(time));
+      addExtraAlarm(database, { kind: "sleepNow", ringAt });
+    },
+  });
+  await phone.advanceTo(wakeTime);
+
+  await phone.dispatchActions("correctAnswer", "awakePressed");
+  await phone.advanceBy(3 * MINUTE_MS);
+  await phone.dispatchActions("checkPressed");
+
+  const range = { startDate: "2027-01-14", endDate: "2027-01-16" };
+  expect(getAdjustmentsByDate(phone.database, range)).toEqual(
+    startsPlan
+      ? { "2027-01-15": expect.objectContaining({ wokeAt: ringAt }) }
+      : {},
+  );
+});
