@@ -7,15 +7,17 @@ import type {
   NativeConditionName,
 } from "../src/models/alarm";
 import type { PermissionStatus } from "../src/models/notification";
-import { alarmKitModel } from "./alarms/alarmKitModel";
+import type { Timestamp } from "../src/models/time";
+import { alarmKitModel, followTimeChange } from "./alarms/alarmKitModel";
 import {
   type AlarmOsModel,
   type AlarmRecord,
   createEntry,
-  getExpiry,
+  hasStarted,
   isActive,
   recordEvent,
   resolveDueAt,
+  unscheduleEntry,
 } from "./alarms/alarmRecord";
 import { androidModel } from "./alarms/androidModel";
 import type { FakeEnvironment } from "./FakeEnvironment";
@@ -155,12 +157,16 @@ export class FakeAlarms implements AlarmService {
     return names.map((name) => ({ name, status: this.getStatus(name) }));
   }
 
-  /** The request that the OS is playing now. */
+  /** The requests that the OS is playing now. Only AlarmKit plays several. */
+  listSoundingRequests(): AlarmRequest[] {
+    if (this.isHalted()) return [];
+    return this.getModel()
+      .listSoundingEntries(this.record.get(), this.environment.clock.getTime())
+      .map(({ request }) => request);
+  }
+
   getSoundingRequest(): AlarmRequest | null {
-    if (this.isHalted()) return null;
-    const now = this.environment.clock.getTime();
-    const entry = this.getModel().findSoundingEntry(this.record.get(), now);
-    return entry?.request ?? null;
+    return this.listSoundingRequests()[0] ?? null;
   }
 
   setCondition(name: NativeConditionName, status: PermissionStatus): void {
@@ -168,27 +174,66 @@ export class FakeAlarms implements AlarmService {
     this.state.update({
       statusByCondition: { ...statusByCondition, [name]: status },
     });
-    if (name === "exactAlarms" && status === "granted") this.sendBroadcast();
-    // On iOS a grant runs no app code, so it restores no alarm.
-    else if (this.isAndroid() || status !== "granted") this.reconcile();
+    if (!this.canSchedule()) this.cancelSystemAlarms();
+    else if (name === "exactAlarms") this.sendBroadcast();
+    // Android delivers the alarms that it withheld. No other grant runs app code.
+    else if (name === "battery") this.reconcile();
   }
 
   /** Simulates a force stop (Android), a shutdown, a boot or the first unlock. */
   setRunState(runState: PhoneState["runState"]): void {
+    const wasOff = this.state.get().runState === "off";
     this.state.update({ runState });
-    this.sendBroadcast();
+    if (this.isAndroid()) this.sendBroadcast();
+    // Apple does not say that an alert resumes after a boot.
+    else if (wasOff) this.dropAlerts();
   }
 
-  /** Simulates an app update, or the OS's reaction to a clock or time zone change. */
+  /** Android: a system broadcast, such as the one after an app update. */
   sendBroadcast(): void {
     this.reconcile();
     this.startHeadlessTask();
+  }
+
+  /** Call after the clock has jumped from `previousTime`, or the time zone has changed. */
+  handleTimeChange(previousTime: Timestamp): void {
+    const now = this.environment.clock.getTime();
+    if (this.isAndroid()) this.sendBroadcast();
+    else
+      this.changeRecord((record) =>
+        followTimeChange(record, previousTime, now),
+      );
+  }
+
+  /** Android: the sound ends with the process, until the watchdog or another reconcile. */
+  handleProcessDeath(): void {
+    const request = this.getSoundingRequest();
+    if (!request || !this.isAndroid()) return;
+    const now = this.environment.clock.getTime();
+    this.changeRecord(({ entries }) => {
+      for (const entry of entries)
+        if (hasStarted(entry, now))
+          entry.soundsAt = now + request.restartDelayMs;
+    });
+  }
+
+  /** AlarmKit: ends every alert without running the stop intent. */
+  dropAlerts(): void {
+    const now = this.environment.clock.getTime();
+    this.changeRecord(({ entries }) => {
+      for (const entry of entries)
+        if (hasStarted(entry, now)) entry.soundsAt = null;
+    });
   }
 
   /** Android: a tap on the "Are you awake?" notification. */
   pressCheckNotification(): void {
     this.changeSoundingRequest((record, request, now) => {
       if (request.type !== "check") return;
+      record.entries = record.entries.filter(
+        (entry) =>
+          entry.request === request || entry.request.wakeId !== request.wakeId,
+      );
       for (const entry of record.entries)
         entry.isExpired ||= entry.request.id === request.id;
       recordEvent(record, "pressed", request, now);
@@ -199,8 +244,9 @@ export class FakeAlarms implements AlarmService {
   pressSystemStop(): void {
     this.changeSoundingRequest((record, { wakeId, restartDelayMs }, now) => {
       for (const entry of record.entries) {
-        if (entry.request.wakeId === wakeId && entry.dueAt <= now)
-          entry.restartAt = now + restartDelayMs;
+        const isDue = entry.isFired || hasStarted(entry, now);
+        if (entry.request.wakeId === wakeId && isDue)
+          entry.soundsAt = now + restartDelayMs;
       }
     });
   }
@@ -224,20 +270,32 @@ export class FakeAlarms implements AlarmService {
 
   private reconcile(change?: (record: AlarmRecord) => void): void {
     const now = this.environment.clock.getTime();
-    // Mutated in place, so that a change takes effect in memory when writes fail.
+    const model = this.getModel();
+    const { nextEventId } = this.record.get();
+    this.changeRecord((record) => {
+      change?.(record);
+      for (const entry of record.entries)
+        if (!entry.isFired) entry.dueAt = resolveDueAt(entry.request);
+      if (this.canSchedule()) {
+        model.markDueEntries(record, now);
+        for (const entry of record.entries) model.scheduleEntry(entry, now);
+      } else {
+        record.entries.forEach(unscheduleEntry);
+      }
+    });
+    if (this.record.get().nextEventId > nextEventId) this.startHeadlessTask();
+  }
+
+  private cancelSystemAlarms(): void {
+    this.changeRecord(({ entries }) => entries.forEach(unscheduleEntry));
+  }
+
+  /** Mutates in place, so that `change` takes effect in memory when writes fail. */
+  private changeRecord(change: (record: AlarmRecord) => void): void {
     const record = this.record.get();
-    const { nextEventId } = record;
-    change?.(record);
-    for (const entry of record.entries)
-      if (!entry.isFired) entry.dueAt = resolveDueAt(entry.request);
-    const canSchedule = this.canSchedule();
-    if (canSchedule) this.getModel().markDueEntries(record, now);
-    for (const entry of record.entries)
-      entry.isScheduled =
-        canSchedule && !entry.isExpired && now < getExpiry(entry);
+    change(record);
     if (!this.state.get().failsWrites) this.record.update(record);
     this.startCallbackTimer();
-    if (record.nextEventId > nextEventId) this.startHeadlessTask();
   }
 
   private startCallbackTimer(): void {

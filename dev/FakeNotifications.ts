@@ -23,7 +23,7 @@ interface NotificationsState extends NotificationPermission {
 
 export class FakeNotifications implements NotificationService {
   readonly state: StoredState<NotificationsState>;
-  private readonly environment: FakeEnvironment;
+  protected readonly environment: FakeEnvironment;
   private readonly presses = new AsyncEmitter<NotificationPress>();
   private readonly deliveries = new AsyncEmitter();
   private cancelTimer?: Unsubscribe;
@@ -121,7 +121,7 @@ export class FakeNotifications implements NotificationService {
     await this.presses.emit({ notificationId, actionId, data });
   }
 
-  private setPending(pending: AppNotification[]): void {
+  protected setPending(pending: AppNotification[]): void {
     this.state.update({ pending });
     this.startDeliveryTimer();
   }

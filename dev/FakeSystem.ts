@@ -1,10 +1,10 @@
 import packageManifest from "../package.json";
 import { Emitter } from "../src/core/Emitter";
+import type { Clock } from "../src/core/platform/Clock";
 import type {
   SystemLocale,
   SystemService,
 } from "../src/core/platform/SystemService";
-import type { FakeClock } from "./FakeClock";
 import type { FakeStorage, StoredState } from "./FakeStorage";
 
 interface SystemState extends Omit<SystemLocale, "timeZone"> {
@@ -20,14 +20,14 @@ interface SystemState extends Omit<SystemLocale, "timeZone"> {
 
 export class FakeSystem implements SystemService {
   readonly state: StoredState<SystemState>;
-  private readonly clock: FakeClock;
+  private readonly clock: Clock;
   private readonly resumes = new Emitter();
   private readonly reloads = new Emitter();
 
   readonly onResume = this.resumes.subscribe;
   readonly onReload = this.reloads.subscribe;
 
-  constructor(storage: FakeStorage, clock: FakeClock) {
+  constructor(storage: FakeStorage, clock: Clock) {
     this.clock = clock;
     this.state = storage.openState<SystemState>("system", {
       platform: "android",

@@ -9,10 +9,12 @@ export interface AlarmEntry {
   isFired: boolean;
   isMissRecorded: boolean;
   isExpired: boolean;
-  /** The OS holds an alarm for it. */
+  /** The module has registered it with the OS. */
   isScheduled: boolean;
-  /** AlarmKit: its alert was stopped, and restarts at this time. */
-  restartAt: Timestamp | null;
+  /** When its sound starts or restarts. Null if the OS will not sound it. */
+  soundsAt: Timestamp | null;
+  /** AlarmKit: the instant of a fixed schedule. Null for a relative one. */
+  fixedAt: Timestamp | null;
 }
 
 /** What the native module stores. */
@@ -31,11 +33,14 @@ export function createEntry(request: AlarmRequest): AlarmEntry {
     isMissRecorded: false,
     isExpired: false,
     isScheduled: false,
-    restartAt: null,
+    soundsAt: null,
+    fixedAt: null,
   };
 }
 
-export function resolveDueAt(request: AlarmRequest): Timestamp {
+export function resolveDueAt(
+  request: Pick<AlarmRequest, "fireAt" | "localDateTime">,
+): Timestamp {
   if (request.localDateTime === null) return request.fireAt;
   const [date, time] = request.localDateTime.split("T");
   return toTimestamp(date, time);
@@ -47,6 +52,15 @@ export function getExpiry({ dueAt, request }: AlarmEntry): Timestamp {
 
 export function isActive(entry: AlarmEntry, now: Timestamp): boolean {
   return entry.isFired && !entry.isExpired && now < getExpiry(entry);
+}
+
+export function hasStarted({ soundsAt }: AlarmEntry, now: Timestamp): boolean {
+  return soundsAt !== null && soundsAt <= now;
+}
+
+export function unscheduleEntry(entry: AlarmEntry): void {
+  entry.isScheduled = false;
+  entry.soundsAt = null;
 }
 
 export function recordEvent(
@@ -62,7 +76,8 @@ export function recordEvent(
 /** How one OS executes the list. Its functions mutate the record. */
 export interface AlarmOsModel {
   markDueEntries(record: AlarmRecord, now: Timestamp): void;
-  findSoundingEntry(record: AlarmRecord, now: Timestamp): AlarmEntry | null;
+  scheduleEntry(entry: AlarmEntry, now: Timestamp): void;
+  listSoundingEntries(record: AlarmRecord, now: Timestamp): AlarmEntry[];
   /** The instants at which the OS runs the module for `entry`. */
   listCallbackTimes(entry: AlarmEntry): Timestamp[];
 }

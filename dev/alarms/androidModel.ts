@@ -3,6 +3,7 @@ import {
   type AlarmEntry,
   type AlarmOsModel,
   getExpiry,
+  hasStarted,
   isActive,
   recordEvent,
 } from "./alarmRecord";
@@ -22,12 +23,18 @@ export const androidModel: AlarmOsModel = {
       const isNewMiss = !entry.isMissRecorded && now >= getMissDeadline(entry);
       entry.isMissRecorded ||= isNewMiss;
       entry.isExpired = now >= getExpiry(entry);
-      if (isNewMiss || entry.isExpired)
+      if ((isNewMiss || entry.isExpired) && entry.request.type !== "deadline")
         recordEvent(record, "timeout", entry.request, now);
     }
   },
 
-  findSoundingEntry: ({ entries }, now) =>
+  scheduleEntry(entry, now) {
+    entry.isScheduled = !entry.isExpired && now < getExpiry(entry);
+    const startsAt = entry.isFired ? now : entry.dueAt;
+    entry.soundsAt = entry.isScheduled ? startsAt : null;
+  },
+
+  listSoundingEntries: ({ entries }, now) =>
     entries
       .filter(
         (entry) => entry.request.type !== "deadline" && isActive(entry, now),
@@ -36,12 +43,14 @@ export const androidModel: AlarmOsModel = {
         (first, second) =>
           second.request.priority - first.request.priority ||
           first.dueAt - second.dueAt,
-      )[0] ?? null,
+      )
+      .slice(0, 1)
+      .filter((entry) => hasStarted(entry, now)),
 
   listCallbackTimes(entry) {
     if (entry.isExpired) return [];
     return entry.isFired
-      ? [getMissDeadline(entry), getExpiry(entry)]
+      ? [getMissDeadline(entry), getExpiry(entry), entry.soundsAt ?? Infinity]
       : [entry.dueAt];
   },
 };

@@ -3,7 +3,7 @@ import type { FakeServices } from "../createFakeServices";
 
 /** Makes the simulated phone an Android, an iPhone with AlarmKit, or an older iPhone. */
 export function setAlarmMode(
-  { system, alarms }: FakeServices,
+  { system, alarms }: Pick<FakeServices, "system" | "alarms">,
   mode: AlarmMode,
 ): void {
   system.state.update({ platform: mode === "android" ? "android" : "ios" });

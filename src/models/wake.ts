@@ -62,7 +62,7 @@ export interface WakeState extends WakeMilestones {
   phaseStartedAt: Timestamp;
   /** True from "I'm already up" until the wake is due. */
   isEarly: boolean;
-  /** When the latest backup started; null during the first ring. */
+  /** When the latest backup started, or the ring restarted after the clock was set back. */
   backupStartedAt: Timestamp | null;
   backupCount: number;
   wrongAnswerCount: number;

@@ -1,4 +1,5 @@
 import { OFFICE_SCHEDULE } from "../../../dev/sampleData/sampleUser";
+import { createPrayerSeed } from "../../../dev/sampleData/seedPrayer";
 import { saveSchedule } from "../../../src/core/database/repositories/scheduleRepository";
 import { MINUTE_MS } from "../../../src/domain/time/units";
 import { findFailingCondition } from "../../../src/domain/wake/alarmStatus";
@@ -49,6 +50,19 @@ describe("process death", () => {
         missedAt: parseTime("2027-01-11T07:35"),
       },
     ]);
+  });
+
+  test("a tapped check cancels the backup even if JavaScript never starts", async () => {
+    const phone = await ringAlarm();
+    await phone.dispatchActions("correctAnswer", "awakePressed");
+    await phone.advanceTo("2027-01-11T07:33");
+    phone.killProcess();
+    phone.services.alarms.registerBackgroundTask(() => new Promise(() => {}));
+
+    phone.services.alarms.pressCheckNotification();
+    await phone.advanceTo("2027-01-11T07:36");
+
+    expect(phone.getSoundingRequest()).toBeNull();
   });
 
   test("after solving and a kill, the check comes at 07:33 and the backup at 07:36", async () => {
@@ -161,6 +175,18 @@ describe("reboot and force stop", () => {
     expect(phone.state.timedOutWake.rangAt).toBeNull();
   });
 
+  test("the notice of a muted wake outlasts the next confirmation", async () => {
+    const phone = await launchAlarmPhone();
+    phone.services.alarms.setCondition("doNotDisturb", "denied");
+    await phone.advanceTo("2027-01-11T09:00");
+    phone.services.alarms.setCondition("doNotDisturb", "granted");
+
+    await phone.advanceTo("2027-01-12T07:30");
+    await confirmWake(phone);
+
+    expect(phone.state.timedOutWake.wake.planDate).toBe("2027-01-11");
+  });
+
   test("reopening two hours after a force stop logs the miss and registers later alarms", async () => {
     const phone = await ringAlarm();
     phone.killProcess();
@@ -213,6 +239,51 @@ describe("clock and time zone", () => {
     await phone.advanceTo("2027-01-11T07:30");
 
     expect(phone.getSoundingRequest()).not.toBeNull();
+  });
+
+  test("an iPhone whose clock was 12 hours ahead rings once it is corrected", async () => {
+    const phone = await launchAlarmPhone({ mode: "alarmKit" });
+    for (const time of ["2027-01-11T10:00", "2027-01-10T22:00"]) {
+      phone.services.clock.setTime(parseTime(time));
+      await phone.openApp();
+    }
+
+    await phone.advanceTo("2027-01-11T07:30");
+
+    expect(phone.getSoundingRequest()).not.toBeNull();
+  });
+
+  test("the next Fajr rings after a time zone change gives it the date of a confirmed one", async () => {
+    const phone = await launchAlarmPhone({
+      seed: createPrayerSeed({ isFajrWakeOn: true }),
+    });
+    const [fajr, nextFajr] = phone.state.upcomingWakes.filter(
+      ({ kind }) => kind === "fajr",
+    );
+    await phone.services.clock.advanceTo(fajr.dueAt);
+    await confirmWake(phone);
+
+    setTimeZone("America/New_York");
+    await phone.openApp();
+    await phone.services.clock.advanceTo(nextFajr.dueAt);
+
+    expect(phone.getSoundingRequest()).not.toBeNull();
+  });
+
+  test("a tap that the state rejects after a clock change keeps the backup", async () => {
+    const phone = await ringAlarm();
+    await phone.dispatchActions("correctAnswer", "awakePressed");
+    await phone.advanceTo("2027-01-11T07:33");
+    phone.services.clock.setTime(parseTime("2027-01-11T07:32:59"));
+    await phone.services.alarms.getSnapshot();
+
+    phone.services.alarms.pressCheckNotification();
+    phone.services.clock.setTime(parseTime("2027-01-11T07:33"));
+    await phone.advanceBy(0);
+
+    expect(phone.services.alarms.listRequests()).toContainEqual(
+      expect.objectContaining({ title: "Backup alarm" }),
+    );
   });
 
   test("07:30 set in Riyadh rings at 07:30 in London with the app closed", async () => {

@@ -32,6 +32,7 @@ import type {
 } from "../../models/wake";
 import { Emitter, type Unsubscribe } from "../Emitter";
 import { logError } from "../logError";
+import { memoizeTranslations } from "../reminders/memoizeTranslations";
 import type { AlarmDependencies } from "./AlarmDependencies";
 import { AlarmPlanCache } from "./AlarmPlanCache";
 import { createAlarmTexts, createNoticeTexts } from "./alarmTexts";
@@ -192,7 +193,7 @@ export class AlarmEngine {
     }
     this.setState(state);
 
-    const texts = createAlarmTexts(getI18n().t);
+    const texts = createAlarmTexts(memoizeTranslations(getI18n().t));
     const requests = buildAlarmRequests(state, mode, texts);
     try {
       snapshot = await this.requestWriter.writeRequests(
@@ -229,7 +230,10 @@ export class AlarmEngine {
           ...registration,
           state,
           reminders: this.planCache.listReminders(),
-          texts: createNoticeTexts(getI18n().t, getFormatter()),
+          texts: createNoticeTexts(
+            memoizeTranslations(getI18n().t),
+            getFormatter(),
+          ),
         })
       : [];
     this.statusChanges.emit(

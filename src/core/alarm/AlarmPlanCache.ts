@@ -1,5 +1,6 @@
 import { HOUR_MS } from "../../domain/time/units";
 import { WAKE_COUNT_BY_MODE } from "../../domain/wake/buildAlarmRequests";
+import { listActiveWakes } from "../../domain/wake/reduceAlarmState";
 import type { AlarmMode } from "../../models/alarm";
 import type { Reminder } from "../../models/reminder";
 import type { Timestamp } from "../../models/time";
@@ -39,7 +40,7 @@ export class AlarmPlanCache {
     const { wakes, settings } = this.getPlan(mode, now);
     const excludedIds = new Set([
       ...state.finishedWakeIds,
-      ...state.wakeStates
+      ...listActiveWakes(state)
         .filter(({ isEarly }) => !isEarly)
         .map(({ wake }) => wake.id),
     ]);

@@ -104,7 +104,9 @@ export class NotificationWriter {
 
     for (const notification of expected) {
       const { id } = notification;
-      const json = JSON.stringify(notification);
+      // iOS stores a trigger as a local time, so a new UTC offset moves it.
+      const offsetMin = new Date(notification.fireAt).getTimezoneOffset();
+      const json = JSON.stringify([notification, offsetMin]);
       const isPending = pendingIds.has(id);
       if (!isPending && freeCount-- <= 0)
         await this.cancel(obsoleteIds.splice(-1));

@@ -32,7 +32,10 @@ export class RequestWriter {
     const requestsJson = JSON.stringify(requests);
     const stateJson = JSON.stringify(state);
     const isStored =
-      requestsJson === this.storedRequestsJson && stateJson === snapshot.state;
+      requestsJson === this.storedRequestsJson &&
+      stateJson === snapshot.state &&
+      // Native code removes requests at a press, which the state may have rejected.
+      requests.length === snapshot.requests.length;
     if (!isStored) {
       this.storedRequestsJson = null;
       await this.alarms.replaceRequests(requests, stateJson);

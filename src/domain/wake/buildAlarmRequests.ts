@@ -42,6 +42,7 @@ const ALARM_KIT_RESTART_DELAY_MS = 30 * SECOND_MS;
 /** A hardware button stops an AlarmKit alarm, and may skip the intent that restarts it. */
 const FOLLOW_UP_DELAYS_MIN = [2, 5, 10, 20];
 const FOLLOWED_UP_RING_COUNT = 3;
+const FINAL_REPEAT_LEAD_MS = MINUTE_MS;
 
 type Message = Pick<AlarmRequest, "title" | "body" | "actionLabel">;
 
@@ -95,6 +96,25 @@ export function selectNativeRequests(
 
 export function isLoudRing({ type, volumePercent }: AlarmRequest): boolean {
   return type === "ring" && volumePercent > SOFT_VOLUME_PERCENT;
+}
+
+/**
+ * The delays of `ring`'s repeats on iOS: those of `delaysMin` that fit, then one
+ * in its last minute, so that the OS holds a further ring until the wake expires.
+ */
+export function listRepeatDelaysMs(
+  ring: AlarmRequest,
+  delaysMin: number[],
+  elapsedMs = 0,
+): number[] {
+  const finalDelayMs = Math.max(
+    elapsedMs,
+    ring.ringTimeoutMs - FINAL_REPEAT_LEAD_MS,
+  );
+  const delaysMs = delaysMin
+    .map((delayMin) => elapsedMs + delayMin * MINUTE_MS)
+    .filter((delayMs) => delayMs < finalDelayMs);
+  return finalDelayMs < ring.ringTimeoutMs ? [...delaysMs, finalDelayMs] : [];
 }
 
 function buildSequence(
@@ -158,24 +178,23 @@ function buildInstant(
 
 function buildBackup(
   wake: Wake,
-  backupNumber: number,
   fireAt: Timestamp,
   context: RequestContext,
 ): AlarmRequest {
   return {
-    ...buildInstant(wake, `backup${backupNumber}`, fireAt, context),
+    ...buildInstant(wake, `backup@${fireAt}`, fireAt, context),
     ...context.texts.backup,
     volumePercent: MAX_VOLUME_PERCENT,
   };
 }
 
 function buildCurrentRing(
-  { wake, backupCount, backupStartedAt }: WakeState,
+  { wake, backupStartedAt }: WakeState,
   context: RequestContext,
 ): AlarmRequest {
   return backupStartedAt === null
     ? buildFirstRing(wake, context)
-    : buildBackup(wake, backupCount, backupStartedAt, context);
+    : buildBackup(wake, backupStartedAt, context);
 }
 
 function buildSoftRing(
@@ -213,11 +232,10 @@ function buildFallback(
   state: WakeState,
   context: RequestContext,
 ): AlarmRequest {
-  const { wake, backupCount } = state;
+  const { wake } = state;
   const expiresAt = getWakeExpiry(wake);
   const backupAt = getBackupTime(state);
-  if (backupAt < expiresAt)
-    return buildBackup(wake, backupCount + 1, backupAt, context);
+  if (backupAt < expiresAt) return buildBackup(wake, backupAt, context);
   return {
     ...buildInstant(wake, "expiry", expiresAt, context),
     type: "deadline",
@@ -226,17 +244,16 @@ function buildFallback(
 }
 
 function buildFollowUps(ring: AlarmRequest): AlarmRequest[] {
-  return FOLLOW_UP_DELAYS_MIN.map((delayMin) => {
-    const delayMs = delayMin * MINUTE_MS;
-    return {
+  return listRepeatDelaysMs(ring, FOLLOW_UP_DELAYS_MIN)
+    .filter((delayMs) => delayMs > 0)
+    .map((delayMs) => ({
       ...ring,
-      id: `${ring.id}+${delayMin}`,
+      id: `${ring.id}+${Math.ceil(delayMs / MINUTE_MS)}`,
       fireAt: ring.fireAt + delayMs,
       localDateTime:
         ring.localDateTime && addToWallClock(ring.localDateTime, delayMs),
       ringTimeoutMs: ring.ringTimeoutMs - delayMs,
-    };
-  }).filter(({ ringTimeoutMs }) => ringTimeoutMs > 0);
+    }));
 }
 
 /** Calculates in UTC, which has no offset changes. */

@@ -2,14 +2,18 @@ import type { AlarmMode, AlarmRequest } from "../../models/alarm";
 import type { AppNotification } from "../../models/notification";
 import type { Timestamp } from "../../models/time";
 import type { AlarmState, Wake } from "../../models/wake";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../time/units";
-import { isLoudRing, WAKE_COUNT_BY_MODE } from "./buildAlarmRequests";
+import { HOUR_MS, SECOND_MS } from "../time/units";
+import {
+  isLoudRing,
+  listRepeatDelaysMs,
+  WAKE_COUNT_BY_MODE,
+} from "./buildAlarmRequests";
 import { listActiveWakes } from "./reduceAlarmState";
 import { getWakeExpiry } from "./wakeRules";
 
 /** A notification sounds for at most 30 s, so a long ring is a chain of them. */
 const CHAIN_STEP_MS = 30 * SECOND_MS;
-const LONG_CHAIN_DELAYS_MIN = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 10, 20, 40];
+const LONG_CHAIN_DELAYS_MIN = [0, 0.5, 1, 1.5, 2, 3, 4, 5, 10, 20, 40];
 const SHORT_CHAIN_DELAYS_MIN = [0, 0.5, 5];
 
 /** The rings of the next night get long chains: Suhoor, Fajr and the wake at most. */
@@ -77,11 +81,10 @@ function buildChain(
   now: Timestamp,
 ): AppNotification[] {
   const pastStepCount = Math.floor((now - ring.fireAt) / CHAIN_STEP_MS) + 1;
-  const startsAt = ring.fireAt + Math.max(0, pastStepCount) * CHAIN_STEP_MS;
-  return delaysMin
-    .map((delayMin) => startsAt + delayMin * MINUTE_MS)
-    .filter((fireAt) => fireAt < ring.fireAt + ring.ringTimeoutMs)
-    .map((fireAt) => toNotification(ring, fireAt));
+  const elapsedMs = Math.max(0, pastStepCount) * CHAIN_STEP_MS;
+  return listRepeatDelaysMs(ring, delaysMin, elapsedMs).map((delayMs) =>
+    toNotification(ring, ring.fireAt + delayMs),
+  );
 }
 
 function toNotification(

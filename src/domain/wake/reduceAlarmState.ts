@@ -1,6 +1,5 @@
 import type { Timestamp } from "../../models/time";
 import type { AlarmInput, AlarmState, WakeState } from "../../models/wake";
-import { HOUR_MS } from "../time/units";
 import {
   createEarlyWakeState,
   createWakeState,
@@ -14,9 +13,6 @@ import {
 } from "./wakeRules";
 
 const MAX_FINISHED_ID_COUNT = 30;
-
-/** A timeout noticed later than this may come from a wrong clock, so the wake may ring again. */
-const MAX_TIMEOUT_AGE_MS = 12 * HOUR_MS;
 
 export const INITIAL_ALARM_STATE: AlarmState = {
   upcomingWakes: [],
@@ -111,21 +107,10 @@ function putWakeState(
     return { ...state, wakeStates: others };
   const nextState = { ...state, wakeStates: [...others, wakeState] };
   if (outcome === null) return nextState;
+  // A timeout may come from a wrong clock, so it does not finish the wake.
   return outcome === "timedOut"
-    ? applyTimeout(nextState, wakeState, now)
+    ? { ...nextState, timedOutWake: wakeState }
     : applyConfirmation(nextState, wakeState, now);
-}
-
-function applyTimeout(
-  state: AlarmState,
-  wakeState: WakeState,
-  now: Timestamp,
-): AlarmState {
-  const { wake, rangAt } = wakeState;
-  const nextState = { ...state, timedOutWake: wakeState };
-  return rangAt !== null && now - wake.dueAt <= MAX_TIMEOUT_AGE_MS
-    ? markFinished(nextState, wake.id)
-    : nextState;
 }
 
 function applyConfirmation(
@@ -141,9 +126,6 @@ function applyConfirmation(
       : undefined;
   return {
     ...markFinished(state, wake.id),
-    // An alarm that never rang still needs its warning; one that was slept through does not.
-    timedOutWake:
-      state.timedOutWake?.rangAt === null ? state.timedOutWake : null,
     redundantWakeId: redundantWake?.id ?? null,
   };
 }

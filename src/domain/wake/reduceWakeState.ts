@@ -151,16 +151,14 @@ function completeChallenge(state: WakeState, solvedAt: Timestamp): WakeState {
   };
 }
 
-/** Without this, setting the clock back would delay the check and the backup by as much. */
+/** Without this, setting the clock back would delay the ring, the check and the backup by as much. */
 function followClockSetBack(state: WakeState, now: Timestamp): WakeState {
-  if (isChallengePhase(state.phase) || now >= state.phaseStartedAt)
-    return state;
   const shiftMs = state.phaseStartedAt - now;
-  return {
-    ...state,
-    phaseStartedAt: now,
-    solvedAt: state.solvedAt && state.solvedAt - shiftMs,
-  };
+  if (shiftMs <= 0) return state;
+  const shiftedState = { ...state, phaseStartedAt: now };
+  return isChallengePhase(state.phase)
+    ? { ...shiftedState, backupStartedAt: now }
+    : { ...shiftedState, solvedAt: state.solvedAt && state.solvedAt - shiftMs };
 }
 
 function enterPhase(

@@ -98,7 +98,8 @@ export type NativeAlarmRequest = {
    * - "ring": loops `sound`. Tapping its notification opens the alarm activity.
    * - "check": "Are you awake?". Like "ring", but tapping its notification, or
    *   the notification's one action (`actionLabel`), records "pressed" through
-   *   a broadcast, opens nothing, and marks the request expired.
+   *   a broadcast, opens nothing, marks the request expired, and removes the
+   *   other requests with its `wakeId`.
    * - "deadline": no sound, notification or service. It only records "fired".
    */
   type: string;
