@@ -29,6 +29,9 @@ export async function createPreviewServices(): Promise<FakeServices> {
     sqlite,
     initialTime: Date.now(),
   });
+  // Like a phone after installation, a fresh preview has not been asked yet.
+  if (storedFile === "")
+    services.notifications.state.update({ status: "notDetermined" });
   services.documents = new BrowserDocuments(services);
   // Deferred, so that the saved file includes a VACUUM that follows the commit.
   sqlite.onCommit(() => queueMicrotask(() => saveDatabaseFile(sqlite)));

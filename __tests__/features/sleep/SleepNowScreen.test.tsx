@@ -133,6 +133,18 @@ describe("a confirmed wake with no open log", () => {
     expect(listLogs(app)).toEqual(["22:15–07:30 alarm"]);
   });
 
+  test("offers a log that ends at an early wake", async () => {
+    const app = await launchApp({ time: "2027-01-11T06:00" });
+    await pressTestId("already-up");
+    await solveProblem();
+    await app.advanceBy(3 * MINUTE_MS);
+    await pressTestId("check-button");
+
+    await pressTestId("sleep-prompt-accept");
+
+    expect(listLogs(app)).toEqual(["22:15–06:00 alarm"]);
+  });
+
   test("opens the editor to correct the times", async () => {
     await confirmWake(await launchRingingApp());
 

@@ -219,3 +219,19 @@ test("a workout during the fast gets a warning", async () => {
     screen.getByText("Your workout is during your fast."),
   ).toBeOnTheScreen();
 });
+
+test("a workout during the shift gets a warning until it is over", async () => {
+  const app = await launchApp({
+    seed: (database) =>
+      saveWorkout(database, {
+        weekday: 1,
+        startTime: "16:30",
+        durationMin: 60,
+      }),
+  });
+  expect(screen.getByText(/16:30 workout overlaps work/)).toBeOnTheScreen();
+
+  await app.advanceTo("2027-01-11T17:30");
+
+  expect(screen.queryByText(/workout overlaps/)).toBeNull();
+});

@@ -22,6 +22,7 @@ export function DeviceSection({ services }: PanelSectionProps): ReactNode {
       ...(await loadPreferences(services)),
       seed: (database) => seedSampleData(database, { startDate, endDate }),
     });
+    await services.notifications.requestPermission();
     location.reload();
   }
 

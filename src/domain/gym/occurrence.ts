@@ -1,6 +1,5 @@
 import type { Workout } from "../../models/gym";
-import type { DayPlan, GymItem, PlanInputs } from "../../models/plan";
-import type { Interval } from "../../models/schedule";
+import type { GymItem, PlanInputs } from "../../models/plan";
 import {
   type LocalDate,
   type LocalTime,
@@ -9,14 +8,10 @@ import {
   WEEKDAYS,
 } from "../../models/time";
 import { buildDayPlans } from "../plan/buildDayPlan";
+import { type BusyInterval, listBusyIntervals } from "../plan/busyIntervals";
 import { getWorkoutMealGap } from "../plan/workoutSessions";
 import { containsInstant, hasOverlap } from "../time/interval";
 import { addDaysToDate, getWeekday, toLocalDate } from "../time/localDate";
-
-export interface WorkoutOverlap extends Interval {
-  /** `work` includes the commute. */
-  kind: "work" | "sleep";
-}
 
 /** What the day plans hold for one workout on one date. */
 export interface WorkoutOccurrence {
@@ -25,7 +20,7 @@ export interface WorkoutOccurrence {
   item: GymItem;
   mealAt: Timestamp | undefined;
   shakeAt: Timestamp | undefined;
-  overlap: WorkoutOverlap | undefined;
+  overlap: BusyInterval | undefined;
   /** A time after Iftar, if the workout falls within a fast. */
   suggestedStartTime: LocalTime | undefined;
 }
@@ -89,22 +84,4 @@ export function findWorkoutOccurrence(
       .filter((warning) => warning.kind === "workoutWhileFasting")
       .find((warning) => warning.workoutId === workoutId)?.suggestedStartTime,
   };
-}
-
-function listBusyIntervals({ work, items }: DayPlan): WorkoutOverlap[] {
-  const sleeps = items.flatMap((item): WorkoutOverlap[] =>
-    item.type === "bed" || item.type === "nap"
-      ? [{ kind: "sleep", startsAt: item.plannedAt, endsAt: item.endsAt }]
-      : [],
-  );
-  return work
-    ? [
-        {
-          kind: "work",
-          startsAt: work.leavesHomeAt,
-          endsAt: work.arrivesHomeAt,
-        },
-        ...sleeps,
-      ]
-    : sleeps;
 }

@@ -16,14 +16,12 @@ export function findPlannedBedtime(
   inputs: PlanInputs,
   dueAt: Timestamp,
 ): Timestamp | null {
-  for (const instant of [dueAt - LOOKBACK_MS, dueAt - 1]) {
-    const sleep = findCurrentPlan(inputs, instant).items.find(
-      (item) =>
-        (item.type === "bed" || item.type === "nap") && item.endsAt === dueAt,
-    );
-    if (sleep) return sleep.plannedAt;
-  }
-  return null;
+  const { sleep } = findCurrentPlan(inputs, dueAt - LOOKBACK_MS);
+  if (sleep.wakeAt === dueAt) return sleep.bedAt;
+  const nap = findCurrentPlan(inputs, dueAt - 1).items.find(
+    (item) => item.type === "nap" && item.endsAt === dueAt,
+  );
+  return nap?.plannedAt ?? null;
 }
 
 /** Returns the date of the plan that a wake from `interval` starts, or null after a nap. */

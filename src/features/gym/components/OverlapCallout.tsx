@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../../atoms/i18n";
 import { Callout } from "../../../components/Callout";
-import type { WorkoutOverlap } from "../../../domain/gym/occurrence";
+import type { BusyInterval } from "../../../domain/plan/busyIntervals";
 import type { Weekday } from "../../../models/time";
 
 interface OverlapCalloutProps {
-  overlap: WorkoutOverlap;
+  overlap: BusyInterval;
   weekday: Weekday;
 }
 
