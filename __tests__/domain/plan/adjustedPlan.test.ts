@@ -1,3 +1,4 @@
+import { sumServings } from "../../../src/domain/nutrition/servingTotals";
 import { buildDayPlan } from "../../../src/domain/plan/buildDayPlan";
 import { toLocalTime } from "../../../src/domain/time/localTime";
 import {
@@ -34,7 +35,7 @@ test("a late wake that moves no meal is not reported", () => {
   expect(buildDayPlan(inputs, "2027-02-09").latenessEntries).toEqual([]);
 });
 
-test("an eaten Suhoor counts toward the day after the fast is cancelled", () => {
+describe("a Suhoor eaten before the fast is cancelled", () => {
   const eve = buildDayPlan(
     createPlanInputs({ prayerSettings: RIYADH_PRAYER_SETTINGS }),
     "2027-02-08",
@@ -50,10 +51,17 @@ test("an eaten Suhoor counts toward the day after the fast is cancelled", () => 
 
   const plan = buildDayPlan(inputs, "2027-02-09");
 
-  const totalKcal = [suhoor, ...listFoodItems(plan)]
-    .filter((item) => item.targetDate === plan.date)
-    .reduce((sum, item) => sum + item.serving.kcal, 0);
-  expect(totalKcal / plan.targets.kcal).toBeCloseTo(1, 1);
+  test("counts toward the day's calories", () => {
+    const foods = [suhoor, ...listFoodItems(plan)].filter(
+      (item) => item.targetDate === plan.date,
+    );
+
+    expect(sumServings(foods).kcal / plan.targets.kcal).toBeCloseTo(1, 1);
+  });
+
+  test("counts toward the day's protein", () => {
+    expect(plan.proteinShortfallG).toBe(0);
+  });
 });
 
 test("Iftar is the first of the items at Maghrib", () => {

@@ -1,5 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 
+import { seedPairing } from "../../../dev/sampleData/seedPremium";
 import { getProfile } from "../../../src/core/database/repositories/profileRepository";
 import {
   enterText,
@@ -325,4 +326,13 @@ test("finishing deletes the draft", async () => {
   await finishOnboarding();
 
   expect(await services.keyValueStore.getItem("onboardingDraft")).toBeNull();
+});
+
+test("someone who is only a buddy starts on the Buddy screen", async () => {
+  await launchApp({
+    user: "new",
+    seed: (_database, services) => seedPairing(services, "buddy"),
+  });
+
+  expect(screen.getByTestId("buddy-screen")).toBeOnTheScreen();
 });

@@ -204,7 +204,7 @@ describe("alarm card", () => {
 
 test("a workout during the fast gets a warning", async () => {
   await launchApp({
-    time: "2027-02-15T12:00",
+    time: "2027-02-15T07:40",
     seed: (database) => {
       seedPrayer(database);
       saveWorkout(database, {

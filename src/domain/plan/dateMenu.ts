@@ -3,13 +3,14 @@ import type {
   NutritionTargets,
   Serving,
 } from "../../models/nutrition";
-import type { PlanInputs } from "../../models/plan";
+import type { FoodItem, PlanInputs } from "../../models/plan";
 import type { LocalDate } from "../../models/time";
 import {
   assignServings,
   getShakeKcal,
   MIN_PROTEIN_RATIO,
 } from "../nutrition/assignServings";
+import { sumServings } from "../nutrition/servingTotals";
 import { calculateTargets } from "../nutrition/targets";
 import { addDaysToDate, calculateAge, listDates } from "../time/localDate";
 import { HOUR_MS } from "../time/units";
@@ -46,11 +47,10 @@ export function buildDateMenu(context: PlanContext, day: DayOutline): DateMenu {
 
   const shakeKcal = getShakeKcal(ageYears, settings, targets.kcal);
   const shakeCount = foods.filter((food) => food.share === null).length;
+  const eaten = sumServings(listUnplannedFoods(context.inputs, date, foods));
   const mealKcal = Math.max(
     0,
-    targets.kcal * targetFraction -
-      shakeKcal * shakeCount -
-      sumUnplannedKcal(context.inputs, date, foods),
+    targets.kcal * targetFraction - shakeKcal * shakeCount - eaten.kcal,
   );
   const totalShare = sumValues(foods.map((food) => food.share ?? 0));
   const requests = foods.map((food) => ({
@@ -70,7 +70,8 @@ export function buildDateMenu(context: PlanContext, day: DayOutline): DateMenu {
   });
 
   const expectedProteinG = targets.proteinG * targetFraction;
-  const proteinG = sumValues(servings.map((serving) => serving.proteinG));
+  const proteinG =
+    eaten.proteinG + sumValues(servings.map((serving) => serving.proteinG));
   return {
     foods: foods.map((food, index) => ({
       ...food,
@@ -104,19 +105,18 @@ function calculateTargetFraction(
 }
 
 /** Food that was eaten but has left the plan, such as the Suhoor of a cancelled fast. */
-function sumUnplannedKcal(
+function listUnplannedFoods(
   inputs: PlanInputs,
   date: LocalDate,
   foods: TimedFood[],
-): number {
-  const eatenFoods = listDates(addDaysToDate(date, -1), 2)
+): FoodItem[] {
+  return listDates(addDaysToDate(date, -1), 2)
     .flatMap((planDate) => getAdjustments(inputs, planDate).doneItems)
     .filter((item) => "serving" in item)
     .filter(
       ({ id, targetDate }) =>
         targetDate === date && !foods.some((food) => food.id === id),
     );
-  return sumValues(eatenFoods.map((food) => food.serving.kcal));
 }
 
 /** A choice is stored under the plan that holds the item, which for Suhoor is often the previous one. */

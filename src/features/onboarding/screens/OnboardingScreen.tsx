@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from "react";
 
 import { draftAtom, loadDraftAtom } from "../draft";
 import type { StepParams } from "../steps";
+import { useBuddyLaunch } from "../useBuddyLaunch";
 import { BodyStep } from "./BodyStep";
 import { LifestyleStep } from "./LifestyleStep";
 import { PermissionsStep } from "./PermissionsStep";
@@ -16,6 +17,7 @@ export function OnboardingScreen(): ReactNode {
   const [{ step }, updateDraft] = useAtom(draftAtom);
   const loadDraft = useSetAtom(loadDraftAtom);
   const [isLoaded, setIsLoaded] = useState(false);
+  useBuddyLaunch();
 
   useEffect(() => {
     loadDraft().then(() => setIsLoaded(true));
