@@ -21,12 +21,32 @@ export const currentPlanDateAtom = atom((get) => {
   return inputs && findCurrentPlanDate(inputs, get(currentMinuteAtom));
 });
 
-/** Keeps its identity from minute to minute. */
+const previousPlanRefAtom = atom(() => ({ current: null as DayPlan | null }));
+
+/** The plan and each of its items keep their identity for as long as they are unchanged. */
 export const currentPlanAtom = atom((get): DayPlan | null => {
   const inputs = get(planInputsAtom);
   const date = get(currentPlanDateAtom);
-  return inputs && date ? buildDayPlan(inputs, date) : null;
+  if (!inputs || !date) return null;
+  const plan = buildDayPlan(inputs, date);
+  const planRef = get(previousPlanRefAtom);
+  planRef.current = planRef.current
+    ? reuseUnchangedParts(plan, planRef.current)
+    : plan;
+  return planRef.current;
 });
+
+function reuseUnchangedParts(plan: DayPlan, previousPlan: DayPlan): DayPlan {
+  if (JSON.stringify(plan) === JSON.stringify(previousPlan))
+    return previousPlan;
+  const previousItemByJson = new Map(
+    previousPlan.items.map((item) => [JSON.stringify(item), item]),
+  );
+  const items = plan.items.map(
+    (item) => previousItemByJson.get(JSON.stringify(item)) ?? item,
+  );
+  return { ...plan, items };
+}
 
 /** Returns the plan of any date, or null when there is no profile. */
 export function usePlan(date: LocalDate): DayPlan | null {
