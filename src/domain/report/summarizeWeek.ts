@@ -2,7 +2,7 @@ import type { PlanItem } from "../../models/plan";
 import type { SleepLog } from "../../models/sleep";
 import type { LocalDate } from "../../models/time";
 import type { WakeRecord } from "../../models/wake";
-import { summarizeSleepWeek } from "../sleep/sleepWeek";
+import { getAverageSleepMinutes, summarizeSleepWeek } from "../sleep/sleepWeek";
 import { toLocalDate } from "../time/localDate";
 import { HOUR_MS } from "../time/units";
 import { getWakeResult } from "../wake/wakeResult";
@@ -53,18 +53,15 @@ export function summarizeWeek(
     ...day,
     ...summarizeActivity(history, day.date),
   }));
-  const sumField = (field: keyof ActivityTotals | "sleepMin"): number =>
-    days.reduce((sum, day) => sum + (day[field] ?? 0), 0);
+  const sumField = (field: keyof ActivityTotals): number =>
+    days.reduce((sum, day) => sum + day[field], 0);
   const wakeCount = sumField("wakeCount");
   const onTimeWakeCount = sumField("onTimeWakeCount");
   return {
     days,
     activeDayCount: days.filter(hasHistory).length,
     sleepDayCount,
-    averageSleepMin:
-      sleepDayCount > 0
-        ? Math.round(sumField("sleepMin") / sleepDayCount)
-        : null,
+    averageSleepMin: getAverageSleepMinutes(sleepWeek),
     deficitMin: sleepDayCount > 0 ? Math.round(sleepWeek.deficitMin) : null,
     wakeCount,
     onTimeWakeCount,

@@ -37,6 +37,15 @@ export function summarizeSleepWeek(
   };
 }
 
+/** Over the days with a log. Null if there is none. */
+export function getAverageSleepMinutes({
+  days,
+  loggedDayCount,
+}: SleepWeek): number | null {
+  const totalMin = days.reduce((sum, day) => sum + (day.sleepMin ?? 0), 0);
+  return loggedDayCount > 0 ? Math.round(totalMin / loggedDayCount) : null;
+}
+
 function sumSleepMinutes(logs: SleepLog[], date: LocalDate): number | null {
   const dayLogs = logs.filter(
     (log) => log.wakeDate === date && !log.needsReview,
