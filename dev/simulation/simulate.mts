@@ -67,7 +67,7 @@ async function simulatePhones({
   const results: PhoneResult[] = [];
 
   async function runWorker(): Promise<void> {
-    const worker = fork(new URL("worker.ts", import.meta.url));
+    const worker = fork(new URL("./worker.ts", import.meta.url));
     let phoneIndex: number;
     worker.on("exit", (exitCode) => {
       if (exitCode !== 0)

@@ -1,3 +1,4 @@
+import { saveDateOverride } from "../../../src/core/database/repositories/scheduleRepository";
 import { addExtraAlarm } from "../../../src/core/database/repositories/wakeRepository";
 import { HOUR_MS, MINUTE_MS } from "../../../src/domain/time/units";
 import { getWakeResult } from "../../../src/domain/wake/wakeResult";
@@ -226,6 +227,28 @@ describe("an iPhone with AlarmKit", () => {
       "07:50",
       "08:29",
     ]);
+  });
+
+  test("keeps the last follow-up within the hour when the clocks go back", async () => {
+    setTimeZone("Europe/London");
+    const { services, state } = await launchAlarmPhone({
+      mode,
+      time: "2027-10-30T22:00",
+      seed: (database) =>
+        saveDateOverride(database, {
+          date: "2027-10-31",
+          shiftId: null,
+          wakeTime: "01:30",
+          isAlarmOn: true,
+        }),
+    });
+    const [wake] = state.upcomingWakes;
+
+    const { requests } = await services.alarms.getSnapshot();
+
+    expect(requests.findLast(({ id }) => id.startsWith(wake.id)).dueAt).toBe(
+      parseTime("2027-10-31T01:29Z"),
+    );
   });
 
   test("rings again after the system's stop button", async () => {

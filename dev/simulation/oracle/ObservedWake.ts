@@ -4,7 +4,7 @@ import type { Wake } from "../../../src/models/wake";
 import type { OsLimit } from "./OsLimits";
 
 // The product's times, restated so that a change to the engine's constants is detected.
-export const CHECK_DELAY_MS = 3 * MINUTE_MS;
+const CHECK_DELAY_MS = 3 * MINUTE_MS;
 export const COUNTDOWN_MS = MINUTE_MS;
 const UNSOLVED_MISS_DELAY_MS = 5 * MINUTE_MS;
 const BACKUP_DELAY_MS = 2 * MINUTE_MS;

@@ -118,7 +118,7 @@ export class Sleeper {
     if (phone.platform !== "alarmKit") {
       recorder.countEvent("user", "appKilledWhileRinging");
       phone.killProcess();
-    } else if (random.drawBoolean(0.7)) {
+    } else if (phone.runState === "running" && random.drawBoolean(0.7)) {
       recorder.countEvent("user", "systemStopPressed");
       this.pressSystemStop();
     } else {

@@ -250,14 +250,21 @@ function buildFollowUps(ring: AlarmRequest): AlarmRequest[] {
       ...ring,
       id: `${ring.id}+${Math.ceil(delayMs / MINUTE_MS)}`,
       fireAt: ring.fireAt + delayMs,
-      localDateTime:
-        ring.localDateTime && addToWallClock(ring.localDateTime, delayMs),
+      localDateTime: addToWallClock(ring, delayMs),
       ringTimeoutMs: ring.ringTimeoutMs - delayMs,
     }));
 }
 
-/** Calculates in UTC, which has no offset changes. */
-function addToWallClock(localDateTime: string, durationMs: number): string {
+/** Null across a daylight saving transition, where wall-clock and elapsed time differ. */
+function addToWallClock(
+  { fireAt, localDateTime }: AlarmRequest,
+  durationMs: number,
+): string | null {
+  const hasSameOffset =
+    new Date(fireAt).getTimezoneOffset() ===
+    new Date(fireAt + durationMs).getTimezoneOffset();
+  if (localDateTime === null || !hasSameOffset) return null;
+  // Calculates in UTC, because the runtime's offset may be stale.
   return new Date(Date.parse(`${localDateTime}:00Z`) + durationMs)
     .toISOString()
     .slice(0, localDateTime.length);
