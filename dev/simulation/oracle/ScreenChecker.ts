@@ -91,14 +91,20 @@ export class ScreenChecker {
     { timedOutWake }: AlarmState,
     upcomingWakes: Wake[],
   ): void {
-    const wakeId = this.unreportedWake?.wake.id;
+    if (!this.unreportedWake) return;
+    const { wake, pendingLimit, hasSeenTimeChange } = this.unreportedWake;
     this.unreportedWake = null;
     // After the clock was corrected, a skipped wake is upcoming again.
-    if (!wakeId || upcomingWakes.some(({ id }) => id === wakeId)) return;
+    if (upcomingWakes.some(({ id }) => id === wake.id)) return;
+    // The app knows no wake past the end of its list, and a time change moves `dueAt`.
+    const minDueAt =
+      pendingLimit === "listEnded" || hasSeenTimeChange
+        ? -Infinity
+        : wake.dueAt;
     this.recorder.assertInvariant(
       "unrungWakeIsReported",
-      timedOutWake !== null,
-      `${wakeId} never rang, and Today shows no notice`,
+      timedOutWake !== null && timedOutWake.wake.dueAt >= minDueAt,
+      `${wake.id} never rang, and Today shows no notice of it or of a later wake`,
     );
   }
 }
