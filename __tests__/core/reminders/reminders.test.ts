@@ -120,6 +120,15 @@ describe("a work day", () => {
     expect(listDay().join()).not.toMatch(/Lunch|Asr/);
   });
 
+  test("Sleep Now outlasts a planned wake that has no alarm", async () => {
+    const { listDay } = await startHeadlessApp({
+      time: "2027-01-16T02:00",
+      seed: (database) => openSleepLog(database, parseTime("2027-01-16T02:00")),
+    });
+
+    expect(listDay("2027-01-16")[0]).toBe("13:00 Lunch");
+  });
+
   test("keeps only prayers during Sleep Now", async () => {
     const { listDay, writeDatabase } = await startHeadlessApp({
       seed: seedPrayer,

@@ -77,6 +77,16 @@ describe("Sleep Now", () => {
     expect(screen.getByTestId("item-lunch")).toHaveTextContent(/14:00/);
   });
 
+  test("I'm up after a long lie-in completes the wake item", async () => {
+    const app = await startSleep("2027-01-15T02:00");
+    await app.advanceTo("2027-01-15T11:45");
+
+    await pressTestId("finish-sleep");
+    await pressTestId("past-items-toggle");
+
+    expect(screen.getByTestId("done-wake")).toBeChecked();
+  });
+
   test("a log under 15 min is discarded", async () => {
     const app = await startSleep("2027-01-15T14:00");
     await app.advanceTo("2027-01-15T14:14");

@@ -7,7 +7,7 @@ import { HOUR_MS } from "../time/units";
 import { createPlanContext, type PlanContext } from "./planContext";
 
 /** A wake recorded earlier than this is an interruption of the sleep. */
-const MAX_EARLY_WAKE_MS = 6 * HOUR_MS;
+export const MAX_EARLY_WAKE_MS = 6 * HOUR_MS;
 
 export function getPlanBounds(context: PlanContext, date: LocalDate): Interval {
   return {

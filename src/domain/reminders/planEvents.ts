@@ -43,7 +43,9 @@ const KIND_BY_SLOT = {
   iftar: "fasting",
 } as const satisfies Record<FoodSlot, ReminderKind>;
 
-/** With a null `wakeAt`, it lasts until the next planned wake. */
+const SLEEP_WITHOUT_ALARM_MS = 10 * HOUR_MS;
+
+/** `wakeAt` is the time of the chosen Sleep Now alarm, if any. */
 export interface SleepNowPeriod {
   bedAt: Timestamp;
   wakeAt: Timestamp | null;
@@ -97,7 +99,7 @@ export function listPlanEvents(
   ].filter(
     (event) =>
       !loudAlarmIds.includes(event.key) &&
-      (soundsDuringSleep(event) ||
+      (event.kind === "prayer" ||
         !sleeps.some((sleep) => containsInstant(sleep, event.fireAt))),
   );
 }
@@ -109,21 +111,19 @@ function isNearFast(context: PlanContext, date: LocalDate): boolean {
   );
 }
 
-/** Suhoor is a loud alarm during planned sleep, but not during Sleep Now. */
-function soundsDuringSleep(event: ReminderEvent): boolean {
-  return (
-    event.kind === "prayer" || ("slot" in event && event.slot === "suhoor")
-  );
-}
-
 function resolveOpenSleep(
   context: PlanContext,
   { bedAt, wakeAt }: SleepNowPeriod,
 ): Interval {
+  if (wakeAt !== null) return { startsAt: bedAt, endsAt: wakeAt };
+  const nextDate = addDaysToDate(findPlanDate(context, bedAt), 1);
+  const next = context.roster.getWakingPeriod(nextDate);
+  const hasAlarm = next.isAlarmOn && next.alarmAt === next.wakeAt;
   return {
     startsAt: bedAt,
-    endsAt:
-      wakeAt ?? getPlanBounds(context, findPlanDate(context, bedAt)).endsAt,
+    endsAt: hasAlarm
+      ? next.wakeAt
+      : Math.max(next.wakeAt, bedAt + SLEEP_WITHOUT_ALARM_MS),
   };
 }
 

@@ -2,21 +2,20 @@ import type { PlanInputs } from "../../models/plan";
 import type { SleepInterval } from "../../models/sleep";
 import type { LocalDate, Timestamp } from "../../models/time";
 import { findCurrentPlan } from "../plan/buildDayPlan";
+import { MAX_EARLY_WAKE_MS } from "../plan/planBounds";
 import { addDaysToDate } from "../time/localDate";
-import { HOUR_MS } from "../time/units";
-import { getSleepMinutes, MIN_SLEEP_MIN } from "./sleepLog";
-
-/** Longer than any early wake that starts a plan. */
-const LOOKBACK_MS = 5 * HOUR_MS;
-
-const MAX_WAKE_DEVIATION_MS = 4 * HOUR_MS;
+import {
+  getSleepMinutes,
+  MAX_PLAUSIBLE_SLEEP_MIN,
+  MIN_SLEEP_MIN,
+} from "./sleepLog";
 
 /** Returns when the sleep or nap that ends with the alarm at `dueAt` was planned to start. */
 export function findPlannedBedtime(
   inputs: PlanInputs,
   dueAt: Timestamp,
 ): Timestamp | null {
-  const { sleep } = findCurrentPlan(inputs, dueAt - LOOKBACK_MS);
+  const { sleep } = findCurrentPlan(inputs, dueAt - MAX_EARLY_WAKE_MS - 1);
   if (sleep.wakeAt === dueAt) return sleep.bedAt;
   const nap = findCurrentPlan(inputs, dueAt - 1).items.find(
     (item) => item.type === "nap" && item.endsAt === dueAt,
@@ -30,8 +29,10 @@ export function findStartedPlanDate(
   interval: SleepInterval,
 ): LocalDate | null {
   const { date, endsAt } = findCurrentPlan(inputs, interval.bedAt);
+  const sleepMin = getSleepMinutes(interval);
   const isMainSleep =
-    getSleepMinutes(interval) >= MIN_SLEEP_MIN &&
-    Math.abs(interval.wakeAt - endsAt) <= MAX_WAKE_DEVIATION_MS;
+    sleepMin >= MIN_SLEEP_MIN &&
+    sleepMin <= MAX_PLAUSIBLE_SLEEP_MIN &&
+    interval.wakeAt >= endsAt - MAX_EARLY_WAKE_MS;
   return isMainSleep ? addDaysToDate(date, 1) : null;
 }
