@@ -43,6 +43,20 @@ describe("Sleep Now", () => {
     expect(listNextAlarmTimes(app)).toEqual(["06:45", "07:30"]);
   });
 
+  test.each(["22:15", "22:08"])(
+    "at %s, six cycles end with the work alarm and add no second one",
+    async (time) => {
+      const app = await startSleep(`2027-01-11T${time}`);
+
+      await pressTestId("wake-time-6");
+
+      const kinds = app.store
+        .get(alarmStatusAtom)
+        .registeredWakes.map((wake) => wake.kind);
+      expect(kinds).not.toContain("sleepNow");
+    },
+  );
+
   test("a time after the work alarm cannot be chosen", async () => {
     await startSleep("2027-01-11T23:00");
 

@@ -13,27 +13,32 @@ import {
   addExtraAlarm,
   removeExtraAlarm,
 } from "../../../core/database/repositories/wakeRepository";
-import { calculateTimeInBedMs } from "../../../domain/sleep/bedtime";
+import {
+  suggestWakeTimes,
+  type WakeTimeSuggestion,
+} from "../../../domain/sleep/wakeTimes";
+import { RULES_BY_KIND } from "../../../domain/wake/wakeRules";
 import type { Timestamp } from "../../../models/time";
 import { sleepNowAlarmAtom } from "../atoms";
-
-/** One cycle is a nap. */
-const CYCLE_COUNTS = [1, 2, 3, 4, 5, 6];
 
 export function WakeTimeOptions({ bedAt }: { bedAt: Timestamp }): ReactNode {
   const { t } = useTranslation();
   const writeDatabase = useWriteDatabase();
   const now = useAtomValue(currentMinuteAtom);
-  const selectedTime = useAtomValue(sleepNowAlarmAtom)?.ringAt;
-  const workWake = useAtomValue(alarmStatusAtom)?.registeredWakes.find(
-    (wake) => wake.kind === "work",
-  );
+  const plannedAlarmAt = useAtomValue(alarmStatusAtom)?.registeredWakes.find(
+    ({ kind }) => RULES_BY_KIND[kind].startsPlan,
+  )?.dueAt;
+  const addedAlarm = useAtomValue(sleepNowAlarmAtom);
+  const selectedTime =
+    addedAlarm && addedAlarm.ringAt > bedAt
+      ? addedAlarm.ringAt
+      : plannedAlarmAt;
 
-  function toggleAlarm(ringAt: Timestamp): void {
+  function toggleAlarm({ ringAt, position }: WakeTimeSuggestion): void {
     writeDatabase((database) =>
-      ringAt === selectedTime
-        ? removeExtraAlarm(database, "sleepNow")
-        : addExtraAlarm(database, { kind: "sleepNow", ringAt }),
+      position === "before" && ringAt !== selectedTime
+        ? addExtraAlarm(database, { kind: "sleepNow", ringAt })
+        : removeExtraAlarm(database, "sleepNow"),
     );
   }
 
@@ -48,23 +53,21 @@ export function WakeTimeOptions({ bedAt }: { bedAt: Timestamp }): ReactNode {
         role="radiogroup"
         aria-label={t("sleep.now.wakeTimes")}
       >
-        {CYCLE_COUNTS.map((cycleCount) => {
-          const ringAt = bedAt + calculateTimeInBedMs(cycleCount);
-          const isAfterWorkAlarm =
-            workWake !== undefined && ringAt > workWake.dueAt;
+        {suggestWakeTimes(bedAt, plannedAlarmAt).map((suggestion) => {
+          const { cycleCount, ringAt, position } = suggestion;
           return (
             <TimeOption
               key={cycleCount}
               time={ringAt}
               caption={
-                isAfterWorkAlarm
+                position === "after"
                   ? t("sleep.now.afterAlarm")
                   : t("sleep.cycles", { count: cycleCount })
               }
               isSelected={ringAt === selectedTime}
               isOnSky
-              disabled={isAfterWorkAlarm || ringAt <= now}
-              onPress={() => toggleAlarm(ringAt)}
+              disabled={position === "after" || ringAt <= now}
+              onPress={() => toggleAlarm(suggestion)}
               testID={`wake-time-${cycleCount}`}
             />
           );
