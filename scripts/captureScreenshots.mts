@@ -70,7 +70,6 @@ try {
     "console",
     (message) =>
       message.type() === "error" &&
-      !message.text().startsWith("BackHandler is not supported") &&
       console.error(message.text().split("\n")[0]),
   );
   const frames = await loadFrames(page);

@@ -35,9 +35,11 @@ const playByName: Record<string, Scene["play"]> = {
       "weekday-3",
       "weekday-4",
     ),
-  "work-afternoon": async () => {
+  "work-afternoon": async ({ system }) => {
+    const { uses24HourClock } = system.state.get();
     await openWorkStep("start-time");
-    await enterValue("hour-picker", "14");
+    await enterValue("hour-picker", uses24HourClock ? "14" : "2");
+    if (!uses24HourClock) await enterValue("period-picker", "1");
     await pressTestIds("picker-done", "early-wake");
   },
   permissions: () => openWorkStep("work-continue", "permission-alarms"),

@@ -5,6 +5,7 @@ import { NIGHT_SCHEDULE } from "../sampleData/sampleUser";
 import { seedAlarm } from "../sampleData/seedAlarm";
 import { seedWorkouts } from "../sampleData/seedGym";
 import { seedPrayer } from "../sampleData/seedPrayer";
+import { seedNurseSchedule } from "../sampleData/seedSchedule";
 import { pressTestIds, type Scene } from "./scene";
 
 function seedFullDay(database: Database): void {
@@ -43,6 +44,16 @@ export default [
       seedPrayer(database);
       saveSchedule(database, NIGHT_SCHEDULE);
     },
+  },
+  {
+    name: "today-first-night",
+    time: "2027-01-12T09:30",
+    seed: seedNurseSchedule,
+  },
+  {
+    name: "today-last-night",
+    time: "2027-01-13T20:00",
+    seed: seedNurseSchedule,
   },
   {
     name: "today-late-sheet",

@@ -1,4 +1,5 @@
 import {
+  BackHandler,
   Dimensions,
   I18nManager,
   Platform,
@@ -34,6 +35,8 @@ export function emulateNativeLayout(direction: "ltr" | "rtl"): void {
   Object.assign(Platform, {
     constants: { reactNativeVersion: { major: 0, minor: 87, patch: 0 } },
   });
+  // The original logs an error. A browser has no Back button to report.
+  BackHandler.addEventListener = () => ({ remove: () => {} });
   Object.assign(I18nManager, { isRTL, getConstants: () => ({ isRTL }) });
   transformProps(
     View,

@@ -80,6 +80,8 @@ export function AppButton({
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 80,
+    maxWidth: "100%",
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
     alignItems: "center",

@@ -25,8 +25,7 @@ export function AppText({
   return (
     <Text
       variant={variant}
-      // Display sizes are already large, and must fit rings and cards.
-      maxFontSizeMultiplier={variant.startsWith("display") ? 1.1 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         { color: color ?? themeColor },
         isCentered && styles.centered,
@@ -35,6 +34,13 @@ export function AppText({
       {...textProps}
     />
   );
+}
+
+/** Large variants grow less than body text, as in the phones' own type scales. */
+function getMaxFontScale(variant: string): number {
+  if (variant.startsWith("display")) return 1.1;
+  if (variant.startsWith("headline")) return 1.5;
+  return variant === "titleLarge" ? 1.7 : 2;
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
-import { Fill, Row } from "./Row";
+import { Row } from "./Row";
 import { useAppTheme } from "./theme/themes";
 import { MIN_TOUCH_SIZE, radius, spacing } from "./theme/tokens";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
+import { useHasLargeText } from "./useHasLargeText";
 
 interface CalloutProps {
   severity: "error" | "warning" | "info";
@@ -27,6 +29,8 @@ export function Callout({
   testID,
 }: CalloutProps): ReactNode {
   const { colors } = useAppTheme();
+  const isStacked = useHasLargeText();
+  useAnnouncement(severity === "error" ? (title ?? message) : null);
   const [backgroundColor, color] = {
     error: [colors.errorContainer, colors.onErrorContainer],
     warning: [colors.tertiaryContainer, colors.onTertiaryContainer],
@@ -36,11 +40,11 @@ export function Callout({
   return (
     <Row
       role={severity === "error" ? "alert" : undefined}
-      style={[styles.callout, { backgroundColor }]}
+      style={[styles.callout, isStacked && styles.stacked, { backgroundColor }]}
       testID={testID}
     >
       <Icon name={icon} color={color} />
-      <Fill>
+      <View style={!isStacked && styles.inlineText}>
         {title !== undefined && (
           <AppText variant="titleMedium" color={color}>
             {title}
@@ -49,11 +53,11 @@ export function Callout({
         <AppText variant="bodySmall" color={color}>
           {message}
         </AppText>
-      </Fill>
+      </View>
       {action && (
         <Touchable
           onPress={action.onPress}
-          style={styles.action}
+          style={[styles.action, !isStacked && styles.inlineAction]}
           testID={testID && `${testID}-action`}
         >
           <AppText variant="labelLarge" color={color} isCentered>
@@ -67,14 +71,17 @@ export function Callout({
 
 const styles = StyleSheet.create({
   callout: {
+    minHeight: 56,
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
     borderRadius: radius.card,
   },
+  stacked: { flexDirection: "column", alignItems: "flex-start", gap: 0 },
+  inlineText: { flex: 1 },
   action: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: "32%",
     justifyContent: "center",
   },
+  inlineAction: { maxWidth: "32%", marginVertical: -6 },
 });

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from "react";
 
+import { ChoiceSheet } from "./ChoiceSheet";
 import { ListRow, type ListRowContent } from "./ListRow";
-import { RadioRow } from "./RadioRow";
-import { Sheet } from "./Sheet";
 
 interface ChoiceRowProps<Value extends string | number> extends Omit<
   ListRowContent,
@@ -22,11 +21,6 @@ export function ChoiceRow<Value extends string | number>({
 }: ChoiceRowProps<Value>): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function selectValue(selected: Value): void {
-    setIsSheetOpen(false);
-    onChange(selected);
-  }
-
   return (
     <>
       <ListRow
@@ -35,21 +29,17 @@ export function ChoiceRow<Value extends string | number>({
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet
+        <ChoiceSheet
           title={content.title}
-          isList
+          options={options.map((option) => ({
+            value: option.value,
+            title: option.label,
+            testID: `${content.testID}-${option.value}`,
+          }))}
+          value={value}
+          onChange={onChange}
           onClose={() => setIsSheetOpen(false)}
-        >
-          {options.map((option) => (
-            <RadioRow
-              key={option.value}
-              title={option.label}
-              isSelected={option.value === value}
-              onSelect={() => selectValue(option.value)}
-              testID={`${content.testID}-${option.value}`}
-            />
-          ))}
-        </Sheet>
+        />
       )}
     </>
   );

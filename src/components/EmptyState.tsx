@@ -28,11 +28,11 @@ export function EmptyState({
   return (
     <View style={styles.state} testID={testID}>
       <CategoryIcon icon={icon} category={category} size={72} />
-      <AppText variant="titleLarge" isCentered>
+      <AppText variant="titleLarge" role="heading" isCentered>
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText isMuted isCentered>
+        <AppText isMuted isCentered style={styles.message}>
           {message}
         </AppText>
       )}
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  message: { maxWidth: 300 },
   action: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },
 });

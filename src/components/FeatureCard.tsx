@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "./AppText";
 import { CategoryIcon } from "./CategoryIcon";
 import type { IconName } from "./Icon";
-import { Row } from "./Row";
+import { Fill, Row } from "./Row";
 import { useAppTheme } from "./theme/themes";
 import { type Category, radius, spacing } from "./theme/tokens";
 import { Touchable } from "./Touchable";
@@ -16,6 +16,8 @@ interface FeatureCardProps {
   title: string;
   summary: string;
   tag?: ReactNode;
+  /** Spans both columns, as every card does on a compact screen. */
+  isWide?: boolean;
   onPress: () => void;
   testID: string;
 }
@@ -27,27 +29,48 @@ export function FeatureCard({
   title,
   summary,
   tag,
+  isWide,
   ...touchableProps
 }: FeatureCardProps): ReactNode {
   const { colors } = useAppTheme();
   const isCompact = useIsCompact();
+  const cardStyle = [styles.card, { backgroundColor: colors.surface }];
+  const categoryIcon = (
+    <CategoryIcon icon={icon} category={category} size={48} />
+  );
+  const titleText = (
+    <AppText variant="titleMedium" style={styles.title}>
+      {title}
+    </AppText>
+  );
+  const summaryText = (
+    <AppText variant="bodySmall" isMuted>
+      {summary}
+    </AppText>
+  );
+
+  if (isWide || isCompact) {
+    return (
+      <Touchable style={[cardStyle, styles.wide]} {...touchableProps}>
+        {categoryIcon}
+        <Fill>
+          <Row wraps gap="xs" style={styles.header}>
+            {titleText}
+            {tag}
+          </Row>
+          {summaryText}
+        </Fill>
+      </Touchable>
+    );
+  }
   return (
-    <Touchable
-      style={[
-        styles.card,
-        isCompact ? styles.fullWidth : styles.halfWidth,
-        { backgroundColor: colors.surface },
-      ]}
-      {...touchableProps}
-    >
-      <Row gap="xs" style={styles.header}>
-        <CategoryIcon icon={icon} category={category} size={48} />
+    <Touchable style={[cardStyle, styles.narrow]} {...touchableProps}>
+      <Row gap="xs" style={[styles.header, styles.iconRow]}>
+        {categoryIcon}
         {tag}
       </Row>
-      <AppText variant="titleMedium">{title}</AppText>
-      <AppText variant="bodySmall" isMuted>
-        {summary}
-      </AppText>
+      {titleText}
+      {summaryText}
     </Touchable>
   );
 }
@@ -59,7 +82,15 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radius.card,
   },
-  halfWidth: { flexBasis: "40%", minHeight: 164 },
-  fullWidth: { flexBasis: "100%" },
-  header: { justifyContent: "space-between", marginBottom: spacing.md },
+  narrow: { flexBasis: "40%", minHeight: 180 },
+  wide: {
+    flexBasis: "100%",
+    minHeight: 96,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
+  header: { justifyContent: "space-between" },
+  iconRow: { marginBottom: spacing.xl },
+  title: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { Icon, type IconName } from "./Icon";
 import { Fill } from "./Row";
 import { type Category, spacing } from "./theme/tokens";
 import { Touchable } from "./Touchable";
+import { useHasLargeText } from "./useHasLargeText";
 
 export interface ListRowContent {
   title: string;
@@ -31,10 +32,13 @@ export function ListRow({
   trailing,
   ...viewProps
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon && <CategoryIcon icon={icon} category={category} />}
-      <Fill>
+      {icon && !hasLargeText && (
+        <CategoryIcon icon={icon} category={category} />
+      )}
+      <Fill accessible={!onPress}>
         <AppText variant="titleSmall">{title}</AppText>
         {description !== undefined && (
           <AppText variant="bodySmall" isMuted>

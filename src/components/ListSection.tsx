@@ -1,20 +1,21 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { Card } from "./Card";
-import { SectionHeader } from "./SectionHeader";
+import { SectionHeader, type SectionHeaderProps } from "./SectionHeader";
 
-interface ListSectionProps {
-  title: string;
+interface ListSectionProps extends SectionHeaderProps {
   children: ReactNode;
 }
 
 /** A titled card of `ListRow` children. */
-export function ListSection({ title, children }: ListSectionProps): ReactNode {
+export function ListSection({
+  children,
+  ...headerProps
+}: ListSectionProps): ReactNode {
   return (
-    <View>
-      <SectionHeader title={title} />
+    <>
+      <SectionHeader {...headerProps} />
       <Card isList>{children}</Card>
-    </View>
+    </>
   );
 }

@@ -1,12 +1,13 @@
 import { useAtom } from "jotai";
 import { type ReactNode, useEffect } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { noticeAtom } from "../atoms/notice";
 import { useServices } from "../atoms/services";
 import { SECOND_MS } from "../domain/time/units";
 import { radius } from "./theme/tokens";
+import { useAnnouncement } from "./useAnnouncement";
 
 const NOTICE_DURATION_MS = 7 * SECOND_MS;
 
@@ -14,6 +15,8 @@ const NOTICE_DURATION_MS = 7 * SECOND_MS;
 export function NoticeBar(): ReactNode {
   const { clock } = useServices();
   const [notice, setNotice] = useAtom(noticeAtom);
+  // Snackbar is a live region, which only Android supports.
+  useAnnouncement(Platform.OS === "ios" ? notice?.message : null);
 
   // Snackbar's own timer does not restart when one notice replaces another.
   useEffect(() => {

@@ -53,6 +53,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const bottomInset = kind === "tab" ? 0 : insets.bottom;
+  // With no footer, the content scrolls behind the home bar and ends above it.
+  const overlap = footer ? 0 : bottomInset;
 
   return (
     <Fill
@@ -71,8 +73,10 @@ export function Screen({
         <Fill>
           {scrolls ? (
             <ScrollView
+              style={{ marginBottom: -overlap }}
               contentContainerStyle={[
                 styles.content,
+                { paddingBottom: spacing.lg + overlap },
                 Boolean(floatingAction) && styles.clearsFloatingAction,
               ]}
               keyboardShouldPersistTaps="handled"
@@ -146,7 +150,7 @@ function AppBar({
           title
         )}
         {subtitle !== undefined && (
-          <AppText variant="bodySmall" isMuted>
+          <AppText variant="bodySmall" isMuted maxFontSizeMultiplier={1.4}>
             {subtitle}
           </AppText>
         )}

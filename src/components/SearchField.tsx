@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "./Icon";
 import { IconAction } from "./IconAction";
 import { TextField } from "./TextField";
+import { spacing } from "./theme/tokens";
 
 const MAX_QUERY_LENGTH = 80;
 
@@ -29,19 +31,26 @@ export function SearchField({
       value={query}
       onChangeText={onChange}
       maxLength={MAX_QUERY_LENGTH}
+      maxFontSizeMultiplier={1.3}
       autoCorrect={false}
       enterKeyHint="search"
       leading={<Icon name="magnify" />}
       trailing={
         query !== "" && (
-          <IconAction
-            icon="close"
-            label={t("common.clearSearch")}
-            onPress={() => onChange("")}
-          />
+          <View style={styles.clear}>
+            <IconAction
+              icon="close"
+              label={t("common.clearSearch")}
+              onPress={() => onChange("")}
+            />
+          </View>
         )
       }
       testID={testID}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  clear: { marginEnd: -spacing.md },
+});

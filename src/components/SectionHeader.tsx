@@ -1,31 +1,53 @@
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import type { ComponentProps, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { AppButton } from "./AppButton";
 import { AppText } from "./AppText";
-import { Fill, Row } from "./Row";
-import { spacing } from "./theme/tokens";
+import { MIN_TOUCH_SIZE, spacing } from "./theme/tokens";
 
-interface SectionHeaderProps {
+export interface SectionHeaderProps {
   title: string;
-  action?: ReactNode;
+  /** Muted text at the end, such as a count. */
+  caption?: string;
+  action?: Pick<
+    ComponentProps<typeof AppButton>,
+    "label" | "icon" | "onPress" | "testID"
+  >;
 }
 
+/** Expects a parent with a gap of `spacing.md`, as `Screen` has. */
 export function SectionHeader({
   title,
+  caption,
   action,
 }: SectionHeaderProps): ReactNode {
   return (
-    <Row style={styles.header}>
-      <Fill>
-        <AppText variant="titleMedium" role="heading">
-          {title}
+    <View style={styles.header}>
+      <AppText variant="titleMedium" role="heading" style={styles.title}>
+        {title}
+      </AppText>
+      {caption !== undefined && (
+        <AppText variant="bodySmall" isMuted>
+          {caption}
         </AppText>
-      </Fill>
-      {action}
-    </Row>
+      )}
+      {action && <AppButton {...action} variant="text" style={styles.action} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: spacing.xxl, paddingStart: spacing.xs },
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    columnGap: spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
 });

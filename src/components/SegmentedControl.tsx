@@ -50,6 +50,7 @@ export function SegmentedControl<Value extends string | number>({
             <AppText
               variant={isSelected ? "labelLarge" : "bodyMedium"}
               isCentered
+              maxFontSizeMultiplier={1.4}
             >
               {option.label}
             </AppText>

@@ -81,11 +81,16 @@ export function Sheet({
             styles.sheet,
             { backgroundColor: colors.surface, paddingBottom: insets.bottom },
           ]}
+          onAccessibilityEscape={onClose}
           testID={testID}
         >
           <Row style={styles.header}>
             <Fill>
-              <AppText variant="titleLarge" role="heading">
+              <AppText
+                variant="titleLarge"
+                role="heading"
+                maxFontSizeMultiplier={1.4}
+              >
                 {title}
               </AppText>
             </Fill>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Fill } from "./Row";
 import { Sky } from "./Sky";
-import { themes } from "./theme/themes";
+import { skyTheme } from "./theme/themes";
 import { type SkyPhase, spacing } from "./theme/tokens";
 
 interface SkyScreenProps {
@@ -20,7 +20,7 @@ interface SkyScreenProps {
 
 /**
  * A full-screen sky without an app bar. It needs no navigator. Its content
- * always has the dark theme, so that no white card lights up a bedroom.
+ * has `skyTheme`, so that no white card lights up a bedroom.
  */
 export function SkyScreen({
   phase,
@@ -40,7 +40,7 @@ export function SkyScreen({
       testID={testID}
     >
       <StatusBar barStyle="light-content" />
-      <ThemeProvider theme={themes.dark}>
+      <ThemeProvider theme={skyTheme}>
         <Fill>
           <ScrollView
             contentContainerStyle={styles.content}

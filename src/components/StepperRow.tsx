@@ -7,6 +7,7 @@ import type { IconName } from "./Icon";
 import { Row } from "./Row";
 import { Stepper } from "./Stepper";
 import type { Category } from "./theme/tokens";
+import { useIsCompact } from "./useIsCompact";
 
 interface StepperRowProps extends ComponentProps<typeof Stepper> {
   icon?: IconName;
@@ -19,10 +20,11 @@ export function StepperRow({
   category,
   ...stepperProps
 }: StepperRowProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <Row wraps gap="sm" style={styles.row}>
       <Row style={styles.label}>
-        {icon && <CategoryIcon icon={icon} category={category} />}
+        {icon && !isCompact && <CategoryIcon icon={icon} category={category} />}
         <AppText variant="titleSmall" style={styles.label}>
           {stepperProps.label}
         </AppText>

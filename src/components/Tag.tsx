@@ -15,7 +15,11 @@ export function Tag({ label, category, testID }: TagProps): ReactNode {
   const { foreground, container } = useAppTheme().categories[category];
   return (
     <View style={[styles.tag, { backgroundColor: container }]} testID={testID}>
-      <AppText variant="labelSmall" color={foreground}>
+      <AppText
+        variant="labelSmall"
+        color={foreground}
+        maxFontSizeMultiplier={1.5}
+      >
         {label}
       </AppText>
     </View>

@@ -25,6 +25,7 @@ export function TimeText({
         <AppText
           variant="titleSmall"
           color={textProps.color}
+          maxFontSizeMultiplier={1.1}
         >{`\u00a0${period}`}</AppText>
       )}
     </AppText>

@@ -3,10 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { useFormatter } from "../atoms/i18n";
 import { type Weekday, WEEKDAYS } from "../models/time";
-import { AppText } from "./AppText";
-import { useAppTheme } from "./theme/themes";
-import { MIN_TOUCH_SIZE, radius } from "./theme/tokens";
+import { MIN_TOUCH_SIZE } from "./theme/tokens";
 import { Touchable } from "./Touchable";
+import { WeekdayCircle } from "./WeekdayCircle";
 
 interface WeekdayTogglesProps {
   selectedWeekdays: readonly Weekday[];
@@ -17,8 +16,7 @@ export function WeekdayToggles({
   selectedWeekdays,
   onToggle,
 }: WeekdayTogglesProps): ReactNode {
-  const { colors } = useAppTheme();
-  const { formatWeekday, formatShortWeekday } = useFormatter();
+  const { formatWeekday } = useFormatter();
   return (
     <View style={styles.row}>
       {WEEKDAYS.map((weekday) => {
@@ -33,22 +31,7 @@ export function WeekdayToggles({
             testID={`weekday-${weekday}`}
             style={styles.target}
           >
-            <View
-              style={[
-                styles.circle,
-                {
-                  backgroundColor: isSelected ? colors.primary : colors.surface,
-                },
-              ]}
-            >
-              <AppText
-                variant={isSelected ? "labelSmall" : "bodySmall"}
-                color={isSelected ? colors.onPrimary : colors.onSurface}
-                maxFontSizeMultiplier={1.1}
-              >
-                {formatShortWeekday(weekday)}
-              </AppText>
-            </View>
+            <WeekdayCircle weekday={weekday} isFilled={isSelected} />
           </Touchable>
         );
       })}
@@ -63,11 +46,5 @@ const styles = StyleSheet.create({
     maxWidth: 56,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
-  },
-  circle: {
-    aspectRatio: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.pill,
   },
 });

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { BottomNavigation } from "react-native-paper";
 
 import { Icon, type IconName } from "../components/Icon";
@@ -27,7 +28,9 @@ export function NavigationBar({
   return (
     <BottomNavigation.Bar
       navigationState={state}
+      activeIndicatorStyle={styles.indicator}
       safeAreaInsets={insets}
+      labelMaxFontSizeMultiplier={1.2}
       onTabPress={({ route }) => navigation.navigate(route.name)}
       renderIcon={({ route, color }) => (
         <Icon name={TAB_ICONS[route.name as TabName]} color={color} />
@@ -38,3 +41,8 @@ export function NavigationBar({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The default of 64 touches the edge of a 320 dp screen.
+  indicator: { width: 56 },
+});

@@ -36,3 +36,16 @@ test.each([
 test("an Arabic date uses the digits 0–9", () => {
   expect(arabic.formatDate("2027-02-15")).toBe("الاثنين 15 فبراير");
 });
+
+test.each([
+  [5, "5\u00a0دقائق"],
+  [40, "40\u00a0دقيقة"],
+  [60, "ساعة"],
+  [148, "ساعتين و28\u00a0دقيقة"],
+])("Arabic spells out %d minutes", (durationMin, expected) => {
+  expect(arabic.formatDuration(durationMin)).toBe(expected);
+});
+
+test("Arabic abbreviates a short duration", () => {
+  expect(arabic.formatShortDuration(360)).toBe("6\u00a0س");
+});

@@ -8,7 +8,7 @@ test.each([
     "en",
     [KABSA, { dishId: "laban", grams: 200 }],
     null,
-    "Chicken kabsa · 585\u00a0g + Laban · 200\u00a0g",
+    "Chicken kabsa · 585\u00a0g +\u00a01\u00a0side",
   ],
   ["ar", [KABSA], null, "كبسة دجاج · 585\u00a0غ"],
   [

@@ -117,6 +117,14 @@ describe("the editor", () => {
     expectText("Tuesday · Lower body");
   });
 
+  test("previews the meals around the workout", async () => {
+    await launchGym();
+    await pressTestIds("no-workouts-action", "weekday-2");
+    expect(screen.getByTestId("workout-editor-screen")).toHaveTextContent(
+      /Your Tuesday.*16:30.*18:00 – 19:00.*19:15/,
+    );
+  });
+
   test("requires a day", async () => {
     await launchGym();
     await pressTestIds("no-workouts-action", "save-button");

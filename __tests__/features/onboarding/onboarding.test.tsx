@@ -79,7 +79,7 @@ describe("language", () => {
 
     await pressText("العربية");
 
-    expect(screen.getByText("خطّط يومي")).toBeOnTheScreen();
+    expect(screen.getByText("خطّط ليومي")).toBeOnTheScreen();
   });
 
   test("an Arabic phone starts in Arabic", async () => {
@@ -91,7 +91,7 @@ describe("language", () => {
       },
     });
 
-    expect(screen.getByText("خطّط يومي")).toBeOnTheScreen();
+    expect(screen.getByText("خطّط ليومي")).toBeOnTheScreen();
   });
 });
 

@@ -165,3 +165,11 @@ describe("Eid", () => {
     expect(screen.getByTestId("item-lunch")).toBeOnTheScreen();
   });
 });
+
+test("after Iftar, the times are labelled as tomorrow's", async () => {
+  await launchApp({ time: "2027-02-15T20:00", seed: seedPrayer });
+
+  expect(screen.getByTestId("ramadan-notice")).toHaveTextContent(
+    /Tomorrow: Suhoor 04:23/,
+  );
+});

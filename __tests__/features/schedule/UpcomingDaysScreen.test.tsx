@@ -37,7 +37,8 @@ describe("the coming days", () => {
     const { listRings } = await launchOnRoute("UpcomingDays");
     await pressTestIds("change-next-alarm");
     await pickTime("08:45");
-    expectText("notice", "You leave for work at 08:30");
+    expect(screen.getByText(/You leave for work at 08:30/)).toBeOnTheScreen();
+    expect(screen.getByTestId("picker-done")).toBeDisabled();
     expect(listRings(1)).toEqual(["01-12T07:30"]);
   });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { SAMPLE_PROFILE } from "../../../dev/sampleData/sampleUser";
+import { seedNurseSchedule } from "../../../dev/sampleData/seedSchedule";
 import { seedSleep } from "../../../dev/sampleData/seedSleep";
 import { saveProfile } from "../../../src/core/database/repositories/profileRepository";
 import {
@@ -213,4 +214,22 @@ describe("nights", () => {
 
     expect(screen.getByTestId("night-2027-01-01")).toBeOnTheScreen();
   });
+});
+
+test("Sleep Now starts from the Sleep tab", async () => {
+  await launchApp({ time: "2027-01-11T23:00" });
+  await openTab("sleep");
+
+  await pressTestId("sleep-tab-sleep-now");
+
+  expect(screen.getByText("In bed since 23:00")).toBeOnTheScreen();
+});
+
+test("the next wake is the end of a coming nap", async () => {
+  await launchApp({ time: "2027-01-12T09:30", seed: seedNurseSchedule });
+  await openTab("sleep");
+
+  expect(screen.getByTestId("sleep-screen")).toHaveTextContent(
+    /Next wake · Today17:30/,
+  );
 });

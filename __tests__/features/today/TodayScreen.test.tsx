@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { NIGHT_SCHEDULE } from "../../../dev/sampleData/sampleUser";
 import { seedWorkouts } from "../../../dev/sampleData/seedGym";
 import { seedPrayer } from "../../../dev/sampleData/seedPrayer";
+import { seedNurseSchedule } from "../../../dev/sampleData/seedSchedule";
 import { recordWakeTime } from "../../../src/core/database/repositories/planRepository";
 import { saveSchedule } from "../../../src/core/database/repositories/scheduleRepository";
 import { saveWorkout } from "../../../src/core/database/repositories/workoutRepository";
@@ -21,16 +22,14 @@ describe("next item", () => {
     await app.advanceTo("2027-01-11T12:36");
 
     expect(screen.getByTestId("next-item")).toHaveTextContent(
-      /Next, in 24 minLunch · 13:00/,
+      /Next, in 24 minLunch13:00/,
     );
   });
 
   test("is the wake once bedtime has passed", async () => {
     await launchApp({ time: "2027-01-12T02:00" });
 
-    expect(screen.getByTestId("next-item")).toHaveTextContent(
-      /Wake up · 07:30/,
-    );
+    expect(screen.getByTestId("next-item")).toHaveTextContent(/Wake up07:30/);
   });
 });
 
@@ -48,7 +47,7 @@ describe("timeline", () => {
     await launchApp();
     expect(screen.queryByText("Breakfast")).toBeNull();
 
-    await pressText("2 earlier · 0 done");
+    await pressText("2 earlier");
 
     expect(screen.getByText("Breakfast")).toBeOnTheScreen();
   });
@@ -234,4 +233,25 @@ test("a workout during the shift gets a warning until it is over", async () => {
   await app.advanceTo("2027-01-11T17:30");
 
   expect(screen.queryByText(/workout overlaps/)).toBeNull();
+});
+
+test.each([
+  ["before a first night", "2027-01-12T09:30", /Nap 16:00 – 17:30/],
+  ["on a last night", "2027-01-13T20:00", /Sleep 08:15/],
+])(
+  "%s, the planned sleep replaces the suggested bedtimes",
+  async (_name, time, expectedText) => {
+    await launchApp({ time, seed: seedNurseSchedule });
+
+    expect(screen.getByTestId("planned-sleep")).toHaveTextContent(expectedText);
+    expect(screen.queryByTestId("bedtime-6")).toBeNull();
+  },
+);
+
+test("a delay during a fast does not claim that meals moved", async () => {
+  await launchApp({ time: "2027-02-15T10:00", seed: seedPrayer });
+
+  await reportLateness(30);
+
+  expect(screen.getByText(/No meal had to move/)).toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ export function TimeField({
         ]}
         testID={testID}
       >
-        <AppText variant="bodySmall" isMuted>
+        <AppText variant="bodySmall" isMuted maxFontSizeMultiplier={1.5}>
           {label}
         </AppText>
         <TimeText
@@ -64,6 +64,8 @@ export function TimeField({
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
+    alignSelf: "stretch",
+    justifyContent: "space-between",
     paddingStart: spacing.lg,
     paddingEnd: spacing.sm,
     paddingVertical: spacing.md,

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { LocalTime } from "../../models/time";
 import { AppButton } from "../AppButton";
+import { FieldError } from "../FieldError";
 import { Sheet } from "../Sheet";
 import { TimeText } from "../TimeText";
 import { TimePicker } from "./TimePicker";
@@ -13,8 +14,8 @@ interface TimePickerSheetProps {
   /** `onClose` follows it. */
   onConfirm: (time: LocalTime) => void;
   onClose: () => void;
-  /** Live feedback on the selected time, shown below the picker. */
-  renderFeedback?: (time: LocalTime) => ReactNode;
+  /** Returns why `time` cannot be confirmed, or null when it can. */
+  findError?: (time: LocalTime) => string | null;
 }
 
 export function TimePickerSheet({
@@ -22,10 +23,11 @@ export function TimePickerSheet({
   initialTime,
   onConfirm,
   onClose,
-  renderFeedback,
+  findError,
 }: TimePickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const [time, setTime] = useState(initialTime);
+  const errorMessage = findError?.(time);
 
   function confirmTime(): void {
     onConfirm(time);
@@ -40,6 +42,7 @@ export function TimePickerSheet({
         <AppButton
           label={t("common.done")}
           isLarge
+          disabled={Boolean(errorMessage)}
           onPress={confirmTime}
           testID="picker-done"
         />
@@ -47,7 +50,7 @@ export function TimePickerSheet({
     >
       <TimeText time={time} variant="displayMedium" isCentered />
       <TimePicker time={time} onChange={setTime} />
-      {renderFeedback?.(time)}
+      <FieldError message={errorMessage} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ComponentProps, type ReactNode, useState } from "react";
 
 import type { LocalTime } from "../../models/time";
 import { ListRow, type ListRowContent } from "../ListRow";
@@ -9,12 +9,14 @@ import { TimePickerSheet } from "./TimePickerSheet";
 interface TimeRowProps extends ListRowContent {
   time: LocalTime;
   onChange: (time: LocalTime) => void;
+  findError?: ComponentProps<typeof TimePickerSheet>["findError"];
 }
 
 /** A list row that shows a time and opens a picker for it. */
 export function TimeRow({
   time,
   onChange,
+  findError,
   ...content
 }: TimeRowProps): ReactNode {
   const { colors } = useAppTheme();
@@ -25,7 +27,12 @@ export function TimeRow({
         {...content}
         onPress={() => setIsPickerOpen(true)}
         trailing={
-          <TimeText time={time} variant="titleLarge" color={colors.primary} />
+          <TimeText
+            time={time}
+            variant="titleLarge"
+            color={colors.primary}
+            maxFontSizeMultiplier={1.4}
+          />
         }
       />
       {isPickerOpen && (
@@ -33,6 +40,7 @@ export function TimeRow({
           title={content.title}
           initialTime={time}
           onConfirm={onChange}
+          findError={findError}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../atoms/services";
-import { Card } from "../Card";
 import { Icon } from "../Icon";
 import { ListRow } from "../ListRow";
+import { ListSection } from "../ListSection";
 
 const CREDITS = [
   { name: "quran", url: "https://tanzil.net" },
@@ -12,11 +12,15 @@ const CREDITS = [
 ] as const;
 
 /** The attributions and links that the licences of the bundled data require. */
-export function PrayerCredits(): ReactNode {
+export function PrayerCredits({
+  children,
+}: {
+  children?: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const { system } = useServices();
   return (
-    <Card isList>
+    <ListSection title={t("prayer.credits.title")}>
       {CREDITS.map(({ name, url }) => (
         <ListRow
           key={name}
@@ -28,6 +32,7 @@ export function PrayerCredits(): ReactNode {
           testID={`credit-${name}`}
         />
       ))}
-    </Card>
+      {children}
+    </ListSection>
   );
 }

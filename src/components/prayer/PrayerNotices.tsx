@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useFormatter } from "../../atoms/i18n";
 import {
@@ -11,11 +10,9 @@ import {
   updatePrayerSettingsAtom,
 } from "../../atoms/prayer";
 import { languageAtom } from "../../atoms/preferences";
-import { AppButton } from "../AppButton";
 import { Card } from "../Card";
-import { ListRow, type ListRowContent } from "../ListRow";
-import { Row } from "../Row";
-import { spacing } from "../theme/tokens";
+import { ListRow } from "../ListRow";
+import { PromptCard } from "../PromptCard";
 import { CityPickerSheet } from "./CityPickerSheet";
 import { useRamadanSummary } from "./useRamadanSummary";
 
@@ -48,60 +45,52 @@ function LocationNotice({
 
   if (!location) {
     return (
-      <NoticeCard
+      <PromptCard
         icon="mosque"
         category="prayer"
         title={t("prayer.location.missingTitle")}
         description={t("prayer.location.missingMessage")}
-        testID="choose-city-notice"
-      >
-        <AppButton
-          variant="text"
-          label={t("prayer.location.noThanks")}
-          onPress={() =>
+        secondaryAction={{
+          label: t("prayer.location.noThanks"),
+          onPress: () =>
             updatePrayerSettings(
               { isEnabled: false },
               t("prayer.off.confirmation"),
-            )
-          }
-          testID="turn-prayer-off"
-        />
-        <AppButton
-          variant="tonal"
-          label={t("prayer.location.choose")}
-          onPress={onOpenPicker}
-          testID="choose-city"
-        />
-      </NoticeCard>
+            ),
+          testID: "turn-prayer-off",
+        }}
+        action={{
+          label: t("prayer.location.choose"),
+          onPress: onOpenPicker,
+          testID: "choose-city",
+        }}
+        testID="choose-city-notice"
+      />
     );
   }
   if (confirmedTimeZone === null || confirmedTimeZone === deviceTimeZone)
     return null;
   return (
-    <NoticeCard
+    <PromptCard
       icon="airplane"
       category="prayer"
       title={t("prayer.location.movedTitle")}
       description={t("prayer.location.movedMessage", {
         city: location.city.name[language],
       })}
+      secondaryAction={{
+        label: t("prayer.location.keep"),
+        onPress: () =>
+          updatePrayerSettings({ confirmedTimeZone: deviceTimeZone }),
+        testID: "keep-location",
+      }}
+      action={{
+        label: t("prayer.location.update"),
+        onPress: onOpenPicker,
+        testID: "update-location",
+      }}
       testID="time-zone-notice"
-    >
-      <AppButton
-        variant="text"
-        label={t("prayer.location.keep")}
-        onPress={() =>
-          updatePrayerSettings({ confirmedTimeZone: deviceTimeZone })
-        }
-        testID="keep-location"
-      />
-      <AppButton
-        variant="tonal"
-        label={t("prayer.location.update")}
-        onPress={onOpenPicker}
-        testID="update-location"
-      />
-    </NoticeCard>
+    />
   );
 }
 
@@ -126,23 +115,21 @@ function RamadanNotice(): ReactNode {
   } as const;
 
   if (announcesFast || status.phase === "eidEve") {
+    const notFastingAction = {
+      label: t("prayer.ramadan.notFasting"),
+      onPress: openRamadan,
+      testID: "ramadan-not-fasting",
+    };
     return (
-      <NoticeCard {...content}>
-        {announcesFast && (
-          <AppButton
-            variant="text"
-            label={t("prayer.ramadan.notFasting")}
-            onPress={openRamadan}
-            testID="ramadan-not-fasting"
-          />
-        )}
-        <AppButton
-          variant="text"
-          label={t("prayer.ramadan.changeDate")}
-          onPress={openRamadan}
-          testID="ramadan-change-date"
-        />
-      </NoticeCard>
+      <PromptCard
+        {...content}
+        secondaryAction={announcesFast ? notFastingAction : undefined}
+        action={{
+          label: t("prayer.ramadan.changeDate"),
+          onPress: openRamadan,
+          testID: "ramadan-change-date",
+        }}
+      />
     );
   }
   return (
@@ -151,25 +138,3 @@ function RamadanNotice(): ReactNode {
     </Card>
   );
 }
-
-function NoticeCard({
-  children,
-  ...content
-}: ListRowContent & { children: ReactNode }): ReactNode {
-  return (
-    <Card isList>
-      <ListRow {...content} />
-      <Row wraps gap="xs" style={styles.actions}>
-        {children}
-      </Row>
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  actions: {
-    justifyContent: "flex-end",
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.sm,
-  },
-});

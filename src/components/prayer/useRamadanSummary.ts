@@ -63,10 +63,15 @@ export function useRamadanSummary(): RamadanSummary | null {
           ? "prayer.ramadan.notFastingToday"
           : "prayer.ramadan.notFastingTomorrow",
       );
-    return t("prayer.ramadan.times", {
-      suhoor: formatTime(day.suhoorAt),
-      iftar: formatTime(day.iftarAt),
-    });
+    return t(
+      nextFastDate === today
+        ? "prayer.ramadan.times"
+        : "prayer.ramadan.timesTomorrow",
+      {
+        suhoor: formatTime(day.suhoorAt),
+        iftar: formatTime(day.iftarAt),
+      },
+    );
   }
 
   return {

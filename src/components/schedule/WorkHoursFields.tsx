@@ -9,9 +9,9 @@ import {
   shouldOfferEarlyWake,
 } from "../../domain/schedule/workHours";
 import type { WorkHours } from "../../models/schedule";
-import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { FieldError } from "../FieldError";
+import { Footnote } from "../Footnote";
 import { TimeField } from "../pickers/TimeField";
 import { TimeRow } from "../pickers/TimeRow";
 import { Row } from "../Row";
@@ -19,7 +19,6 @@ import { StepperRow } from "../StepperRow";
 import { SwitchRow } from "../SwitchRow";
 import { useAppTheme } from "../theme/themes";
 import { spacing } from "../theme/tokens";
-import { useIsCompact } from "../useIsCompact";
 
 const SUGGESTED_EARLY_WAKE_TIME = "09:00";
 
@@ -40,7 +39,7 @@ export function WorkHoursFields<Hours extends WorkHours>({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatTime } = useFormatter();
-  const isCompact = useIsCompact();
+
   const { startTime, endTime, commuteMin, earlyWakeTime } = hours;
   const cardStyle = isOnSurface && { backgroundColor: colors.background };
   const calculatedWakeTime = calculateWakeTime(
@@ -72,14 +71,12 @@ export function WorkHoursFields<Hours extends WorkHours>({
         <FieldError message={t("onboarding.hours.equalTimes")} />
       )}
       {endTime < startTime && (
-        <AppText variant="bodySmall" isMuted>
-          {t("onboarding.hours.endsNextDay")}
-        </AppText>
+        <Footnote>{t("onboarding.hours.endsNextDay")}</Footnote>
       )}
 
       <Card style={[styles.commute, cardStyle]}>
         <StepperRow
-          icon={isCompact ? undefined : "car-outline"}
+          icon="car-outline"
           category="work"
           label={t("onboarding.hours.commute")}
           value={commuteMin}

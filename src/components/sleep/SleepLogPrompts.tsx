@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useFormatter } from "../../atoms/i18n";
 import { sleepSuggestionAtom, unreviewedLogAtom } from "../../atoms/sleep";
@@ -12,12 +11,7 @@ import { saveSleepLog } from "../../core/database/repositories/sleepRepository";
 import { SLEEP_SETTINGS } from "../../core/database/repositories/sleepSettings";
 import { getSleepMinutes } from "../../domain/sleep/sleepLog";
 import type { SleepDraft } from "../../models/sleep";
-import { AppButton } from "../AppButton";
-import { AppText } from "../AppText";
-import { Card } from "../Card";
-import { CategoryIcon } from "../CategoryIcon";
-import { IconAction } from "../IconAction";
-import { Fill, Row } from "../Row";
+import { PromptCard } from "../PromptCard";
 
 /** Asks about an implausibly long log, or offers to log the sleep before today's wake. */
 export function SleepLogPrompts(): ReactNode {
@@ -29,7 +23,7 @@ export function SleepLogPrompts(): ReactNode {
 
   if (unreviewedLog) {
     return (
-      <PromptCard
+      <SleepPrompt
         title={t("sleep.log.longTitle", {
           duration: formatDuration(getSleepMinutes(unreviewedLog)),
         })}
@@ -43,7 +37,7 @@ export function SleepLogPrompts(): ReactNode {
 
   const { wakeId, bedAt, wakeAt } = suggestion;
   return (
-    <PromptCard
+    <SleepPrompt
       title={t("sleep.offer.title")}
       message={`${formatTimeRange(bedAt, wakeAt)} · ${formatDuration(getSleepMinutes(suggestion))}`}
       acceptLabel={t("sleep.offer.accept")}
@@ -57,7 +51,7 @@ export function SleepLogPrompts(): ReactNode {
   );
 }
 
-interface PromptCardProps {
+interface SleepPromptProps {
   title: string;
   message: string;
   acceptLabel: string;
@@ -65,59 +59,43 @@ interface PromptCardProps {
   onDismiss?: () => void;
 }
 
-function PromptCard({
+function SleepPrompt({
   title,
   message,
   acceptLabel,
   draft,
   onDismiss,
-}: PromptCardProps): ReactNode {
+}: SleepPromptProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const writeDatabase = useWriteDatabase();
   return (
-    <Card testID="sleep-prompt">
-      <Row>
-        <CategoryIcon icon="bed-clock" category="sleep" />
-        <Fill>
-          <AppText variant="titleMedium">{title}</AppText>
-          <AppText variant="bodySmall" isMuted>
-            {message}
-          </AppText>
-        </Fill>
-        {onDismiss && (
-          <IconAction
-            icon="close"
-            label={t("sleep.offer.dismiss")}
-            onPress={onDismiss}
-            testID="sleep-prompt-dismiss"
-          />
-        )}
-      </Row>
-      <Row wraps gap="sm">
-        <AppButton
-          label={t("sleep.log.correct")}
-          variant="text"
-          onPress={() => navigation.navigate("NightEditor", draft)}
-          style={styles.action}
-          testID="sleep-prompt-correct"
-        />
-        <AppButton
-          label={acceptLabel}
-          variant="tonal"
-          onPress={() =>
-            writeDatabase((database) =>
-              saveSleepLog(database, { ...draft, needsReview: false }),
-            )
-          }
-          style={styles.action}
-          testID="sleep-prompt-accept"
-        />
-      </Row>
-    </Card>
+    <PromptCard
+      icon="bed-clock"
+      category="sleep"
+      title={title}
+      description={message}
+      dismissAction={
+        onDismiss && {
+          label: t("sleep.offer.dismiss"),
+          onPress: onDismiss,
+          testID: "sleep-prompt-dismiss",
+        }
+      }
+      secondaryAction={{
+        label: t("sleep.log.correct"),
+        onPress: () => navigation.navigate("NightEditor", draft),
+        testID: "sleep-prompt-correct",
+      }}
+      action={{
+        label: acceptLabel,
+        onPress: () =>
+          writeDatabase((database) =>
+            saveSleepLog(database, { ...draft, needsReview: false }),
+          ),
+        testID: "sleep-prompt-accept",
+      }}
+      testID="sleep-prompt"
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
-});

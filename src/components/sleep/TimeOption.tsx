@@ -13,6 +13,7 @@ import {
   spacing,
 } from "../theme/tokens";
 import { Touchable } from "../Touchable";
+import { useHasLargeText } from "../useHasLargeText";
 
 interface TimeOptionProps {
   time: Timestamp;
@@ -33,6 +34,8 @@ export function TimeOption({
   ...touchableProps
 }: TimeOptionProps): ReactNode {
   const { colors, categories } = useAppTheme();
+  const hasLargeText = useHasLargeText();
+  const flexBasis = hasLargeText ? "100%" : "30%";
   const { formatTime } = useFormatter();
   const { foreground, container } = isOnSky
     ? lightCategories.sleep
@@ -50,7 +53,7 @@ export function TimeOption({
       aria-checked={isSelected}
       style={[
         styles.option,
-        { borderColor: border },
+        { flexBasis, borderColor: border },
         isSelected && { backgroundColor: container },
       ]}
       {...touchableProps}
@@ -59,16 +62,11 @@ export function TimeOption({
         variant="titleMedium"
         color={text}
         isCentered
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={hasLargeText ? 2 : 1.1}
       >
         {formatTime(time)}
       </AppText>
-      <AppText
-        variant="bodySmall"
-        color={text}
-        isCentered
-        maxFontSizeMultiplier={1.4}
-      >
+      <AppText variant="bodySmall" color={text} isCentered>
         {caption}
       </AppText>
     </Touchable>
@@ -78,7 +76,7 @@ export function TimeOption({
 const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
-    flexBasis: "30%",
+
     alignSelf: "stretch",
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",

@@ -6,6 +6,7 @@ import {
   fontFamilies,
   lightCategories,
   lightColors,
+  skyColors,
 } from "./tokens";
 
 export interface AppTheme extends MD3Theme {
@@ -94,6 +95,20 @@ export const themes = {
   light: createTheme(false, lightColors, darkColors, lightCategories),
   dark: createTheme(true, darkColors, lightColors, darkCategories),
 };
+
+/** Dark, with translucent cards through which a sky gradient shows. */
+export const skyTheme = createTheme(
+  true,
+  {
+    ...darkColors,
+    surface: skyColors.well,
+    secondaryContainer: skyColors.surface,
+    onSurface: skyColors.text,
+    onSurfaceVariant: skyColors.mutedText,
+  },
+  darkColors,
+  darkCategories,
+);
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();

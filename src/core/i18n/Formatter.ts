@@ -44,15 +44,30 @@ export class Formatter {
     return period ? `${digits}${NO_BREAK_SPACE}${period}` : digits;
   };
 
+  /** Arabic spells out "to": with a dash, 07:00–19:00 and 19:00–07:00 are easily confused. */
   formatTimeRange = (
     start: Timestamp | LocalTime,
     end: Timestamp | LocalTime,
-  ): string => `${this.formatTime(start)} – ${this.formatTime(end)}`;
+  ): string =>
+    this.t("common.time.range", {
+      start: this.formatTime(start),
+      end: this.formatTime(end),
+    });
 
-  /** "25 min", "9 h" or "7 h 30 min". */
+  /** "25 min", "9 h" or "7 h 30 min", for a sentence. Arabic spells out the units, in the oblique case. */
   formatDuration = (durationMin: number): string => {
-    const hours = Math.floor(Math.round(durationMin) / 60);
-    const minutes = Math.round(durationMin) % 60;
+    const { hours, minutes } = splitDuration(durationMin);
+    const parts = {
+      hours: this.t("common.duration.hourCount", { count: hours }),
+      minutes: this.t("common.duration.minuteCount", { count: minutes }),
+    };
+    if (hours === 0) return parts.minutes;
+    return minutes === 0 ? parts.hours : this.t("common.duration.sum", parts);
+  };
+
+  /** For a figure that stands alone. Arabic abbreviates the units too. */
+  formatShortDuration = (durationMin: number): string => {
+    const { hours, minutes } = splitDuration(durationMin);
     const unitsWithHours = minutes === 0 ? "hours" : "hoursAndMinutes";
     const units = hours === 0 ? "minutes" : unitsWithHours;
     return this.t(`common.duration.${units}`, { hours, minutes }).replaceAll(
@@ -106,4 +121,12 @@ export class Formatter {
       minimumFractionDigits: fractionDigits,
       maximumFractionDigits: fractionDigits,
     });
+}
+
+function splitDuration(durationMin: number): {
+  hours: number;
+  minutes: number;
+} {
+  const roundedMin = Math.round(durationMin);
+  return { hours: Math.floor(roundedMin / 60), minutes: roundedMin % 60 };
 }

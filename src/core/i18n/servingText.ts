@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 
 import { findDish } from "../../domain/nutrition/menu";
-import type { Portion, Serving } from "../../models/nutrition";
+import type { Serving } from "../../models/nutrition";
 import type { Language } from "../../models/preferences";
 
 export function getDishName(
@@ -12,19 +12,22 @@ export function getDishName(
   return findDish(dishId)?.names[language] ?? t("meals.serving.unknownDish");
 }
 
-/** "Chicken kabsa · 600 g + Laban · 200 g", or the name of a restaurant dish. */
+/** "Chicken kabsa · 600 g + 2 sides", or the name of a restaurant dish. */
 export function formatServing(
   serving: Serving,
   t: TFunction,
   language: Language,
 ): string {
-  const formatPortion = ({ dishId, grams }: Portion): string =>
-    t("meals.serving.portion", {
-      name: getDishName(dishId, t, language),
-      grams,
-    });
-  return (
-    serving.restaurantDishName ??
-    serving.portions.map(formatPortion).join(" + ")
-  );
+  if (serving.restaurantDishName !== null) return serving.restaurantDishName;
+  const parts: string[] = serving.portions
+    .slice(0, 1)
+    .map(({ dishId, grams }) =>
+      t("meals.serving.portion", {
+        name: getDishName(dishId, t, language),
+        grams,
+      }),
+    );
+  const sideCount = serving.portions.length - 1;
+  if (sideCount > 0) parts.push(t("meals.serving.sides", { count: sideCount }));
+  return parts.join(" ");
 }

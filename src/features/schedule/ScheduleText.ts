@@ -35,13 +35,8 @@ export class ScheduleText {
     return shift.name ?? this.formatHours(shift);
   }
 
-  /** Arabic spells out "to": with a dash, 07:00–19:00 and 19:00–07:00 are easily confused. */
   formatHours({ startTime, endTime }: WorkShift): string {
-    const { formatTime } = this.formatter;
-    return this.t("schedule.hours", {
-      start: formatTime(startTime),
-      end: formatTime(endTime),
-    });
+    return this.formatter.formatTimeRange(startTime, endTime);
   }
 
   formatRelativeDate(date: LocalDate): string {

@@ -3,10 +3,10 @@ import { type ReactNode, useEffect, useState } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 
 import { LeftToRight } from "../../../components/LeftToRight";
+import { SkyText } from "../../../components/SkyText";
 import { radius, skyColors, spacing } from "../../../components/theme/tokens";
 import { useIsMotionReduced } from "../../../components/useIsMotionReduced";
 import { useIsShort } from "../hooks/useIsShort";
-import { SkyText } from "./SkyText";
 
 const SHAKE_DURATION_MS = 360;
 const SHAKE_KEYFRAMES = {
@@ -52,7 +52,12 @@ export function AnswerField({
 /** The only subscriber of the answer, so a key press renders nothing else. */
 function AnswerText({ answerAtom }: { answerAtom: Atom<string> }): ReactNode {
   return (
-    <SkyText variant="displaySmall" aria-live="polite" testID="math-answer">
+    <SkyText
+      isCentered
+      variant="displaySmall"
+      aria-live="polite"
+      testID="math-answer"
+    >
       {useAtomValue(answerAtom)}
     </SkyText>
   );

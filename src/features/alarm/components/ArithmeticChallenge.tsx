@@ -1,10 +1,16 @@
 import { atom, useStore } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 
 import { useServices } from "../../../atoms/services";
 import { mathLevelAtom } from "../../../atoms/wake";
+import { SkyText } from "../../../components/SkyText";
 import {
   fontFamilies,
   skyColors,
@@ -20,8 +26,10 @@ import { useIsShort } from "../hooks/useIsShort";
 import { AnswerField } from "./AnswerField";
 import { ExpressionText } from "./ExpressionText";
 import { Keypad } from "./Keypad";
-import { SkyText } from "./SkyText";
 import { StepScreen } from "./StepScreen";
+
+/** The height that the step needs at a font scale of 1. */
+const MIN_WINDOW_HEIGHT = 568;
 
 interface ArithmeticChallengeProps {
   header: ReactNode;
@@ -44,6 +52,11 @@ export function ArithmeticChallenge({
   const { getRandom } = useServices();
   const store = useStore();
   const isShort = useIsShort();
+  // Larger captions would push the problem behind the keypad.
+  const maxFontScale = Math.max(
+    1,
+    useWindowDimensions().height / MIN_WINDOW_HEIGHT,
+  );
   const [answerAtom] = useState(() => atom(""));
   const [attempt, setAttempt] = useState(() => ({
     problem: createNextProblem(initialWrongAnswerCount),
@@ -77,6 +90,7 @@ export function ArithmeticChallenge({
   return (
     <StepScreen
       {...screenProps}
+      maxMessageFontScale={maxFontScale}
       footer={
         <Keypad
           onDigit={(digit) =>
@@ -92,7 +106,11 @@ export function ArithmeticChallenge({
       }
     >
       <View style={styles.problem}>
-        <SkyText variant={isShort ? "bodyMedium" : "titleSmall"}>
+        <SkyText
+          isCentered
+          variant={isShort ? "bodyMedium" : "titleSmall"}
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {prompt}
         </SkyText>
         <ExpressionText
@@ -108,7 +126,9 @@ export function ArithmeticChallenge({
           answerAtom={answerAtom}
           rejectionCount={attempt.isRetry ? attempt.wrongAnswerCount : 0}
         />
-        <SkyText>{attempt.isRetry ? t("alarm.math.wrong") : "\u00a0"}</SkyText>
+        <SkyText isCentered maxFontSizeMultiplier={maxFontScale}>
+          {attempt.isRetry ? t("alarm.math.wrong") : "\u00a0"}
+        </SkyText>
       </View>
     </StepScreen>
   );

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { SkyText } from "../../../components/SkyText";
 import { radius, skyColors } from "../../../components/theme/tokens";
 import { Touchable } from "../../../components/Touchable";
-import { SkyText } from "./SkyText";
 
 interface AwakeButtonProps {
   onPress: () => void;
@@ -16,7 +16,7 @@ export function AwakeButton(props: AwakeButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Touchable style={styles.button} {...props}>
-      <SkyText variant="headlineSmall" color={skyColors.onAccent}>
+      <SkyText isCentered variant="headlineSmall" color={skyColors.onAccent}>
         {t("alarm.awake")}
       </SkyText>
     </Touchable>

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ProgressRing } from "../../../components/ProgressRing";
+import { SkyText } from "../../../components/SkyText";
 import { skyColors, spacing } from "../../../components/theme/tokens";
 import { useSecondsUntil } from "../../../components/useSecondsUntil";
 import { SECOND_MS } from "../../../domain/time/units";
 import { getNextDeadline } from "../../../domain/wake/wakeDeadlines";
 import type { WakeState } from "../../../models/wake";
 import { useIsShort } from "../hooks/useIsShort";
-import { SkyText } from "./SkyText";
 
 /** Counts down the current phase of `state`. */
 export function CountdownRing({ state }: { state: WakeState }): ReactNode {
@@ -25,10 +25,11 @@ export function CountdownRing({ state }: { state: WakeState }): ReactNode {
         color={skyColors.accent}
         trackColor={skyColors.surface}
       >
-        <SkyText variant="displayLarge" testID="countdown-seconds">
+        <SkyText isCentered variant="displayLarge" testID="countdown-seconds">
           {secondCount}
         </SkyText>
         <SkyText
+          isCentered
           variant="titleSmall"
           maxFontSizeMultiplier={1.3}
           style={styles.unit}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon } from "../../../components/Icon";
 import { LeftToRight } from "../../../components/LeftToRight";
+import { SkyText } from "../../../components/SkyText";
 import {
   MIN_TOUCH_SIZE,
   radius,
@@ -11,7 +12,6 @@ import {
 } from "../../../components/theme/tokens";
 import { Touchable } from "../../../components/Touchable";
 import { useIsShort } from "../hooks/useIsShort";
-import { SkyText } from "./SkyText";
 
 const DIGIT_ROWS = ["123", "456", "789"];
 
@@ -39,7 +39,11 @@ export function Keypad({
         style={keyStyle}
         testID={`key-${digit}`}
       >
-        <SkyText variant="headlineMedium" maxFontSizeMultiplier={1.2}>
+        <SkyText
+          isCentered
+          variant="headlineMedium"
+          maxFontSizeMultiplier={1.2}
+        >
           {digit}
         </SkyText>
       </Touchable>

@@ -5,10 +5,10 @@ import { StyleSheet } from "react-native";
 
 import { currentDateAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
-import { AppText } from "../../../components/AppText";
 import { Icon, type IconName } from "../../../components/Icon";
 import { Fill, Row } from "../../../components/Row";
 import { SkyCard } from "../../../components/Sky";
+import { SkyText } from "../../../components/SkyText";
 import { skyColors, spacing } from "../../../components/theme/tokens";
 import { TimeText } from "../../../components/TimeText";
 import { toLocalDate } from "../../../domain/time/localDate";
@@ -33,26 +33,24 @@ export function ReadinessCard({ status }: { status: AlarmStatus }): ReactNode {
     <SkyCard phase="dawn" testID="readiness-card">
       {wake && (
         <>
-          <AppText color={skyColors.mutedText}>
+          <SkyText isMuted>
             {t(`alarm.kinds.${wake.kind}`)}
             {" · "}
             {formatRelativeDate(toLocalDate(wake.dueAt), currentDate)}
-          </AppText>
-          <Row>
-            <TimeText
-              time={wake.dueAt}
-              variant="displayMedium"
-              color={skyColors.text}
-            />
-          </Row>
+          </SkyText>
+          <TimeText
+            time={wake.dueAt}
+            variant="displayMedium"
+            color={skyColors.text}
+          />
         </>
       )}
       <Row gap="sm" style={styles.readiness}>
         <Icon name={READINESS_ICONS[readiness]} color={skyColors.accent} />
         <Fill>
-          <AppText variant="titleMedium" color={skyColors.text}>
+          <SkyText variant="titleMedium">
             {t(`alarm.readiness.${readiness}`)}
-          </AppText>
+          </SkyText>
         </Fill>
       </Row>
     </SkyCard>

@@ -5,15 +5,16 @@ import { StyleSheet, View } from "react-native";
 import { currentMinuteAtom } from "../../../atoms/clock";
 import { getSkyPhase } from "../../../components/Sky";
 import { SkyScreen } from "../../../components/SkyScreen";
+import { SkyText } from "../../../components/SkyText";
 import { spacing } from "../../../components/theme/tokens";
 import { useIsShort } from "../hooks/useIsShort";
-import { SkyText } from "./SkyText";
 
 interface StepScreenProps {
   /** Above the title. */
   header?: ReactNode;
   title?: string;
   message?: ReactNode;
+  maxMessageFontScale?: number;
   /** Centred in the remaining space. */
   children: ReactNode;
   footer: ReactNode;
@@ -25,6 +26,7 @@ export function StepScreen({
   header,
   title,
   message,
+  maxMessageFontScale = 2,
   children,
   footer,
   testID,
@@ -41,6 +43,7 @@ export function StepScreen({
         {header}
         {title !== undefined && (
           <SkyText
+            isCentered
             variant={isShort ? "headlineMedium" : "headlineLarge"}
             role="heading"
             style={isShort ? styles.shortTitle : styles.title}
@@ -49,7 +52,13 @@ export function StepScreen({
           </SkyText>
         )}
         {message !== undefined && (
-          <SkyText variant="titleSmall">{message}</SkyText>
+          <SkyText
+            isCentered
+            variant="titleSmall"
+            maxFontSizeMultiplier={maxMessageFontScale}
+          >
+            {message}
+          </SkyText>
         )}
       </View>
       <View style={styles.body}>{children}</View>

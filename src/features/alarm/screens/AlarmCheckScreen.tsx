@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native-paper";
 
 import { alarmStatusAtom } from "../../../atoms/wake";
-import { Card } from "../../../components/Card";
 import { IconAction } from "../../../components/IconAction";
+import { ListSection } from "../../../components/ListSection";
 import { Screen } from "../../../components/Screen";
 import { SectionHeader } from "../../../components/SectionHeader";
 import type { RouteProps } from "../../../models/routes";
@@ -37,12 +37,11 @@ export function AlarmCheckScreen({
       {status ? (
         <>
           <ReadinessCard status={status} />
-          <SectionHeader title={t("alarm.status.conditions")} />
-          <Card isList>
+          <ListSection title={t("alarm.status.conditions")}>
             {status.conditions.map((condition) => (
               <ConditionRow key={condition.name} condition={condition} />
             ))}
-          </Card>
+          </ListSection>
           <PhoneGuidance status={status} />
         </>
       ) : (

@@ -8,11 +8,7 @@ import { useServices } from "../../../atoms/services";
 import { isBarcodeRequiredAtom } from "../../../atoms/wake";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
-import { Icon } from "../../../components/Icon";
-import { ListRow } from "../../../components/ListRow";
-import { PremiumTag } from "../../../components/premium/PremiumTag";
-import { usePremiumGate } from "../../../components/premium/usePremiumGate";
-import { Row } from "../../../components/Row";
+import { PremiumRow } from "../../../components/premium/PremiumRow";
 import { Screen } from "../../../components/Screen";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { SegmentedControl } from "../../../components/SegmentedControl";
@@ -31,7 +27,7 @@ export function AlarmSettingsScreen({
   const { mathLevel } = useAtomValue(alarmSettingsAtom);
   const isBarcodeRequired = useAtomValue(isBarcodeRequiredAtom);
   const updateSettings = useUpdateAlarmSettings();
-  const openPremiumFeature = usePremiumGate();
+
   const sampleProblem = useMemo(
     () => createProblem(mathLevel, getRandom),
     [mathLevel, getRandom],
@@ -69,22 +65,11 @@ export function AlarmSettingsScreen({
         </View>
       </Card>
       <Card isList>
-        <ListRow
-          icon="barcode-scan"
-          category="wake"
+        <PremiumRow
+          feature="barcode"
           title={t("premium.features.barcode.title")}
           description={t(isBarcodeRequired ? "common.on" : "common.off")}
-          trailing={
-            <Row gap="xs">
-              <PremiumTag />
-              <Icon name="chevron-right" />
-            </Row>
-          }
-          onPress={() =>
-            openPremiumFeature("barcode", () =>
-              navigation.navigate("BarcodeSettings"),
-            )
-          }
+          onOpen={() => navigation.navigate("BarcodeSettings")}
           testID="open-barcode-settings"
         />
       </Card>

@@ -9,9 +9,9 @@ import { AppButton } from "../../../components/AppButton";
 import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
+import { ListSection } from "../../../components/ListSection";
 import { PremiumContent } from "../../../components/premium/PremiumContent";
 import { Screen } from "../../../components/Screen";
-import { SectionHeader } from "../../../components/SectionHeader";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { BarcodeViewfinder } from "../components/BarcodeViewfinder";
 import { useUpdateAlarmSettings } from "../hooks/useUpdateAlarmSettings";
@@ -82,8 +82,7 @@ export function BarcodeSettingsScreen(): ReactNode {
             onError={() => setPracticeState("failed")}
           />
         )}
-        <SectionHeader title={t("alarm.practice.howItWorks")} />
-        <Card isList>
+        <ListSection title={t("alarm.practice.howItWorks")}>
           {RULES.map(({ name, icon }) => (
             <ListRow
               key={name}
@@ -92,7 +91,7 @@ export function BarcodeSettingsScreen(): ReactNode {
               description={t(`alarm.practice.${name}.message`)}
             />
           ))}
-        </Card>
+        </ListSection>
       </Screen>
     </PremiumContent>
   );

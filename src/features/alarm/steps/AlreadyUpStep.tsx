@@ -7,10 +7,10 @@ import { useFormatter } from "../../../atoms/i18n";
 import { alreadyUpWakeIdAtom, useWakeDispatch } from "../../../atoms/wake";
 import { IconAction } from "../../../components/IconAction";
 import { Row } from "../../../components/Row";
+import { SkyText } from "../../../components/SkyText";
 import { MIN_TOUCH_SIZE, skyColors } from "../../../components/theme/tokens";
 import type { Wake } from "../../../models/wake";
 import { ArithmeticChallenge } from "../components/ArithmeticChallenge";
-import { SkyText } from "../components/SkyText";
 
 export function AlreadyUpStep({ wake }: { wake: Wake }): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +35,12 @@ export function AlreadyUpStep({ wake }: { wake: Wake }): ReactNode {
             onPress={() => setAlreadyUpWakeId(null)}
             testID="already-up-close"
           />
-          <SkyText variant="headlineSmall" role="heading" style={styles.title}>
+          <SkyText
+            isCentered
+            variant="headlineSmall"
+            role="heading"
+            style={styles.title}
+          >
             {t("alarm.alreadyUp.title")}
           </SkyText>
         </Row>

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "../../../atoms/services";
 import { lastBarcodeAtom, useWakeDispatch } from "../../../atoms/wake";
 import { AppButton } from "../../../components/AppButton";
+import { SkyText } from "../../../components/SkyText";
 import { isBarcodeAccepted } from "../../../domain/wake/barcode";
 import { BARCODE_TIMEOUT_MS } from "../../../domain/wake/wakeRules";
 import type { WakeState } from "../../../models/wake";
 import { BarcodeViewfinder } from "../components/BarcodeViewfinder";
-import { SkyText } from "../components/SkyText";
 import { StepIndicator } from "../components/StepIndicator";
 import { StepScreen } from "../components/StepScreen";
 import type { CameraOwnership } from "../hooks/useCameraOwnership";
@@ -54,6 +54,7 @@ export function BarcodeStep({ state, camera }: BarcodeStepProps): ReactNode {
       footer={
         <>
           <SkyText
+            isCentered
             variant={isRefused ? "titleMedium" : "bodyMedium"}
             aria-live="polite"
           >

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StatusBar, StyleSheet } from "react-native";
 
 import { useWakeDispatch } from "../../../atoms/wake";
 import { AppButton } from "../../../components/AppButton";
 import { Fill } from "../../../components/Row";
+import { SkyText } from "../../../components/SkyText";
 import { skyGradients, spacing } from "../../../components/theme/tokens";
-import { SkyText } from "../components/SkyText";
 
 /** Shown after a step has crashed, so it avoids the steps' layout, SVG and animation. */
 export function PlainStopStep({ wakeId }: { wakeId: string }): ReactNode {
@@ -14,10 +14,13 @@ export function PlainStopStep({ wakeId }: { wakeId: string }): ReactNode {
   const dispatch = useWakeDispatch(wakeId);
   return (
     <Fill style={styles.screen} testID="wake-plain-stop-screen">
-      <SkyText variant="headlineMedium" role="heading">
+      <StatusBar barStyle="light-content" />
+      <SkyText isCentered variant="headlineMedium" role="heading">
         {t("common.failure.crashTitle")}
       </SkyText>
-      <SkyText variant="bodyLarge">{t("alarm.plainStop.message")}</SkyText>
+      <SkyText isCentered variant="bodyLarge" maxFontSizeMultiplier={1.3}>
+        {t("alarm.plainStop.message")}
+      </SkyText>
       <AppButton
         label={t("alarm.plainStop.action")}
         variant="sky"

@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { currentMinuteAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
-import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
-import { SectionHeader } from "../../../components/SectionHeader";
+import { ListSection } from "../../../components/ListSection";
 import { Tag } from "../../../components/Tag";
 import type { RecentAlert } from "../../../core/database/repositories/buddyAlertRepository";
 import { getAlertStatus } from "../../../domain/buddy/alertDelivery";
@@ -28,21 +27,18 @@ export function AlertHistory(): ReactNode {
   const { t } = useTranslation();
   const alerts = useAtomValue(recentAlertsAtom);
   return (
-    <>
-      <SectionHeader title={t("buddy.history.title")} />
-      <Card isList>
-        {alerts.length === 0 && (
-          <ListRow
-            icon="bell-sleep-outline"
-            category="sleep"
-            {...t("buddy.history.empty", { returnObjects: true })}
-          />
-        )}
-        {alerts.map((alert) => (
-          <AlertRow key={alert.alertId} alert={alert} />
-        ))}
-      </Card>
-    </>
+    <ListSection title={t("buddy.history.title")}>
+      {alerts.length === 0 && (
+        <ListRow
+          icon="bell-sleep-outline"
+          category="sleep"
+          {...t("buddy.history.empty", { returnObjects: true })}
+        />
+      )}
+      {alerts.map((alert) => (
+        <AlertRow key={alert.alertId} alert={alert} />
+      ))}
+    </ListSection>
   );
 }
 

@@ -28,6 +28,7 @@ export function BuddyCard(): ReactNode {
       title={t("premium.features.buddy.title")}
       summary={t(`buddy.status.${status}`)}
       tag={status !== "unavailable" && status !== "buddy" && <PremiumTag />}
+      isWide
       onPress={() => navigation.navigate("Buddy")}
       testID="buddy-card"
     />

@@ -1,9 +1,9 @@
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useServices } from "../../../atoms/services";
 import { Callout } from "../../../components/Callout";
 import { Screen } from "../../../components/Screen";
+import { useIsOnline } from "../../../components/useIsOnline";
 
 interface BuddyFrameProps {
   footer?: ReactNode;
@@ -19,13 +19,7 @@ export function BuddyFrame({
   children,
 }: BuddyFrameProps): ReactNode {
   const { t } = useTranslation();
-  const { network } = useServices();
-  const [isOnline, setIsOnline] = useState(true);
-
-  useEffect(() => {
-    network.isOnline().then(setIsOnline);
-    return network.onConnectivityChange(setIsOnline);
-  }, [network]);
+  const isOnline = useIsOnline();
 
   return (
     <Screen

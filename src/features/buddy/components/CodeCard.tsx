@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "../../../components/AppText";
 import { LeftToRight } from "../../../components/LeftToRight";
 import { SkyCard } from "../../../components/Sky";
+import { SkyText } from "../../../components/SkyText";
 import { radius, skyColors, spacing } from "../../../components/theme/tokens";
 import { useSecondsUntil } from "../../../components/useSecondsUntil";
 import type { PendingPairing } from "../../../models/buddy";
@@ -17,9 +17,9 @@ export function CodeCard({
   const digits = [...code];
   return (
     <SkyCard phase="dawn" style={styles.card}>
-      <AppText variant="titleMedium" color={skyColors.text} isCentered>
+      <SkyText variant="titleMedium" isCentered>
         {t("buddy.pending.title")}
-      </AppText>
+      </SkyText>
       <LeftToRight
         accessible
         tabIndex={0}
@@ -30,9 +30,9 @@ export function CodeCard({
       >
         {digits.map((digit, index) => (
           <View key={index} style={styles.digit}>
-            <AppText variant="displaySmall" color={skyColors.text} isCentered>
+            <SkyText variant="displaySmall" isCentered>
               {digit}
-            </AppText>
+            </SkyText>
           </View>
         ))}
       </LeftToRight>
@@ -48,9 +48,9 @@ function Countdown({
   const seconds = useSecondsUntil(expiresAt);
   const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
   return (
-    <AppText color={skyColors.mutedText} isCentered>
+    <SkyText isMuted isCentered>
       {t("buddy.pending.expiresIn", { time })}
-    </AppText>
+    </SkyText>
   );
 }
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "../../../components/AppText";
 import { Icon, type IconName } from "../../../components/Icon";
 import { Row } from "../../../components/Row";
 import { SkyCard } from "../../../components/Sky";
+import { SkyText } from "../../../components/SkyText";
 import { radius, skyColors, spacing } from "../../../components/theme/tokens";
 
 interface PairHeroProps {
@@ -41,17 +41,17 @@ export function PairHero({
         {link}
         <Avatar icon="bell-ring-outline" />
       </Row>
-      <AppText
+      <SkyText
         variant="titleLarge"
-        color={skyColors.text}
+
         isCentered
         role="heading"
       >
         {title}
-      </AppText>
-      <AppText color={skyColors.mutedText} isCentered>
+      </SkyText>
+      <SkyText isMuted isCentered>
         {message}
-      </AppText>
+      </SkyText>
     </SkyCard>
   );
 }

@@ -1,3 +1,4 @@
+import { useHasLargeText } from "../../../components/useHasLargeText";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -12,7 +13,7 @@ const TOTALS = [
   { name: "sleep", icon: "weather-night", category: "sleep" },
   { name: "wakes", icon: "alarm", category: "wake" },
   { name: "meals", icon: "silverware-fork-knife", category: "meal" },
-  { name: "weights", icon: "scale-bathroom", category: "water" },
+  { name: "weights", icon: "scale-bathroom", category: "work" },
   { name: "workouts", icon: "dumbbell", category: "gym" },
   { name: "tasks", icon: "checkbox-marked-circle-outline", category: "work" },
 ] as const;
@@ -21,6 +22,7 @@ const TOTALS = [
 export function BackupContents({ tables }: { tables: Tables }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const counts = {
     sleep: tables.sleep_logs.length,
     wakes: tables.wake_records.length,
@@ -44,7 +46,7 @@ export function BackupContents({ tables }: { tables: Tables }): ReactNode {
           <Row
             key={name}
             gap="sm"
-            style={styles.total}
+            style={[styles.total, hasLargeText && styles.fullWidth]}
             accessible
             testID={`total-${name}`}
           >
@@ -69,4 +71,5 @@ export function BackupContents({ tables }: { tables: Tables }): ReactNode {
 
 const styles = StyleSheet.create({
   total: { flexBasis: "45%", flexGrow: 1 },
+  fullWidth: { flexBasis: "100%" },
 });

@@ -6,12 +6,12 @@ import { pairingAtom } from "../../../atoms/buddyPairing";
 import { isPremiumAtom } from "../../../atoms/premium";
 import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { Icon, type IconName } from "../../../components/Icon";
 import { Fill, Row } from "../../../components/Row";
 import { deleteAllDataAtom } from "../deleteAllData";
 import { useDataOperation } from "../hooks/useDataOperation";
 import { OperationCard } from "./OperationCard";
-import { OperationSheet } from "./OperationSheet";
 
 export function DeleteCard(): ReactNode {
   const { t } = useTranslation();
@@ -20,6 +20,7 @@ export function DeleteCard(): ReactNode {
   const pairing = useAtomValue(pairingAtom);
   const deleteAllData = useSetAtom(deleteAllDataAtom);
   const [isConfirming, setIsConfirming] = useState(false);
+  const closeSheet = (): void => setIsConfirming(false);
 
   return (
     <OperationCard
@@ -36,13 +37,16 @@ export function DeleteCard(): ReactNode {
         testID="delete-all-button"
       />
       {isConfirming && (
-        <OperationSheet
+        <ConfirmSheet
           title={t("data.delete.sheetTitle")}
           confirmLabel={t("data.delete.confirm")}
           isDestructive
           isBusy={isBusy}
-          onConfirm={() => runOperation("delete", deleteAllData)}
-          onClose={() => setIsConfirming(false)}
+          onConfirm={() =>
+            runOperation("delete", deleteAllData).then(closeSheet)
+          }
+          onClose={closeSheet}
+          testID="data-sheet"
         >
           <Consequence
             icon="trash-can-outline"
@@ -61,7 +65,7 @@ export function DeleteCard(): ReactNode {
               text={t("data.delete.subscription")}
             />
           )}
-        </OperationSheet>
+        </ConfirmSheet>
       )}
     </OperationCard>
   );

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { AppButton } from "../../../components/AppButton";
 import { Callout } from "../../../components/Callout";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import type { Backup } from "../../../core/transfer/backupFormat";
 import { prepareExportAtom, saveExportAtom } from "../atoms";
 import { useDataOperation } from "../hooks/useDataOperation";
 import { BackupContents } from "./BackupContents";
 import { OperationCard } from "./OperationCard";
-import { OperationSheet } from "./OperationSheet";
 
 export function ExportCard(): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +17,7 @@ export function ExportCard(): ReactNode {
   const prepareExport = useSetAtom(prepareExportAtom);
   const saveExport = useSetAtom(saveExportAtom);
   const [backup, setBackup] = useState<Backup | null>(null);
+  const closeSheet = (): void => setBackup(null);
 
   return (
     <OperationCard
@@ -32,12 +33,15 @@ export function ExportCard(): ReactNode {
         testID="export-button"
       />
       {backup && (
-        <OperationSheet
+        <ConfirmSheet
           title={t("data.export.sheetTitle")}
           confirmLabel={t("data.export.confirm")}
           isBusy={isBusy}
-          onConfirm={() => runOperation("export", () => saveExport(backup))}
-          onClose={() => setBackup(null)}
+          onConfirm={() =>
+            runOperation("export", () => saveExport(backup)).then(closeSheet)
+          }
+          onClose={closeSheet}
+          testID="data-sheet"
         >
           <Callout
             severity="info"
@@ -45,7 +49,7 @@ export function ExportCard(): ReactNode {
             message={t("data.export.privacy")}
           />
           <BackupContents tables={backup.tables} />
-        </OperationSheet>
+        </ConfirmSheet>
       )}
     </OperationCard>
   );

@@ -7,13 +7,13 @@ import { useFormatter } from "../../../atoms/i18n";
 import { preferencesAtom } from "../../../atoms/preferences";
 import { AppButton } from "../../../components/AppButton";
 import { Callout } from "../../../components/Callout";
+import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import type { Backup } from "../../../core/transfer/backupFormat";
 import { toLocalDate } from "../../../domain/time/localDate";
 import { hasStoredRowsAtom, importBackupAtom, pickBackupAtom } from "../atoms";
 import { useDataOperation } from "../hooks/useDataOperation";
 import { BackupContents } from "./BackupContents";
 import { OperationCard } from "./OperationCard";
-import { OperationSheet } from "./OperationSheet";
 
 export function ImportCard(): ReactNode {
   const { t } = useTranslation();
@@ -25,6 +25,7 @@ export function ImportCard(): ReactNode {
   const pickBackup = useSetAtom(pickBackupAtom);
   const importBackup = useSetAtom(importBackupAtom);
   const [backup, setBackup] = useState<Backup | null>(null);
+  const closeSheet = (): void => setBackup(null);
 
   async function importAndOpenToday(pickedBackup: Backup): Promise<void> {
     await importBackup(pickedBackup);
@@ -48,7 +49,7 @@ export function ImportCard(): ReactNode {
         testID="import-button"
       />
       {backup && (
-        <OperationSheet
+        <ConfirmSheet
           title={t("data.import.sheetTitle", {
             date: formatDateWithYear(toLocalDate(backup.exportedAt)),
           })}
@@ -58,9 +59,12 @@ export function ImportCard(): ReactNode {
           isDestructive={replacesData}
           isBusy={isBusy}
           onConfirm={() =>
-            runOperation("import", () => importAndOpenToday(backup))
+            runOperation("import", () => importAndOpenToday(backup)).then(
+              closeSheet,
+            )
           }
-          onClose={() => setBackup(null)}
+          onClose={closeSheet}
+          testID="data-sheet"
         >
           {replacesData && (
             <Callout
@@ -70,7 +74,7 @@ export function ImportCard(): ReactNode {
             />
           )}
           <BackupContents tables={backup.tables} />
-        </OperationSheet>
+        </ConfirmSheet>
       )}
     </OperationCard>
   );

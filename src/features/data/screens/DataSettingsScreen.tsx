@@ -1,3 +1,4 @@
+import { EmptyState } from "../../../components/EmptyState";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,14 +15,17 @@ export function DataSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { isOnboardingClosed } = useAtomValue(preferencesAtom);
   const mode = isOnboardingClosed ? "settings" : "newPhone";
+  const introduction = {
+    title: t(`data.${mode}.heading`),
+    message: t(`data.${mode}.message`),
+  };
   return (
     <Screen title={t(`data.${mode}.title`)} testID="data-screen">
-      <Callout
-        severity="info"
-        icon={isOnboardingClosed ? "cellphone-lock" : "cellphone-arrow-down"}
-        title={t(`data.${mode}.heading`)}
-        message={t(`data.${mode}.message`)}
-      />
+      {isOnboardingClosed ? (
+        <Callout severity="info" icon="cellphone-lock" {...introduction} />
+      ) : (
+        <EmptyState icon="cellphone-arrow-down" {...introduction} />
+      )}
       {isOnboardingClosed && <ExportCard />}
       <ImportCard />
       {isOnboardingClosed && <DeleteCard />}

@@ -10,6 +10,7 @@ import { IconAction } from "../../../components/IconAction";
 import { Fill, Row } from "../../../components/Row";
 import { useAppTheme } from "../../../components/theme/themes";
 import { spacing } from "../../../components/theme/tokens";
+import { useIsCompact } from "../../../components/useIsCompact";
 import {
   canAdjustDuration,
   COUNTDOWN_STEP_MIN,
@@ -55,6 +56,7 @@ export function ActiveTaskCard({
   const { colors } = useAppTheme();
   const { formatDuration } = useFormatter();
   const { runCommand, completeWithUndo } = useTaskActions(task);
+  const isCompact = useIsCompact();
   const status = getCountdownStatus(task, now);
   const { icon, label, caption } = CONTROLS_BY_STATUS[status];
   const isStopped = status === "ready" || status === "paused";
@@ -99,11 +101,17 @@ export function ActiveTaskCard({
         />
         {status !== "expired" &&
           ADJUSTMENTS.map((adjustment) => (
-            <View key={adjustment.name} style={styles[adjustment.name]}>
+            <View
+              key={adjustment.name}
+              style={[
+                styles[adjustment.name],
+                isCompact ? styles.belowRing : styles.besideRing,
+              ]}
+            >
               <IconAction
                 icon={adjustment.icon}
                 label={t(`focus.timer.${adjustment.name}`, step)}
-                color={colors.primary}
+                isTonal
                 disabled={!canAdjustDuration(task, adjustment.changeMin, now)}
                 onPress={() =>
                   runCommand(createDurationCommand(adjustment.changeMin))
@@ -139,7 +147,9 @@ export function ActiveTaskCard({
 
 const styles = StyleSheet.create({
   header: { margin: -spacing.sm, marginBottom: -spacing.xs },
-  shorten: { position: "absolute", bottom: 0, start: -spacing.sm },
-  lengthen: { position: "absolute", bottom: 0, end: -spacing.sm },
-  button: { flexGrow: 1, flexBasis: 120 },
+  shorten: { position: "absolute", start: -spacing.xs },
+  lengthen: { position: "absolute", end: -spacing.xs },
+  besideRing: { top: 0, bottom: 0, justifyContent: "center" },
+  belowRing: { bottom: -spacing.xs },
+  button: { flexGrow: 1, minWidth: "45%" },
 });

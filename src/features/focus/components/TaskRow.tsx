@@ -28,7 +28,7 @@ export function TaskRow({
 }: TaskRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { formatDuration } = useFormatter();
+  const { formatShortDuration } = useFormatter();
   const { runCommand, completeWithUndo } = useTaskActions(task);
   const isDone = task.state === "done";
   const focusedMin = Math.floor(task.focusedMs / MINUTE_MS);
@@ -66,7 +66,7 @@ export function TaskRow({
         )}
         {isDone && focusedMin > 0 && (
           <AppText variant="bodySmall" isMuted>
-            {formatDuration(focusedMin)}
+            {formatShortDuration(focusedMin)}
           </AppText>
         )}
       </Touchable>

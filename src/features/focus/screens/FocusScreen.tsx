@@ -7,12 +7,12 @@ import { FAB } from "react-native-paper";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 
 import { useFormatter } from "../../../atoms/i18n";
-import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { EmptyState } from "../../../components/EmptyState";
 import { Icon } from "../../../components/Icon";
 import { IconAction } from "../../../components/IconAction";
+import { ListSection } from "../../../components/ListSection";
 import { Screen } from "../../../components/Screen";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { spacing } from "../../../components/theme/tokens";
@@ -96,15 +96,7 @@ export function FocusScreen(): ReactNode {
               />
               <SectionHeader
                 title={t("focus.upNext")}
-                action={
-                  <AppButton
-                    {...addAction}
-                    icon="plus"
-                    variant="text"
-                    style={styles.headerAction}
-                    testID="add-task"
-                  />
-                }
+                action={{ ...addAction, icon: "plus", testID: "add-task" }}
               />
             </>
           ) : (
@@ -129,25 +121,18 @@ export function FocusScreen(): ReactNode {
             </Card>
           )}
           {doneTasks.length > 0 && (
-            <>
-              <SectionHeader
-                title={t("focus.doneToday")}
-                action={
-                  <AppText variant="bodySmall" isMuted>
-                    {t("focus.taskCount", { count: doneTasks.length })}
-                  </AppText>
-                }
-              />
-              <Card isList>
-                {doneTasks.map((task) => (
-                  <TaskRow
-                    key={task.id}
-                    task={task}
-                    onPress={() => setEditedTaskId(task.id)}
-                  />
-                ))}
-              </Card>
-            </>
+            <ListSection
+              title={t("focus.doneToday")}
+              caption={t("focus.taskCount", { count: doneTasks.length })}
+            >
+              {doneTasks.map((task) => (
+                <TaskRow
+                  key={task.id}
+                  task={task}
+                  onPress={() => setEditedTaskId(task.id)}
+                />
+              ))}
+            </ListSection>
           )}
         </Animated.ScrollView>
       </GestureHandlerRootView>
@@ -176,5 +161,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: 88,
   },
-  headerAction: { marginVertical: -spacing.sm, marginEnd: -spacing.md },
 });

@@ -45,7 +45,7 @@ export function ExerciseRow({
           onPress={onPress}
           trailing={
             <View style={styles.amount}>
-              <AppText variant="titleMedium">
+              <AppText variant="titleMedium" maxFontSizeMultiplier={1.4}>
                 {unit === "minutes"
                   ? formatAmount(planned, t)
                   : `\u2066${setCount} × ${amount}\u2069`}

@@ -6,12 +6,12 @@ import { StyleSheet, View } from "react-native";
 import { languageAtom } from "../../../atoms/preferences";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
 import { AppText } from "../../../components/AppText";
+import { FigureTile } from "../../../components/FigureTile";
 import { Icon } from "../../../components/Icon";
 import { ListRow } from "../../../components/ListRow";
-import { Fill, Row } from "../../../components/Row";
+import { Row } from "../../../components/Row";
 import { Sheet } from "../../../components/Sheet";
-import { useAppTheme } from "../../../components/theme/themes";
-import { radius, spacing } from "../../../components/theme/tokens";
+import { spacing } from "../../../components/theme/tokens";
 import { saveExerciseSwap } from "../../../core/database/repositories/exerciseRepository";
 import type { Exercise, PlannedExercise } from "../../../models/gym";
 import { formatAmount, formatEquipment } from "../gymText";
@@ -68,11 +68,16 @@ export function ExerciseSheet({
     >
       <View style={styles.summary}>
         <AppText variant="bodyLarge">{exercise.cue[language]}</AppText>
-        <Row gap="sm" style={styles.figures}>
+        <Row gap="sm" wraps>
           {hasSets && (
-            <Figure label={t("gym.exercise.sets")} value={String(setCount)} />
+            <FigureTile
+              category="gym"
+              label={t("gym.exercise.sets")}
+              value={String(setCount)}
+            />
           )}
-          <Figure
+          <FigureTile
+            category="gym"
             label={
               exercise.isPerSide
                 ? `${amountLabel} ${t("gym.perSide")}`
@@ -81,7 +86,8 @@ export function ExerciseSheet({
             value={formatAmount(planned, t)}
           />
           {hasSets && (
-            <Figure
+            <FigureTile
+              category="gym"
               label={t("gym.exercise.rest")}
               value={formatAmount({ amount: restSec, unit: "seconds" }, t)}
             />
@@ -109,22 +115,6 @@ export function ExerciseSheet({
   );
 }
 
-function Figure({ label, value }: { label: string; value: string }): ReactNode {
-  const { foreground, container } = useAppTheme().categories.gym;
-  return (
-    <Fill accessible style={[styles.figure, { backgroundColor: container }]}>
-      <AppText variant="titleLarge" color={foreground} isCentered>
-        {value}
-      </AppText>
-      <AppText variant="bodySmall" color={foreground} isCentered>
-        {label}
-      </AppText>
-    </Fill>
-  );
-}
-
 const styles = StyleSheet.create({
   summary: { gap: spacing.lg, paddingHorizontal: spacing.lg },
-  figures: { alignItems: "stretch" },
-  figure: { padding: spacing.sm, borderRadius: radius.chip },
 });

@@ -3,14 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useFormatter } from "../../../atoms/i18n";
-import { AppText } from "../../../components/AppText";
 import { useAppTheme } from "../../../components/theme/themes";
-import {
-  MIN_TOUCH_SIZE,
-  radius,
-  spacing,
-} from "../../../components/theme/tokens";
+import { MIN_TOUCH_SIZE, spacing } from "../../../components/theme/tokens";
 import { Touchable } from "../../../components/Touchable";
+import { WeekdayCircle } from "../../../components/WeekdayCircle";
 import type { GymPlanDay } from "../../../models/gym";
 import { type Weekday, WEEKDAYS } from "../../../models/time";
 
@@ -28,35 +24,25 @@ export function WeekTabs({
 }: WeekTabsProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { formatShortWeekday } = useFormatter();
+  const { formatWeekday } = useFormatter();
 
   return (
     <View role="tablist" style={styles.tabs}>
       {WEEKDAYS.map((weekday) => {
         const day = days.find(({ workout }) => workout.weekday === weekday);
-        const [backgroundColor, color] = day
-          ? [colors.primary, colors.onPrimary]
-          : [colors.surface, colors.onSurface];
+
         const isSelected = weekday === selectedWeekday;
         return (
           <Touchable
             key={weekday}
             role="tab"
             aria-selected={isSelected}
-            aria-label={`${formatShortWeekday(weekday)} · ${t(day ? `gym.focus.${day.focus}` : "gym.restDay.title")}`}
+            aria-label={`${formatWeekday(weekday)} · ${t(day ? `gym.focus.${day.focus}` : "gym.restDay.title")}`}
             onPress={() => onSelect(weekday)}
             style={styles.tab}
             testID={`gym-day-${weekday}`}
           >
-            <View style={[styles.circle, { backgroundColor }]}>
-              <AppText
-                variant="labelSmall"
-                color={color}
-                maxFontSizeMultiplier={1.1}
-              >
-                {formatShortWeekday(weekday)}
-              </AppText>
-            </View>
+            <WeekdayCircle weekday={weekday} isFilled={day !== undefined} />
             <View
               style={[
                 styles.indicator,
@@ -78,11 +64,6 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.xs,
   },
   tab: { flex: 1, maxWidth: 56, minHeight: MIN_TOUCH_SIZE, gap: spacing.xs },
-  circle: {
-    aspectRatio: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.pill,
-  },
+
   indicator: { width: 20, height: 4, alignSelf: "center", borderRadius: 2 },
 });

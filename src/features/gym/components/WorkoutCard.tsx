@@ -96,7 +96,11 @@ export function WorkoutCard({
         title={t("gym.warmUp.title")}
         description={t("gym.warmUp.cue")}
         trailing={
-          <AppText variant="titleMedium">
+          <AppText
+            variant="titleMedium"
+            maxFontSizeMultiplier={1.4}
+            style={!isFuture && styles.besideToggles}
+          >
             {formatDuration(day.warmUpMin)}
           </AppText>
         }
@@ -124,5 +128,6 @@ export function WorkoutCard({
 
 const styles = StyleSheet.create({
   editAction: { marginEnd: -spacing.md },
-  tags: { paddingHorizontal: spacing.lg },
+  tags: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  besideToggles: { marginEnd: 40 },
 });

@@ -1,11 +1,10 @@
 import { useAtomValue } from "jotai";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { planInputsAtom } from "../../../atoms/plan";
-import { AppText } from "../../../components/AppText";
-import { spacing } from "../../../components/theme/tokens";
+import { Callout } from "../../../components/Callout";
+import { Footnote } from "../../../components/Footnote";
 import {
   findDateOfWeekday,
   findWorkoutOccurrence,
@@ -56,13 +55,12 @@ export function WorkoutDay({ day, trainee }: WorkoutDayProps): ReactNode {
         occurrence={occurrence}
         trainee={trainee}
       />
-      <AppText variant="bodySmall" isMuted style={styles.advice}>
-        {t("gym.exerciseHint")} {t(`gym.advice.${trainee.ageGroup}`)}
-      </AppText>
+      <Footnote>{t("gym.exerciseHint")}</Footnote>
+      <Callout
+        severity="info"
+        icon="lightbulb-on-outline"
+        message={t(`gym.advice.${trainee.ageGroup}`)}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  advice: { paddingHorizontal: spacing.xs },
-});

@@ -1,17 +1,14 @@
 import { useAtomValue } from "jotai";
-import { Fragment, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { equipmentAtom } from "../../../atoms/gym";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
 import { AppButton } from "../../../components/AppButton";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
-import { Icon } from "../../../components/Icon";
-import { ListRow } from "../../../components/ListRow";
+import { CheckboxRow } from "../../../components/CheckboxRow";
+import { Footnote } from "../../../components/Footnote";
+import { ListSection } from "../../../components/ListSection";
 import { Screen } from "../../../components/Screen";
-import { SectionHeader } from "../../../components/SectionHeader";
-import { useAppTheme } from "../../../components/theme/themes";
 import type { Database } from "../../../core/database/Database";
 import {
   addEquipment,
@@ -50,7 +47,7 @@ export function EquipmentScreen(): ReactNode {
       }
       testID="equipment-screen"
     >
-      <AppText isMuted>{t("gym.equipmentHint")}</AppText>
+      <Footnote>{t("gym.equipmentHint")}</Footnote>
       <AppButton
         label={t(hasAll ? "gym.clearEquipment" : "gym.fullGym")}
         icon={hasAll ? "close" : "check-all"}
@@ -59,18 +56,15 @@ export function EquipmentScreen(): ReactNode {
         testID="toggle-all-equipment"
       />
       {EQUIPMENT_GROUPS.map(({ name, kinds }) => (
-        <Fragment key={name}>
-          <SectionHeader title={t(`gym.equipmentGroups.${name}`)} />
-          <Card isList>
-            {kinds.map((kind) => (
-              <EquipmentRow
-                key={kind}
-                kind={kind}
-                isSelected={equipment.includes(kind)}
-              />
-            ))}
-          </Card>
-        </Fragment>
+        <ListSection key={name} title={t(`gym.equipmentGroups.${name}`)}>
+          {kinds.map((kind) => (
+            <EquipmentRow
+              key={kind}
+              kind={kind}
+              isSelected={equipment.includes(kind)}
+            />
+          ))}
+        </ListSection>
       ))}
     </Screen>
   );
@@ -84,25 +78,19 @@ function EquipmentRow({
   isSelected: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+
   const writeDatabase = useWriteDatabase();
   return (
-    <ListRow
+    <CheckboxRow
       title={t(`gym.equipment.${kind}`)}
       description={
         kind === "inclineBench" ? t("gym.adjustableBench") : undefined
       }
-      role="checkbox"
-      aria-checked={isSelected}
-      onPress={() =>
+      isChecked={isSelected}
+      onToggle={() =>
         writeDatabase((database) => setSelected(database, [kind], !isSelected))
       }
-      trailing={
-        <Icon
-          name={isSelected ? "checkbox-marked" : "checkbox-blank-outline"}
-          color={isSelected ? colors.primary : colors.outline}
-        />
-      }
+
       testID={`equipment-${kind}`}
     />
   );

@@ -23,7 +23,7 @@ import type { Workout } from "../../../models/gym";
 import type { RouteProps } from "../../../models/routes";
 import type { Weekday } from "../../../models/time";
 import { exerciseSwapsAtom } from "../atoms";
-import { DraftOverlapCallout } from "../components/DraftOverlapCallout";
+import { DraftPreview } from "../components/DraftPreview";
 
 type WorkoutForm = Omit<Workout, "id" | "weekday"> & { weekdays: Weekday[] };
 
@@ -158,7 +158,7 @@ export function WorkoutEditorScreen({
           testID="workout-duration"
         />
       </Card>
-      <DraftOverlapCallout drafts={drafts} />
+      <DraftPreview drafts={drafts} />
     </EditorScreen>
   );
 }

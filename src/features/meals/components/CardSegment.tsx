@@ -26,7 +26,7 @@ export function CardSegment({
         index === rowCount - 1 && styles.last,
       ]}
     >
-      {index > 0 && <Divider />}
+      {index > 0 && <Divider horizontalInset />}
       {children}
     </View>
   );

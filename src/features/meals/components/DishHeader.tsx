@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { CategoryIcon } from "../../../components/CategoryIcon";
+import { FigureTile } from "../../../components/FigureTile";
 import type { IconName } from "../../../components/Icon";
 import { Fill, Row } from "../../../components/Row";
-import { useAppTheme } from "../../../components/theme/themes";
-import { radius, spacing } from "../../../components/theme/tokens";
 import type { Nutrients } from "../../../domain/nutrition/servingTotals";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
 
@@ -47,16 +45,19 @@ export function DishHeader({
       </Row>
       <Row gap="sm" wraps>
         {grams > 0 && (
-          <Figure
+          <FigureTile
+            category="meal"
             label={t("meals.nutrients.grams")}
             value={formatUnit(grams, "grams")}
           />
         )}
-        <Figure
+        <FigureTile
+          category="meal"
           label={t("meals.nutrients.kcal")}
           value={formatUnit(kcal, "kcal")}
         />
-        <Figure
+        <FigureTile
+          category="meal"
           label={t("meals.nutrients.protein")}
           value={formatUnit(proteinG, "grams")}
         />
@@ -64,21 +65,3 @@ export function DishHeader({
     </Card>
   );
 }
-
-function Figure({ label, value }: { label: string; value: string }): ReactNode {
-  const { colors } = useAppTheme();
-  return (
-    <View style={[styles.figure, { backgroundColor: colors.background }]}>
-      <AppText variant="bodySmall" isMuted isCentered>
-        {label}
-      </AppText>
-      <AppText variant="titleMedium" isCentered>
-        {value}
-      </AppText>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  figure: { flexGrow: 1, padding: spacing.sm, borderRadius: radius.chip },
-});

@@ -1,16 +1,16 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { mealSettingsAtom } from "../../../atoms/nutrition";
-import { Card } from "../../../components/Card";
-import { SectionHeader } from "../../../components/SectionHeader";
+import { Chip } from "../../../components/Chip";
+import { ChipGroup } from "../../../components/ChipGroup";
+import { ListSection } from "../../../components/ListSection";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { spacing } from "../../../components/theme/tokens";
 import { FOOD_TAGS, type FoodTag, MEAT_TAGS } from "../../../models/nutrition";
 import { updateMealSettingsAtom } from "../atoms";
-import { FilterChip } from "./FilterChip";
 
 export function ExclusionSettings(): ReactNode {
   const { t } = useTranslation();
@@ -30,45 +30,39 @@ export function ExclusionSettings(): ReactNode {
   }
 
   return (
-    <>
-      <SectionHeader title={t("meals.settings.exclusions")} />
-      <Card isList>
-        <SwitchRow
-          icon="leaf"
-          category="prayer"
-          title={t("meals.dish.vegetarian")}
-          description={t("meals.settings.vegetarianDescription")}
-          isOn={MEAT_TAGS.every(isTagExcluded)}
-          onChange={(isOn) => setTagsExcluded(MEAT_TAGS, isOn)}
-          testID="vegetarian-switch"
-        />
-        <View
-          role="group"
-          aria-label={t("meals.settings.exclusions")}
-          style={styles.chips}
-        >
-          {FOOD_TAGS.map((tag) => (
-            <FilterChip
-              key={tag}
-              role="checkbox"
-              label={t(`meals.tags.${tag}`)}
-              isSelected={isTagExcluded(tag)}
-              selectedIcon="cancel"
-              onPress={() => setTagsExcluded([tag], !isTagExcluded(tag))}
-              testID={`exclude-${tag}`}
-            />
-          ))}
-        </View>
-      </Card>
-    </>
+    <ListSection title={t("meals.settings.exclusions")}>
+      <SwitchRow
+        icon="leaf"
+        category="prayer"
+        title={t("meals.dish.vegetarian")}
+        description={t("meals.settings.vegetarianDescription")}
+        isOn={MEAT_TAGS.every(isTagExcluded)}
+        onChange={(isOn) => setTagsExcluded(MEAT_TAGS, isOn)}
+        testID="vegetarian-switch"
+      />
+      <ChipGroup
+        role="group"
+        aria-label={t("meals.settings.exclusions")}
+        style={styles.chips}
+      >
+        {FOOD_TAGS.map((tag) => (
+          <Chip
+            key={tag}
+            role="checkbox"
+            label={t(`meals.tags.${tag}`)}
+            isSelected={isTagExcluded(tag)}
+            selectedIcon="cancel"
+            onPress={() => setTagsExcluded([tag], !isTagExcluded(tag))}
+            testID={`exclude-${tag}`}
+          />
+        ))}
+      </ChipGroup>
+    </ListSection>
   );
 }
 
 const styles = StyleSheet.create({
   chips: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },

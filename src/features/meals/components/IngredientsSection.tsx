@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "../../../components/AppText";
+import { Footnote } from "../../../components/Footnote";
 import { SectionHeader } from "../../../components/SectionHeader";
 import type { DishAmount } from "../../../domain/nutrition/portions";
 import { IngredientsCard } from "./IngredientsCard";
@@ -19,9 +19,7 @@ export function IngredientsSection({
       {amounts.map((amount) => (
         <IngredientsCard key={amount.dish.id} {...amount} />
       ))}
-      <AppText variant="bodySmall" isMuted isCentered>
-        {t("meals.dish.seasoning")}
-      </AppText>
+      <Footnote>{t("meals.dish.seasoning")}</Footnote>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useFormatter } from "../../../atoms/i18n";
 import { languageAtom } from "../../../atoms/preferences";
@@ -69,16 +69,18 @@ export function MealRow({ planDate, item }: PlannedMeal): ReactNode {
           ))}
         </Fill>
       </Touchable>
-      <DoneToggle
-        title={title}
-        isDone={item.isDone}
-        onChange={(isDone) =>
-          writeDatabase((database) =>
-            setItemDone(database, planDate, item, isDone),
-          )
-        }
-        testID={`meal-done-${item.id}`}
-      />
+      <View style={styles.toggle}>
+        <DoneToggle
+          title={title}
+          isDone={item.isDone}
+          onChange={(isDone) =>
+            writeDatabase((database) =>
+              setItemDone(database, planDate, item, isDone),
+            )
+          }
+          testID={`meal-done-${item.id}`}
+        />
+      </View>
     </Row>
   );
 }
@@ -98,5 +100,7 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  // Level with the main dish, below the line that names the meal.
+  toggle: { marginTop: spacing.md, marginBottom: -spacing.sm },
   portion: { alignItems: "flex-start" },
 });

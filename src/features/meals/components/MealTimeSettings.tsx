@@ -1,25 +1,24 @@
 import { useAtomValue, useSetAtom } from "jotai";
-import { type ReactNode, useState } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../../atoms/i18n";
 import { mealSettingsAtom } from "../../../atoms/nutrition";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
-import { AppButton } from "../../../components/AppButton";
-import { AppText } from "../../../components/AppText";
-import { Card } from "../../../components/Card";
-import { ListRow } from "../../../components/ListRow";
+import { Footnote } from "../../../components/Footnote";
+import { ListSection } from "../../../components/ListSection";
+import { TimeRow } from "../../../components/pickers/TimeRow";
 import { ICON_BY_SLOT } from "../../../components/plan/planItemStyle";
-import { SectionHeader } from "../../../components/SectionHeader";
-import { useAppTheme } from "../../../components/theme/themes";
-import { TimeText } from "../../../components/TimeText";
 import { MEAL_SETTINGS } from "../../../core/database/repositories/mealSettings";
 import { updateSettings } from "../../../core/database/repositories/settingsRepository";
-import { calculateMealTime } from "../../../domain/nutrition/mealOffsets";
+import {
+  calculateMealOffset,
+  calculateMealTime,
+  MAX_MEAL_OFFSET_MIN,
+} from "../../../domain/nutrition/mealOffsets";
 import { MEAL_SLOTS, type MealSlot } from "../../../models/nutrition";
 import type { LocalTime } from "../../../models/time";
 import { updateMealSettingsAtom } from "../atoms";
-import { MealTimeSheet } from "./MealTimeSheet";
 
 export function MealTimeSettings({
   wakeTime,
@@ -27,22 +26,32 @@ export function MealTimeSettings({
   wakeTime: LocalTime;
 }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+
   const { formatDuration, formatTime } = useFormatter();
   const { offsetMinBySlot } = useAtomValue(mealSettingsAtom);
   const updateMealSettings = useSetAtom(updateMealSettingsAtom);
   const writeDatabase = useWriteDatabase();
-  const [editedSlot, setEditedSlot] = useState<MealSlot | null>(null);
+
   const defaultOffsets = MEAL_SETTINGS.defaults.offsetMinBySlot;
   const hasCustomTimes = MEAL_SLOTS.some(
     (slot) => offsetMinBySlot[slot] !== defaultOffsets[slot],
   );
 
-  function saveOffset(slot: MealSlot, offsetMin: number): void {
-    const isSaved = updateMealSettings({
-      offsetMinBySlot: { ...offsetMinBySlot, [slot]: offsetMin },
+  function findTimeError(time: LocalTime): string | null {
+    if (calculateMealOffset(wakeTime, time) !== null) return null;
+    return t("meals.settings.timeOutOfRange", {
+      start: formatTime(wakeTime),
+      end: formatTime(calculateMealTime(wakeTime, MAX_MEAL_OFFSET_MIN)),
     });
-    if (isSaved) setEditedSlot(null);
+  }
+
+  function saveTime(slot: MealSlot, time: LocalTime): void {
+    updateMealSettings({
+      offsetMinBySlot: {
+        ...offsetMinBySlot,
+        [slot]: calculateMealOffset(wakeTime, time),
+      },
+    });
   }
 
   function resetOffsets(): void {
@@ -59,24 +68,20 @@ export function MealTimeSettings({
     );
   }
 
+  const resetAction = {
+    label: t("meals.settings.resetTimes"),
+    onPress: resetOffsets,
+    testID: "reset-meal-times",
+  };
+
   return (
     <>
-      <SectionHeader
+      <ListSection
         title={t("meals.settings.times")}
-        action={
-          hasCustomTimes && (
-            <AppButton
-              label={t("meals.settings.resetTimes")}
-              variant="text"
-              onPress={resetOffsets}
-              testID="reset-meal-times"
-            />
-          )
-        }
-      />
-      <Card isList>
+        action={hasCustomTimes ? resetAction : undefined}
+      >
         {MEAL_SLOTS.map((slot) => (
-          <ListRow
+          <TimeRow
             key={slot}
             icon={ICON_BY_SLOT[slot]}
             category="meal"
@@ -88,30 +93,16 @@ export function MealTimeSettings({
                     duration: formatDuration(offsetMinBySlot[slot]),
                   })
             }
-            trailing={
-              <TimeText
-                time={calculateMealTime(wakeTime, offsetMinBySlot[slot])}
-                variant="titleLarge"
-                color={colors.primary}
-              />
-            }
-            onPress={() => setEditedSlot(slot)}
+            time={calculateMealTime(wakeTime, offsetMinBySlot[slot])}
+            findError={findTimeError}
+            onChange={(time) => saveTime(slot, time)}
             testID={`meal-time-${slot}`}
           />
         ))}
-      </Card>
-      <AppText variant="bodySmall" isMuted isCentered>
+      </ListSection>
+      <Footnote>
         {t("meals.settings.timesNote", { time: formatTime(wakeTime) })}
-      </AppText>
-      {editedSlot && (
-        <MealTimeSheet
-          title={t(`plan.slots.${editedSlot}`)}
-          wakeTime={wakeTime}
-          initialOffsetMin={offsetMinBySlot[editedSlot]}
-          onConfirm={(offsetMin) => saveOffset(editedSlot, offsetMin)}
-          onClose={() => setEditedSlot(null)}
-        />
-      )}
+      </Footnote>
     </>
   );
 }

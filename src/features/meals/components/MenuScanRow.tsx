@@ -2,24 +2,19 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow } from "../../../components/ListRow";
-import { PremiumTag } from "../../../components/premium/PremiumTag";
-import { usePremiumGate } from "../../../components/premium/usePremiumGate";
+import { PremiumRow } from "../../../components/premium/PremiumRow";
 
 export function MenuScanRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openPremiumFeature = usePremiumGate();
+
   return (
-    <ListRow
+    <PremiumRow
+      feature="menuScan"
       icon="storefront-outline"
-      category="meal"
-      title={t("meals.today.eatingOut")}
+      title={t("scan.menuScan.headline")}
       description={t("premium.features.menuScan.summary")}
-      trailing={<PremiumTag />}
-      onPress={() =>
-        openPremiumFeature("menuScan", () => navigation.navigate("MenuScan"))
-      }
+      onOpen={() => navigation.navigate("MenuScan")}
       testID="eating-out"
     />
   );

@@ -4,6 +4,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { Chip } from "../../../components/Chip";
 import { spacing } from "../../../components/theme/tokens";
 import {
   DISHES,
@@ -14,7 +15,6 @@ import {
 import { type Dish, FOOD_SLOTS } from "../../../models/nutrition";
 import { dietAtom } from "../atoms";
 import { DishList } from "./DishList";
-import { FilterChip } from "./FilterChip";
 
 const FILTERS = ["all", ...FOOD_SLOTS, "sides"] as const;
 type Filter = (typeof FILTERS)[number];
@@ -45,9 +45,8 @@ export function MenuSection(): ReactNode {
             contentContainerStyle={styles.filters}
           >
             {FILTERS.map((filter) => (
-              <FilterChip
+              <Chip
                 key={filter}
-                role="radio"
                 label={
                   filter === "all" || filter === "sides"
                     ? t(`meals.menu.${filter}`)

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
 
-import { useFormatter } from "../../../atoms/i18n";
-import { AppButton } from "../../../components/AppButton";
 import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
-import { SectionHeader } from "../../../components/SectionHeader";
+import { ListSection } from "../../../components/ListSection";
+import { DroppedMealCallouts } from "../../../components/plan/DroppedMealCallouts";
+import type { SectionHeaderProps } from "../../../components/SectionHeader";
 import { spacing } from "../../../components/theme/tokens";
 import { sumServings } from "../../../domain/nutrition/servingTotals";
 import type { DayPlan } from "../../../models/plan";
@@ -29,7 +29,7 @@ interface TodaySectionProps {
 export function TodaySection({ plan, profile }: TodaySectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatNumber } = useFormatter();
+
   const formatUnit = useUnitFormatter();
   const meals = useAtomValue(currentMealsAtom);
   const dateMeals = meals.filter(({ item }) => item.targetDate === plan.date);
@@ -50,28 +50,14 @@ export function TodaySection({ plan, profile }: TodaySectionProps): ReactNode {
       <MealGroup
         title={t("meals.today.title")}
         meals={dateMeals}
-        action={
-          <AppButton
-            label={t("meals.today.customize")}
-            variant="text"
-            icon="tune-variant"
-            onPress={() => navigation.navigate("MealSettings")}
-            style={styles.headerAction}
-            testID="meal-settings-button"
-          />
-        }
+        action={{
+          label: t("meals.today.customize"),
+          icon: "tune-variant",
+          onPress: () => navigation.navigate("MealSettings"),
+          testID: "meal-settings-button",
+        }}
       />
-      {plan.droppedMeals.map(({ id, slot, reason, kcal }) => (
-        <Callout
-          key={id}
-          severity="warning"
-          icon="food-off-outline"
-          message={t(`today.dropped.${reason}`, {
-            meal: t(`plan.slots.${slot}`),
-            kcal: formatNumber(kcal),
-          })}
-        />
-      ))}
+      <DroppedMealCallouts meals={plan.droppedMeals} />
       {plan.proteinShortfallG > 0 && (
         <Callout
           severity="warning"
@@ -97,30 +83,24 @@ export function TodaySection({ plan, profile }: TodaySectionProps): ReactNode {
   );
 }
 
-interface MealGroupProps {
-  title: string;
+interface MealGroupProps extends SectionHeaderProps {
   meals: PlannedMeal[];
-  action?: ReactNode;
 }
 
 function MealGroup({ meals, ...headerProps }: MealGroupProps): ReactNode {
   if (meals.length === 0) return null;
   return (
-    <>
-      <SectionHeader {...headerProps} />
-      <Card isList>
-        {meals.map((meal, index) => (
-          <Fragment key={`${meal.planDate}-${meal.item.id}`}>
-            {index > 0 && <Divider horizontalInset />}
-            <MealRow {...meal} />
-          </Fragment>
-        ))}
-      </Card>
-    </>
+    <ListSection {...headerProps}>
+      {meals.map((meal, index) => (
+        <Fragment key={`${meal.planDate}-${meal.item.id}`}>
+          {index > 0 && <Divider horizontalInset />}
+          <MealRow {...meal} />
+        </Fragment>
+      ))}
+    </ListSection>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
-  headerAction: { marginVertical: -spacing.sm, paddingHorizontal: spacing.sm },
 });

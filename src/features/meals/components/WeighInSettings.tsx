@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { mealSettingsAtom } from "../../../atoms/nutrition";
 import { Card } from "../../../components/Card";
+import { ListSection } from "../../../components/ListSection";
 import { TimeRow } from "../../../components/pickers/TimeRow";
-import { SectionHeader } from "../../../components/SectionHeader";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { WeekdayToggles } from "../../../components/WeekdayToggles";
 import { isWeighInReminderOn } from "../../../domain/nutrition/weighIn";
@@ -26,8 +26,7 @@ export function WeighInSettings({
 
   return (
     <>
-      <SectionHeader title={t("meals.settings.weighIn")} />
-      <Card isList>
+      <ListSection title={t("meals.settings.weighIn")}>
         <SwitchRow
           icon="scale-bathroom"
           category="work"
@@ -36,7 +35,7 @@ export function WeighInSettings({
           onChange={(isWeighInOn) => updateSettings({ isWeighInOn })}
           testID="weigh-in-switch"
         />
-      </Card>
+      </ListSection>
       {isReminderOn && (
         <>
           <WeekdayToggles

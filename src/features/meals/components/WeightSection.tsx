@@ -4,8 +4,8 @@ import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppButton } from "../../../components/AppButton";
-import { EmptyState } from "../../../components/EmptyState";
+import { Card } from "../../../components/Card";
+import { ListRow } from "../../../components/ListRow";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { spacing } from "../../../components/theme/tokens";
 import type { Database } from "../../../core/database/Database";
@@ -49,33 +49,29 @@ export function WeightSection(summary: WeightSummary): ReactNode {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
-        rows.length > 0 ? (
-          <View style={styles.header}>
-            <WeightTrendCard {...summary} />
-            <SectionHeader
-              title={t("meals.weight.history")}
-              action={
-                <AppButton
-                  label={t("meals.settings.reminder")}
-                  variant="text"
-                  icon="bell-outline"
-                  onPress={() =>
-                    navigation.navigate("MealSettings", { isWeighInOnly: true })
-                  }
-                  testID="weigh-in-settings"
-                />
-              }
-            />
-          </View>
-        ) : null
+        <View style={styles.header}>
+          <WeightTrendCard {...summary} />
+          <SectionHeader
+            title={t("meals.weight.history")}
+            action={{
+              label: t("meals.settings.reminder"),
+              icon: "bell-outline",
+              onPress: () =>
+                navigation.navigate("MealSettings", { isWeighInOnly: true }),
+              testID: "weigh-in-settings",
+            }}
+          />
+        </View>
       }
       ListEmptyComponent={
-        <EmptyState
-          icon="scale-bathroom"
-          category="work"
-          title={t("meals.weight.emptyTitle")}
-          message={t("meals.weight.emptyMessage")}
-        />
+        <Card isList>
+          <ListRow
+            icon="scale-bathroom"
+            category="work"
+            title={t("meals.weight.emptyTitle")}
+            description={t("meals.weight.emptyMessage")}
+          />
+        </Card>
       }
       testID="weight-history"
     />
@@ -84,5 +80,5 @@ export function WeightSection(summary: WeightSummary): ReactNode {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  header: { gap: spacing.xs, paddingBottom: spacing.xs },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
 });

@@ -9,6 +9,7 @@ import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Row } from "../../../components/Row";
 import { SegmentedControl } from "../../../components/SegmentedControl";
+import { useHasLargeText } from "../../../components/useHasLargeText";
 import type { Database } from "../../../core/database/Database";
 import { listWeights } from "../../../core/database/repositories/weightRepository";
 import { calculateWeightChange } from "../../../domain/nutrition/weighIn";
@@ -44,6 +45,7 @@ export function WeightTrendCard({
       [startDate, endDate],
     ),
   );
+  const hasLargeText = useHasLargeText();
   const hasTrend = entries.length > 1;
   const formatDate = period === "year" ? formatDateWithYear : formatDayAndMonth;
 
@@ -74,7 +76,7 @@ export function WeightTrendCard({
             </AppText>
           </View>
           {idealWeightKg !== null && (
-            <View style={styles.ideal}>
+            <View style={!hasLargeText && styles.ideal}>
               <AppText variant="bodySmall" isMuted>
                 {t("meals.nutrients.idealWeight")}
               </AppText>

@@ -75,5 +75,5 @@ export function MealDetailScreen({
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, minWidth: "45%" },
 });

@@ -84,6 +84,6 @@ export function MealsScreen({
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexGrow: 1 },
+  prompt: { flexGrow: 1, paddingHorizontal: spacing.lg },
   sections: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

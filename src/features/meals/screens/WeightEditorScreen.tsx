@@ -3,16 +3,14 @@ import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { currentDateAtom } from "../../../atoms/clock";
-import { useFormatter } from "../../../atoms/i18n";
 import { profileAtom } from "../../../atoms/profile";
 import { AppText } from "../../../components/AppText";
 import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { EditorScreen } from "../../../components/EditorScreen";
-import { ListRow } from "../../../components/ListRow";
 import { NoProfilePrompt } from "../../../components/NoProfilePrompt";
-import { DatePickerSheet } from "../../../components/pickers/DatePickerSheet";
+import { DateRow } from "../../../components/pickers/DateRow";
 import { Screen } from "../../../components/Screen";
 import { TextField } from "../../../components/TextField";
 import type { Database } from "../../../core/database/Database";
@@ -64,7 +62,7 @@ export function WeightEditorScreen({
 
 function WeightForm({ profile, editedEntry }: WeightFormProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateWithYear } = useFormatter();
+
   const formatUnit = useUnitFormatter();
   const currentDate = useAtomValue(currentDateAtom);
   const { saveEntry, deleteEntry } = useWeightWriter();
@@ -74,7 +72,7 @@ function WeightForm({ profile, editedEntry }: WeightFormProps): ReactNode {
   const [text, setText] = useState(initialText);
   const [date, setDate] = useState(initialDate);
   const [error, setError] = useState<BodyFormError | null>(null);
-  const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
+
   const [unconfirmedSave, setUnconfirmedSave] =
     useState<UnconfirmedSave | null>(null);
   const adjacentEntry = useTableQuery(
@@ -141,15 +139,11 @@ function WeightForm({ profile, editedEntry }: WeightFormProps): ReactNode {
         </AppText>
       </Card>
       <Card isList>
-        <ListRow
-          icon="calendar-outline"
+        <DateRow
           title={t("meals.weight.date")}
-          description={
-            date === currentDate
-              ? t("common.date.today")
-              : formatDateWithYear(date)
-          }
-          onPress={() => setIsDatePickerOpen(true)}
+          date={date}
+          allowedRange={{ startDate: profile.birthDate, endDate: currentDate }}
+          onChange={setDate}
           testID="weigh-in-date"
         />
       </Card>
@@ -162,18 +156,7 @@ function WeightForm({ profile, editedEntry }: WeightFormProps): ReactNode {
           })}
         />
       )}
-      {isDatePickerOpen && (
-        <DatePickerSheet
-          title={t("meals.weight.date")}
-          initialDate={date}
-          allowedRange={{
-            startDate: profile.birthDate,
-            endDate: currentDate,
-          }}
-          onConfirm={setDate}
-          onClose={() => setIsDatePickerOpen(false)}
-        />
-      )}
+
       {unconfirmedSave && (
         <ConfirmSheet
           title={t("meals.weight.confirmTitle", {

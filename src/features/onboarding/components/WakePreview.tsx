@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useFormatter } from "../../../atoms/i18n";
-import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
 import { Fill, Row } from "../../../components/Row";
 import { SkyCard } from "../../../components/Sky";
+import { SkyText } from "../../../components/SkyText";
 import { skyColors } from "../../../components/theme/tokens";
 import { TimeText } from "../../../components/TimeText";
 import {
@@ -68,15 +69,25 @@ interface WakeTimeCardProps {
 
 function WakeTimeCard({ label, time, caption }: WakeTimeCardProps): ReactNode {
   return (
-    <SkyCard phase="dawn" accessible aria-live="polite" testID="wake-preview">
+    <SkyCard
+      phase="dawn"
+      style={styles.card}
+      accessible
+      aria-live="polite"
+      testID="wake-preview"
+    >
       <Row>
         <Fill>
-          <AppText color={skyColors.mutedText}>{label}</AppText>
+          <SkyText isMuted>{label}</SkyText>
           <TimeText time={time} color={skyColors.text} />
-          <AppText color={skyColors.mutedText}>{caption}</AppText>
+          <SkyText isMuted>{caption}</SkyText>
         </Fill>
         <Icon name="alarm" size={56} color={skyColors.accent} />
       </Row>
     </SkyCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginTop: "auto" },
+});

@@ -9,11 +9,11 @@ import { useServices } from "../../../atoms/services";
 import { useUpdatePreferences } from "../../../atoms/useUpdatePreferences";
 import { AppButton } from "../../../components/AppButton";
 import { AppLogo } from "../../../components/AppLogo";
-import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
 import { NoticeBar } from "../../../components/NoticeBar";
 import { Fill, Row } from "../../../components/Row";
 import { SkyScreen } from "../../../components/SkyScreen";
+import { SkyText } from "../../../components/SkyText";
 import {
   fontFamilies,
   skyColors,
@@ -78,27 +78,27 @@ export function WelcomeStep(): ReactNode {
       <View style={styles.logo}>
         <AppLogo size={height * (isCompact ? 0.2 : 0.29)} />
       </View>
-      <AppText
+      <SkyText
         variant={isCompact ? "headlineLarge" : "displayMedium"}
-        color={skyColors.text}
+
         role="heading"
         style={styles.name}
       >
         {t("common.appName")}
-      </AppText>
-      <AppText
+      </SkyText>
+      <SkyText
         variant={isCompact ? "bodyMedium" : "titleLarge"}
-        color={skyColors.text}
+
         style={styles.tagline}
       >
         {t("onboarding.welcome.tagline")}
-      </AppText>
+      </SkyText>
       <Row gap="sm">
         <Icon name="lock-outline" size={18} color={skyColors.mutedText} />
         <Fill>
-          <AppText variant="bodySmall" color={skyColors.mutedText}>
+          <SkyText variant="bodySmall" isMuted>
             {t("onboarding.welcome.privacy")}
-          </AppText>
+          </SkyText>
         </Fill>
       </Row>
     </SkyScreen>

@@ -6,7 +6,7 @@ import { useFormatter } from "../../../atoms/i18n";
 import { AppButton } from "../../../components/AppButton";
 import { FieldError } from "../../../components/FieldError";
 import { TimeField } from "../../../components/pickers/TimeField";
-import { Fill, Row } from "../../../components/Row";
+import { Row } from "../../../components/Row";
 import { WorkHoursFields } from "../../../components/schedule/WorkHoursFields";
 import { WeekdayToggles } from "../../../components/WeekdayToggles";
 import { findScheduleConflict } from "../../../domain/schedule/conflicts";
@@ -104,7 +104,7 @@ export function WorkStep(): ReactNode {
           testID="daily-hours-toggle"
         />
       )}
-      <Fill />
+
       <WakePreview schedule={schedule} dailyWakeTime={workWeek.dailyWakeTime} />
     </StepScreen>
   );

@@ -6,38 +6,34 @@ import {
   prayerSettingsAtom,
   updatePrayerSettingsAtom,
 } from "../../../atoms/prayer";
-import { RadioRow } from "../../../components/RadioRow";
-import { Sheet } from "../../../components/Sheet";
+import { ChoiceSheet } from "../../../components/ChoiceSheet";
 import { getDefaultMethod } from "../../../domain/prayer/countryDefaults";
-import { PRAYER_METHODS, type PrayerMethod } from "../../../models/prayer";
+import { PRAYER_METHODS } from "../../../models/prayer";
 
 export function MethodSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const settings = useAtomValue(prayerSettingsAtom);
   const updatePrayerSettings = useSetAtom(updatePrayerSettingsAtom);
 
-  function selectMethod(method: PrayerMethod | null): void {
-    if (updatePrayerSettings({ method })) onClose();
-  }
+  const automaticOption = {
+    value: null,
+    title: t("prayer.settings.automatic"),
+    description: t(`prayer.methods.${getDefaultMethod(settings.location)}`),
+    testID: "method-automatic",
+  };
+  const methodOptions = PRAYER_METHODS.map((method) => ({
+    value: method,
+    title: t(`prayer.methods.${method}`),
+    testID: `method-${method}`,
+  }));
 
   return (
-    <Sheet title={t("prayer.settings.method")} onClose={onClose} isList>
-      <RadioRow
-        title={t("prayer.settings.automatic")}
-        description={t(`prayer.methods.${getDefaultMethod(settings.location)}`)}
-        isSelected={settings.method === null}
-        onSelect={() => selectMethod(null)}
-        testID="method-automatic"
-      />
-      {PRAYER_METHODS.map((method) => (
-        <RadioRow
-          key={method}
-          title={t(`prayer.methods.${method}`)}
-          isSelected={settings.method === method}
-          onSelect={() => selectMethod(method)}
-          testID={`method-${method}`}
-        />
-      ))}
-    </Sheet>
+    <ChoiceSheet
+      title={t("prayer.settings.method")}
+      options={[automaticOption, ...methodOptions]}
+      value={settings.method}
+      onChange={(method) => updatePrayerSettings({ method })}
+      onClose={onClose}
+    />
   );
 }

@@ -6,10 +6,11 @@ import { StyleSheet } from "react-native";
 import { currentMinuteAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
 import { prayerSettingsAtom } from "../../../atoms/prayer";
-import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
 import { Fill, Row } from "../../../components/Row";
 import { getSkyPhase, SkyCard } from "../../../components/Sky";
+import { SkyHeadline } from "../../../components/SkyHeadline";
+import { SkyText } from "../../../components/SkyText";
 import { skyColors, spacing } from "../../../components/theme/tokens";
 import { getPrayerTitle } from "../../../core/i18n/planItemText";
 import { calculatePrayerDay } from "../../../domain/prayer/prayerTimes";
@@ -23,7 +24,7 @@ export function NextPrayerCard({
   nextPrayer: PrayerTime;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration, formatTime } = useFormatter();
+  const { formatDuration } = useFormatter();
   const now = useAtomValue(currentMinuteAtom);
   const day = calculatePrayerDay(
     useAtomValue(prayerSettingsAtom),
@@ -33,15 +34,16 @@ export function NextPrayerCard({
   return (
     <SkyCard phase={getSkyPhase(now)} style={styles.card} testID="next-prayer">
       <Row>
-        <Fill>
-          <AppText color={skyColors.mutedText}>
+        <Fill accessible>
+          <SkyText isMuted>
             {remainingMin === 0
               ? t("prayer.now")
               : t("prayer.next", { duration: formatDuration(remainingMin) })}
-          </AppText>
-          <AppText variant="headlineMedium" color={skyColors.text}>
-            {`${getPrayerTitle(nextPrayer.name, nextPrayer.time, t)} · ${formatTime(nextPrayer.time)}`}
-          </AppText>
+          </SkyText>
+          <SkyHeadline
+            title={getPrayerTitle(nextPrayer.name, nextPrayer.time, t)}
+            time={nextPrayer.time}
+          />
         </Fill>
         {nextPrayer.name === "fajr" && (
           <Icon name="weather-night" size={40} color={skyColors.accent} />

@@ -1,17 +1,15 @@
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { currentDateAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
 import { prayerSettingsAtom } from "../../../atoms/prayer";
-import { AppText } from "../../../components/AppText";
 import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
-import { IconAction } from "../../../components/IconAction";
+import { PeriodPager } from "../../../components/PeriodPager";
 import { useHijriDateLabel } from "../../../components/prayer/useHijriDateLabel";
-import { Fill, Row } from "../../../components/Row";
 import { spacing } from "../../../components/theme/tokens";
 import { calculatePrayerDay } from "../../../domain/prayer/prayerTimes";
 import { addDaysToDate } from "../../../domain/time/localDate";
@@ -36,28 +34,23 @@ export function PrayerTimetable({
   return (
     <>
       <Card isList style={styles.card}>
-        <Row gap="xs" style={styles.header}>
-          <IconAction
-            icon="chevron-left"
-            label={t("prayer.previousDay")}
-            onPress={() => setDayOffset(dayOffset - 1)}
-            testID="prayer-previous-day"
+        <View style={styles.header}>
+          <PeriodPager
+            title={formatRelativeDate(date, today)}
+            subtitle={hijriDateLabel}
+            previousAction={{
+              label: t("prayer.previousDay"),
+              onPress: () => setDayOffset(dayOffset - 1),
+              testID: "prayer-previous-day",
+            }}
+            nextAction={{
+              label: t("prayer.nextDay"),
+              onPress: () => setDayOffset(dayOffset + 1),
+              testID: "prayer-next-day",
+            }}
+            testID="prayer-date"
           />
-          <Fill aria-live="polite" testID="prayer-date">
-            <AppText variant="labelLarge" isCentered>
-              {formatRelativeDate(date, today)}
-            </AppText>
-            <AppText variant="bodySmall" isMuted isCentered>
-              {hijriDateLabel}
-            </AppText>
-          </Fill>
-          <IconAction
-            icon="chevron-right"
-            label={t("prayer.nextDay")}
-            onPress={() => setDayOffset(dayOffset + 1)}
-            testID="prayer-next-day"
-          />
-        </Row>
+        </View>
         {PRAYER_TIME_NAMES.map((name) => (
           <PrayerTimeRow
             key={name}
@@ -81,5 +74,5 @@ export function PrayerTimetable({
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm },
-  header: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+  header: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
 });

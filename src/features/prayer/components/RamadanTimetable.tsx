@@ -38,6 +38,7 @@ export function RamadanTimetable({
             variant="labelSmall"
             isMuted
             isCentered
+            maxFontSizeMultiplier={1.2}
             style={styles.timeColumn}
           >
             {heading}

@@ -10,6 +10,7 @@ import {
 import { languageAtom } from "../../../atoms/preferences";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
+import { ListSection } from "../../../components/ListSection";
 import { CityPickerSheet } from "../../../components/prayer/CityPickerSheet";
 import { PrayerCredits } from "../../../components/prayer/PrayerCredits";
 import { Screen } from "../../../components/Screen";
@@ -67,8 +68,7 @@ export function PrayerSettingsScreen(): ReactNode {
       </Card>
       {settings.isEnabled && (
         <>
-          <SectionHeader title={t("prayer.settings.times")} />
-          <Card isList>
+          <ListSection title={t("prayer.settings.times")}>
             <ListRow
               icon="map-marker-outline"
               title={t("prayer.location.title")}
@@ -108,11 +108,11 @@ export function PrayerSettingsScreen(): ReactNode {
                 testID="asr-school"
               />
             </View>
-          </Card>
+          </ListSection>
           <SectionHeader title={t("prayer.settings.offsets")} />
           <PrayerOffsetsCard />
           <HijriOffsetCard />
-          <SectionHeader title={t("prayer.credits.title")} />
+
           <PrayerCredits />
         </>
       )}

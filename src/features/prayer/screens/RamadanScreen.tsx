@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 
 import { currentDateAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
-import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { ListRow } from "../../../components/ListRow";
@@ -14,6 +13,7 @@ import { Fill, Row } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { SkyCard } from "../../../components/Sky";
+import { SkyText } from "../../../components/SkyText";
 import { radius, skyColors, spacing } from "../../../components/theme/tokens";
 import { TimeText } from "../../../components/TimeText";
 import type { RamadanDay } from "../../../domain/prayer/ramadanStatus";
@@ -39,27 +39,33 @@ export function RamadanScreen({
 
   const { status, day, isFastingAvailable, title, description } = summary;
   const { startDate, endDate } = status.month;
-  const isEid = status.phase === "eidEve" || status.phase === "eid";
+
+  if (status.phase === "eidEve" || status.phase === "eid") {
+    return (
+      <Screen title={t("prayer.ramadan.title")} testID="ramadan-screen">
+        <SkyCard phase="dawn" style={styles.eid} testID="ramadan-summary">
+          <Icon name="star-crescent" size={96} color={skyColors.accent} />
+          <SkyText variant="headlineLarge" role="heading" isCentered>
+            {title}
+          </SkyText>
+          <SkyText isMuted isCentered>
+            {description}
+          </SkyText>
+        </SkyCard>
+        <HijriOffsetCard />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t("prayer.ramadan.title")}
-      subtitle={
-        isEid
-          ? undefined
-          : `${formatDayAndMonth(startDate)} – ${formatDateWithYear(endDate)}`
-      }
+      subtitle={`${formatDayAndMonth(startDate)} – ${formatDateWithYear(endDate)}`}
       testID="ramadan-screen"
     >
-      <SkyCard
-        phase={isEid ? "dawn" : "night"}
-        style={styles.hero}
-        testID="ramadan-summary"
-      >
+      <SkyCard phase="night" style={styles.hero} testID="ramadan-summary">
         <Row>
           <Fill>
-            <AppText variant="titleLarge" color={skyColors.text}>
-              {title}
-            </AppText>
+            <SkyText variant="titleLarge">{title}</SkyText>
           </Fill>
           <Icon
             name="moon-waning-crescent"
@@ -67,30 +73,23 @@ export function RamadanScreen({
             color={skyColors.accent}
           />
         </Row>
-        {isEid ? (
-          <AppText color={skyColors.mutedText}>{description}</AppText>
-        ) : (
-          <FastTimes day={day} />
-        )}
+        <FastTimes day={day} />
       </SkyCard>
-      {!isEid && <FastingSwitches status={status} />}
+      <FastingSwitches status={status} />
       <HijriOffsetCard />
-      {!isEid && (
-        <>
-          <Card isList>
-            <ListRow
-              icon="briefcase-outline"
-              category="work"
-              title={t("prayer.ramadan.workHours")}
-              description={t("prayer.ramadan.workHoursHint")}
-              onPress={() => navigation.navigate("Schedule")}
-              testID="ramadan-work-hours"
-            />
-          </Card>
-          <SectionHeader title={t("prayer.ramadan.days")} />
-          <RamadanTimetable isEditable={isFastingAvailable} />
-        </>
-      )}
+
+      <Card isList>
+        <ListRow
+          icon="briefcase-outline"
+          category="work"
+          title={t("prayer.ramadan.workHours")}
+          description={t("prayer.ramadan.workHoursHint")}
+          onPress={() => navigation.navigate("Schedule")}
+          testID="ramadan-work-hours"
+        />
+      </Card>
+      <SectionHeader title={t("prayer.ramadan.days")} />
+      <RamadanTimetable isEditable={isFastingAvailable} />
     </Screen>
   );
 }
@@ -105,18 +104,16 @@ function FastTimes({ day }: { day: RamadanDay }): ReactNode {
   ] as const;
   return (
     <>
-      <AppText color={skyColors.mutedText}>
+      <SkyText isMuted>
         {t("prayer.ramadan.fastStart", {
           date: formatRelativeDate(day.date, today),
           time: formatTime(day.fajrAt),
         })}
-      </AppText>
+      </SkyText>
       <Row wraps gap="sm" style={styles.meals}>
         {meals.map(({ slot, time }) => (
           <View key={slot} accessible style={styles.meal}>
-            <AppText color={skyColors.mutedText}>
-              {t(`plan.slots.${slot}`)}
-            </AppText>
+            <SkyText isMuted>{t(`plan.slots.${slot}`)}</SkyText>
             <TimeText
               time={time}
               variant="headlineMedium"
@@ -130,6 +127,12 @@ function FastTimes({ day }: { day: RamadanDay }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  eid: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+  },
   hero: { paddingBottom: 20 },
   meals: { marginTop: spacing.md },
   meal: {

@@ -47,5 +47,10 @@ export function FeatureList({
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 10, paddingHorizontal: spacing.xs },
+  list: {
+    flexGrow: 1,
+    justifyContent: "space-evenly",
+    gap: 10,
+    paddingHorizontal: spacing.xs,
+  },
 });

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { AppButton } from "../../../components/AppButton";
 import { Row } from "../../../components/Row";
-import { spacing } from "../../../components/theme/tokens";
+import { MIN_TOUCH_SIZE, spacing } from "../../../components/theme/tokens";
 
 /** `children` are further `FooterLink` elements, shown first. */
 export function LegalLinks({ children }: { children?: ReactNode }): ReactNode {
@@ -36,5 +36,5 @@ export function FooterLink(
 
 const styles = StyleSheet.create({
   links: { justifyContent: "center" },
-  link: { paddingHorizontal: spacing.sm },
+  link: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: spacing.sm },
 });

@@ -6,13 +6,14 @@ import { ScrollView, StatusBar, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { isPremiumAtom, subscriptionAtom } from "../../../atoms/premium";
-import { AppText } from "../../../components/AppText";
 import { IconAction } from "../../../components/IconAction";
 import { NoticeBar } from "../../../components/NoticeBar";
 import { Fill } from "../../../components/Row";
 import { Sky } from "../../../components/Sky";
+import { SkyText } from "../../../components/SkyText";
 import { useAppTheme } from "../../../components/theme/themes";
 import { skyColors, spacing } from "../../../components/theme/tokens";
+import { useIsCompact } from "../../../components/useIsCompact";
 import type { RouteProps } from "../../../models/routes";
 import { FeatureList } from "../components/FeatureList";
 import { PurchasePanel } from "../components/PurchasePanel";
@@ -29,6 +30,7 @@ export function PaywallScreen({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   const isFocused = useIsFocused();
   const isPremium = useAtomValue(isPremiumAtom);
   const subscription = useAtomValue(subscriptionAtom);
@@ -53,21 +55,21 @@ export function PaywallScreen({
           testID="close-button"
         />
         <View style={styles.heading}>
-          <AppText
-            variant="headlineLarge"
-            color={skyColors.text}
+          <SkyText
+            variant={isCompact ? "headlineSmall" : "headlineLarge"}
+
             role="heading"
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {t("premium.title")}
-          </AppText>
-          <AppText
-            variant="titleSmall"
-            color={skyColors.mutedText}
+          </SkyText>
+          <SkyText
+            variant={isCompact ? "bodyMedium" : "titleSmall"}
+            isMuted
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {t(isPremium ? "premium.subscribed.tagline" : "premium.tagline")}
-          </AppText>
+          </SkyText>
         </View>
       </Sky>
       <Fill>

@@ -29,7 +29,7 @@ export function PrayerReminders(): ReactNode {
         onPress={() => navigation.navigate("Prayer")}
         testID="reminder-prayer"
       />
-      <KindSwitch kind="fasting" icon="moon-waning-crescent" category="meal" />
+      <KindSwitch kind="fasting" icon="moon-waning-crescent" category="wake" />
       <KindSwitch kind="water" icon="water-outline" category="water" />
     </ListSection>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "../../../components/AppText";
+import { Footnote } from "../../../components/Footnote";
 import { ListSection } from "../../../components/ListSection";
 import { Screen } from "../../../components/Screen";
 import { KindSwitch } from "../components/KindSwitch";
@@ -25,9 +25,7 @@ export function ReminderSettingsScreen(): ReactNode {
         <WeighInRow />
       </ListSection>
       <PrayerReminders />
-      <AppText variant="bodySmall" isMuted>
-        {t("reminders.settings.note")}
-      </AppText>
+      <Footnote>{t("reminders.settings.note")}</Footnote>
     </Screen>
   );
 }

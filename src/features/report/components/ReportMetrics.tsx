@@ -17,7 +17,7 @@ import { WakeCard } from "./WakeCard";
 export function ReportMetrics({ report }: { report: WeeklyReport }): ReactNode {
   const { t } = useTranslation();
   const { categories, colors } = useAppTheme();
-  const { formatDuration, formatNumber } = useFormatter();
+  const { formatDuration, formatShortDuration, formatNumber } = useFormatter();
   const navigation = useNavigation();
   const { days, changes } = report;
 
@@ -50,7 +50,7 @@ export function ReportMetrics({ report }: { report: WeeklyReport }): ReactNode {
         title={t("report.sleep.title")}
         value={report.averageSleepMin ?? 0}
         change={changes.averageSleepMin}
-        formatValue={formatDuration}
+        formatValue={formatShortDuration}
         emptyHint={t("sleep.week.empty")}
         onOpenFeature={() => openTab("Sleep")}
         testID="report-sleep"
@@ -63,7 +63,7 @@ export function ReportMetrics({ report }: { report: WeeklyReport }): ReactNode {
           title={t("report.sleep.deficit")}
           value={report.deficitMin ?? 0}
           change={changes.deficitMin}
-          formatValue={formatDuration}
+          formatValue={formatShortDuration}
           testID="report-deficit"
         />
       </MetricCard>

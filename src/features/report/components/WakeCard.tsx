@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
 import { ProgressRing } from "../../../components/ProgressRing";
 import { Fill, Row } from "../../../components/Row";
 import { SkyCard } from "../../../components/Sky";
+import { SkyText } from "../../../components/SkyText";
 import { skyColors, spacing } from "../../../components/theme/tokens";
 import type { WeeklyReport } from "../../../domain/report/buildWeeklyReport";
 import type { DaySummary } from "../../../domain/report/summarizeWeek";
@@ -43,9 +43,7 @@ export function WakeCard({ report }: { report: WeeklyReport }): ReactNode {
   }
 
   const title = (
-    <AppText variant="titleSmall" color={skyColors.text}>
-      {t("report.wakes.title")}
-    </AppText>
+    <SkyText variant="titleSmall">{t("report.wakes.title")}</SkyText>
   );
 
   if (onTimePercent === null) {
@@ -54,9 +52,7 @@ export function WakeCard({ report }: { report: WeeklyReport }): ReactNode {
         <Row>
           <Fill>
             {title}
-            <AppText color={skyColors.mutedText}>
-              {t("report.wakes.empty")}
-            </AppText>
+            <SkyText isMuted>{t("report.wakes.empty")}</SkyText>
           </Fill>
           <Icon name="weather-sunset-up" size={40} color={skyColors.accent} />
         </Row>
@@ -69,9 +65,9 @@ export function WakeCard({ report }: { report: WeeklyReport }): ReactNode {
       <Row>
         <Fill>
           {title}
-          <AppText variant="displaySmall" color={skyColors.text}>
+          <SkyText variant="displaySmall">
             {t("report.wakes.ratio", { onTimeWakeCount, wakeCount })}
-          </AppText>
+          </SkyText>
           <ChangeLabel
             change={changes.onTimePercent}
             formatValue={formatPercent}
@@ -85,13 +81,13 @@ export function WakeCard({ report }: { report: WeeklyReport }): ReactNode {
           color={skyColors.accent}
           trackColor={skyColors.surface}
         >
-          <AppText
+          <SkyText
             variant="titleMedium"
-            color={skyColors.text}
+
             maxFontSizeMultiplier={1.3}
           >
             {formatPercent(onTimePercent)}
-          </AppText>
+          </SkyText>
         </ProgressRing>
       </Row>
       <DayStrip days={days} getMark={getMark} labelColor={skyColors.text} />

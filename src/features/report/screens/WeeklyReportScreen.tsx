@@ -5,13 +5,12 @@ import { useTranslation } from "react-i18next";
 
 import { currentDateAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
-import { AppText } from "../../../components/AppText";
 import { Callout } from "../../../components/Callout";
 import { EmptyState } from "../../../components/EmptyState";
-import { IconAction } from "../../../components/IconAction";
+import { Footnote } from "../../../components/Footnote";
+import { PeriodPager } from "../../../components/PeriodPager";
 import { PremiumContent } from "../../../components/premium/PremiumContent";
 import { PREMIUM_FEATURE_STYLES } from "../../../components/premium/premiumFeatureStyle";
-import { Fill, Row } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
 import { addDaysToDate } from "../../../domain/time/localDate";
 import { WEEKDAYS } from "../../../models/time";
@@ -37,38 +36,29 @@ function ReportPager(): ReactNode {
   const report = useWeeklyReport(endDate);
   const { days, activeDayCount, changes } = report;
   const isCurrentWeek = weekOffset === 0;
+  const hasComparison =
+    activeDayCount > 0 && Object.values(changes).some(Boolean);
 
   return (
     <Screen
       title={t("premium.features.report.title")}
       testID="weekly-report-screen"
     >
-      <Row gap="xs">
-        <IconAction
-          icon="chevron-left"
-          label={t("report.previousWeek")}
-          onPress={() => setWeekOffset(weekOffset - 1)}
-          testID="previous-week"
-        />
-        <Fill aria-live="polite">
-          <AppText
-            variant="titleMedium"
-            isCentered
-          >{`${formatDayAndMonth(days[0].date)} – ${formatDayAndMonth(endDate)}`}</AppText>
-          {activeDayCount > 0 && Object.values(changes).some(Boolean) && (
-            <AppText variant="bodySmall" isMuted isCentered>
-              {t("report.comparison")}
-            </AppText>
-          )}
-        </Fill>
-        <IconAction
-          icon="chevron-right"
-          label={t("report.nextWeek")}
-          onPress={() => setWeekOffset(weekOffset + 1)}
-          disabled={isCurrentWeek}
-          testID="next-week"
-        />
-      </Row>
+      <PeriodPager
+        title={`${formatDayAndMonth(days[0].date)} – ${formatDayAndMonth(endDate)}`}
+        subtitle={hasComparison ? t("report.comparison") : null}
+        previousAction={{
+          label: t("report.previousWeek"),
+          onPress: () => setWeekOffset(weekOffset - 1),
+          testID: "previous-week",
+        }}
+        nextAction={{
+          label: t("report.nextWeek"),
+          onPress: () => setWeekOffset(weekOffset + 1),
+          disabled: isCurrentWeek,
+          testID: "next-week",
+        }}
+      />
       {activeDayCount === 0 ? (
         <EmptyWeek
           isCurrentWeek={isCurrentWeek}
@@ -85,11 +75,7 @@ function ReportPager(): ReactNode {
             />
           )}
           <ReportMetrics report={report} />
-          {isCurrentWeek && (
-            <AppText variant="bodySmall" isMuted isCentered>
-              {t("report.includesToday")}
-            </AppText>
-          )}
+          {isCurrentWeek && <Footnote>{t("report.includesToday")}</Footnote>}
         </>
       )}
     </Screen>

@@ -52,14 +52,10 @@ export function CaptureScreen({
       {photos.length > 0 && maxPhotoCount > 1 && (
         <SectionHeader
           title={t("scan.photos.title")}
-          action={
-            <AppText isMuted>
-              {t("scan.photos.count", {
-                photoCount: photos.length,
-                maxPhotoCount,
-              })}
-            </AppText>
-          }
+          caption={t("scan.photos.count", {
+            photoCount: photos.length,
+            maxPhotoCount,
+          })}
         />
       )}
       {photos.length > 0 ? (

@@ -9,6 +9,7 @@ import { Icon } from "../../../components/Icon";
 import { IconAction } from "../../../components/IconAction";
 import { Fill, Row } from "../../../components/Row";
 import { SkyCard } from "../../../components/Sky";
+import { SkyText } from "../../../components/SkyText";
 import { Tag } from "../../../components/Tag";
 import { useAppTheme } from "../../../components/theme/themes";
 import {
@@ -84,21 +85,15 @@ export function BestDishCard({
       <Row gap="xs">
         <Icon name="star" size={18} color={skyColors.accent} />
         <Fill>
-          <AppText variant="labelLarge" color={skyColors.text}>
-            {t("scan.dishes.best")}
-          </AppText>
+          <SkyText variant="labelLarge">{t("scan.dishes.best")}</SkyText>
         </Fill>
         <Tag label={fitText} category={CATEGORY_BY_FIT[dish.fit]} />
       </Row>
       <View>
-        <AppText variant="headlineSmall" color={skyColors.text}>
-          {dish.name}
-        </AppText>
-        <AppText color={skyColors.mutedText}>{dish.reason}</AppText>
+        <SkyText variant="headlineSmall">{dish.name}</SkyText>
+        <SkyText isMuted>{dish.reason}</SkyText>
       </View>
-      <AppText variant="titleMedium" color={skyColors.text}>
-        {nutrientsText}
-      </AppText>
+      <SkyText variant="titleMedium">{nutrientsText}</SkyText>
       {isLogged ? (
         <LoggedLabel color={skyColors.text} />
       ) : (

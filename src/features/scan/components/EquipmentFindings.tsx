@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { equipmentAtom } from "../../../atoms/gym";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
@@ -12,6 +11,8 @@ import { Callout } from "../../../components/Callout";
 import { Card } from "../../../components/Card";
 import { CheckboxRow } from "../../../components/CheckboxRow";
 import { EmptyState } from "../../../components/EmptyState";
+import { Footnote } from "../../../components/Footnote";
+import { ListSection } from "../../../components/ListSection";
 import { Row } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
 import { Tag } from "../../../components/Tag";
@@ -98,13 +99,7 @@ export function EquipmentFindings({
         />
       ) : (
         <>
-          <View>
-            <AppText variant="titleMedium" role="heading">
-              {t("scan.findings.title")}
-            </AppText>
-            <AppText isMuted>{t("scan.findings.hint")}</AppText>
-          </View>
-          <Card isList>
+          <ListSection title={t("scan.findings.title")}>
             {newKinds.map((kind) => (
               <CheckboxRow
                 key={kind}
@@ -114,7 +109,8 @@ export function EquipmentFindings({
                 testID={`finding-${kind}`}
               />
             ))}
-          </Card>
+          </ListSection>
+          <Footnote>{t("scan.findings.hint")}</Footnote>
         </>
       )}
       {knownKinds.length > 0 && (

@@ -34,7 +34,7 @@ export function FailureCallout({
   };
   return (
     <Callout
-      severity="error"
+      severity={failure === "offline" ? "warning" : "error"}
       icon={icon}
       title={t(`scan.failureTitles.${titleKey}`)}
       message={t(`scan.failureHints.${failure}`)}

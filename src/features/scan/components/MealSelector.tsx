@@ -3,11 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../../atoms/i18n";
 import { Card } from "../../../components/Card";
+import { ChoiceSheet } from "../../../components/ChoiceSheet";
 import { Icon } from "../../../components/Icon";
 import { ListRow } from "../../../components/ListRow";
 import { getPlanItemStyle } from "../../../components/plan/planItemStyle";
-import { RadioRow } from "../../../components/RadioRow";
-import { Sheet } from "../../../components/Sheet";
 import { getPlanItemTitle } from "../../../core/i18n/planItemText";
 import type { BudgetedMeal } from "../../../domain/scan/mealBudget";
 
@@ -44,30 +43,21 @@ export function MealSelector({
         testID="meal-selector"
       />
       {isSheetOpen && (
-        <Sheet
+        <ChoiceSheet
           title={t("scan.dishes.chooseMeal")}
-          isList
+          options={meals.map((meal) => ({
+            ...getPlanItemStyle(meal.item),
+            value: meal,
+            title: getPlanItemTitle(meal.item, t),
+            description: meal.item.isDone
+              ? t("scan.dishes.replacesMeal")
+              : formatTime(meal.item.plannedAt),
+            testID: `meal-option-${meal.item.id}`,
+          }))}
+          value={selectedMeal}
+          onChange={onSelect}
           onClose={() => setIsSheetOpen(false)}
-        >
-          {meals.map((meal) => (
-            <RadioRow
-              key={meal.item.id}
-              {...getPlanItemStyle(meal.item)}
-              title={getPlanItemTitle(meal.item, t)}
-              description={
-                meal.item.isDone
-                  ? t("scan.dishes.replacesMeal")
-                  : formatTime(meal.item.plannedAt)
-              }
-              isSelected={meal === selectedMeal}
-              onSelect={() => {
-                onSelect(meal);
-                setIsSheetOpen(false);
-              }}
-              testID={`meal-option-${meal.item.id}`}
-            />
-          ))}
-        </Sheet>
+        />
       )}
     </Card>
   );

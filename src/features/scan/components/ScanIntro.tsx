@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 
-import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { ListRow } from "../../../components/ListRow";
 import { PREMIUM_FEATURE_STYLES } from "../../../components/premium/premiumFeatureStyle";
 import { SkyCard } from "../../../components/Sky";
+import { SkyText } from "../../../components/SkyText";
 import { skyColors, spacing } from "../../../components/theme/tokens";
 import { useIsCompact } from "../../../components/useIsCompact";
 import type { ScanFeature } from "../../../models/scan";
@@ -49,12 +49,12 @@ export function ScanIntro({
             color={skyColors.text}
           />
         </View>
-        <AppText variant="titleLarge" color={skyColors.text} isCentered>
+        <SkyText variant="titleLarge" isCentered>
           {t(`scan.${feature}.headline`)}
-        </AppText>
-        <AppText color={skyColors.mutedText} isCentered>
+        </SkyText>
+        <SkyText isMuted isCentered>
           {t(`scan.${feature}.introduction`, { maxPhotoCount })}
-        </AppText>
+        </SkyText>
       </SkyCard>
       <Card isList>
         <ListRow
@@ -74,7 +74,13 @@ export function ScanIntro({
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: "center", gap: spacing.sm, paddingBottom: spacing.xl },
+  hero: {
+    flexGrow: 1,
+    justifyContent: "center",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
   viewfinder: {
     alignItems: "center",
     justifyContent: "center",

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 
 import { useServices } from "../../../atoms/services";
+import { useIsOnline } from "../../../components/useIsOnline";
 import {
   analyzePhotos,
   type ScanResult,
@@ -10,7 +11,6 @@ import {
   saveUploadConsent,
 } from "../../../core/vision/uploadConsent";
 import type { Photo, PhotoSource, ScanFailure } from "../../../models/scan";
-import { useIsOnline } from "./useIsOnline";
 
 type ScanState<Finding> =
   | { status: "idle"; failure: ScanFailure | null }

@@ -1,23 +1,21 @@
 import { useAtomValue } from "jotai";
-import { type ReactNode, useState } from "react";
+import { type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
 import { useFormatter } from "../../../atoms/i18n";
 import { AppButton } from "../../../components/AppButton";
-import { ListRow } from "../../../components/ListRow";
+import { TimeRow } from "../../../components/pickers/TimeRow";
 import { RadioRow } from "../../../components/RadioRow";
 import { Sheet } from "../../../components/Sheet";
 import { SwitchRow } from "../../../components/SwitchRow";
-import { useAppTheme } from "../../../components/theme/themes";
 import { spacing } from "../../../components/theme/tokens";
-import { TimeText } from "../../../components/TimeText";
+import { toLocalTime } from "../../../domain/time/localTime";
 import type { LocalDate } from "../../../models/time";
 import { rosterAtom, scheduleTextAtom } from "../atoms";
 import { useDateEdits } from "../hooks/useDateEdits";
 import { getShiftStyle } from "../shiftStyle";
-import { WakeTimeSheet } from "./WakeTimeSheet";
 
 interface DateSheetProps {
   date: LocalDate;
@@ -27,12 +25,13 @@ interface DateSheetProps {
 /** Changes one date's shift, wake time or alarm. Each change is stored at once. */
 export function DateSheet({ date, onClose }: DateSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+
   const { formatDate } = useFormatter();
   const roster = useAtomValue(rosterAtom);
   const text = useAtomValue(scheduleTextAtom);
-  const { setShift, setAlarmOn, resetDate } = useDateEdits(date);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { setShift, setWakeTime, findWakeTimeError, setAlarmOn, resetDate } =
+    useDateEdits(date);
+
   const { schedule, overrides } = roster.inputs;
   const { work, alarmAt, isAlarmOn } = roster.getWakingPeriod(date);
 
@@ -53,18 +52,13 @@ export function DateSheet({ date, onClose }: DateSheetProps): ReactNode {
       }
       testID="date-sheet"
     >
-      <ListRow
+      <TimeRow
         icon="weather-sunset-up"
         category="wake"
         title={t("schedule.date.wakeTime")}
-        trailing={
-          <TimeText
-            time={alarmAt}
-            variant="titleLarge"
-            color={colors.primary}
-          />
-        }
-        onPress={() => setIsPickerOpen(true)}
+        time={toLocalTime(alarmAt)}
+        findError={findWakeTimeError}
+        onChange={setWakeTime}
         testID="date-wake-time"
       />
       <SwitchRow
@@ -89,9 +83,6 @@ export function DateSheet({ date, onClose }: DateSheetProps): ReactNode {
           />
         ))}
       </View>
-      {isPickerOpen && (
-        <WakeTimeSheet date={date} onClose={() => setIsPickerOpen(false)} />
-      )}
     </Sheet>
   );
 }

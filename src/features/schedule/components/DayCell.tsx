@@ -60,14 +60,16 @@ export function DayCell({
           </AppText>
         )}
         <Icon name={icon ?? shiftIcon} size={14} color={foreground} />
-        <AppText
-          variant="labelSmall"
-          color={foreground}
-          maxFontSizeMultiplier={1}
-          style={styles.time}
-        >
-          {shift && splitTime(shift.startTime).digits}
-        </AppText>
+        {(shift || dayNumber !== undefined) && (
+          <AppText
+            variant="labelSmall"
+            color={foreground}
+            maxFontSizeMultiplier={1}
+            style={styles.time}
+          >
+            {shift && splitTime(shift.startTime).digits}
+          </AppText>
+        )}
         {isChanged && (
           <View
             style={[styles.changeMark, { backgroundColor: colors.primary }]}

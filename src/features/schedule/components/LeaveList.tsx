@@ -4,9 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { currentDateAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
-import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
-import { SectionHeader } from "../../../components/SectionHeader";
+import { ListSection } from "../../../components/ListSection";
 import { countDaysBetween } from "../../../domain/time/localDate";
 import type { DateRange } from "../../../models/time";
 import { rosterAtom } from "../atoms";
@@ -29,8 +28,7 @@ export function LeaveList(): ReactNode {
 
   return (
     <>
-      <SectionHeader title={t("schedule.leave.title")} />
-      <Card isList>
+      <ListSection title={t("schedule.leave.title")}>
         {leaves
           .filter((leave) => leave.endDate >= currentDate)
           .map((leave) => (
@@ -53,7 +51,7 @@ export function LeaveList(): ReactNode {
           onPress={() => setSheet({ leave: null })}
           testID="add-leave"
         />
-      </Card>
+      </ListSection>
       {sheet && (
         <LeaveSheet leave={sheet.leave} onClose={() => setSheet(null)} />
       )}

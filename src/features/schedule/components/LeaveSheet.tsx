@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { currentDateAtom } from "../../../atoms/clock";
 import { AppButton } from "../../../components/AppButton";
+import { DateRow } from "../../../components/pickers/DateRow";
 import { Sheet } from "../../../components/Sheet";
 import { PLANNING_MONTH_COUNT } from "../../../domain/schedule/defaults";
 import { mergeLeave } from "../../../domain/schedule/scheduleEdits";
@@ -11,7 +12,6 @@ import { addDaysToDate } from "../../../domain/time/localDate";
 import { getMonthRange } from "../../../domain/time/month";
 import type { DateRange, LocalDate } from "../../../models/time";
 import { editScheduleAtom, rosterAtom } from "../atoms";
-import { DateRow } from "./DateRow";
 
 interface LeaveSheetProps {
   /** Null adds a leave. */
@@ -62,6 +62,7 @@ export function LeaveSheet({ leave, onClose }: LeaveSheetProps): ReactNode {
           {leave && (
             <AppButton
               label={t("common.delete")}
+              icon="trash-can-outline"
               variant="dangerText"
               onPress={() => saveLeaves(otherLeaves)}
               testID="delete-leave"

@@ -7,8 +7,7 @@ import { currentDateAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
-import { IconAction } from "../../../components/IconAction";
-import { Fill, Row } from "../../../components/Row";
+import { PeriodPager } from "../../../components/PeriodPager";
 import { spacing } from "../../../components/theme/tokens";
 import { PLANNING_MONTH_COUNT } from "../../../domain/schedule/defaults";
 import { isOnLeave } from "../../../domain/schedule/workPeriod";
@@ -48,30 +47,22 @@ export function MonthCalendar(): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <Row gap="xs">
-        <Fill style={styles.heading}>
-          <AppText variant="titleMedium" role="heading" aria-live="polite">
-            {`${formatMonth(month.getMonth())} ${month.getFullYear()}`}
-          </AppText>
-          <AppText variant="bodySmall" isMuted>
-            {t("schedule.calendar.hint")}
-          </AppText>
-        </Fill>
-        <IconAction
-          icon="chevron-left"
-          label={t("schedule.calendar.previousMonth")}
-          disabled={monthOffset === 0}
-          onPress={() => setMonthOffset(monthOffset - 1)}
-          testID="previous-month"
-        />
-        <IconAction
-          icon="chevron-right"
-          label={t("schedule.calendar.nextMonth")}
-          disabled={monthOffset === PLANNING_MONTH_COUNT}
-          onPress={() => setMonthOffset(monthOffset + 1)}
-          testID="next-month"
-        />
-      </Row>
+      <PeriodPager
+        title={`${formatMonth(month.getMonth())} ${month.getFullYear()}`}
+        subtitle={t("schedule.calendar.hint")}
+        previousAction={{
+          label: t("schedule.calendar.previousMonth"),
+          disabled: monthOffset === 0,
+          onPress: () => setMonthOffset(monthOffset - 1),
+          testID: "previous-month",
+        }}
+        nextAction={{
+          label: t("schedule.calendar.nextMonth"),
+          disabled: monthOffset === PLANNING_MONTH_COUNT,
+          onPress: () => setMonthOffset(monthOffset + 1),
+          testID: "next-month",
+        }}
+      />
       <DayGrid
         showsWeekdays
         cells={[...Array(getWeekday(startDate)).fill(null), ...cells]}
@@ -144,6 +135,6 @@ function CalendarDay({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.sm, gap: spacing.xs },
-  heading: { paddingStart: spacing.sm, paddingVertical: spacing.xs },
+
   pastDay: { paddingVertical: 4.5 },
 });

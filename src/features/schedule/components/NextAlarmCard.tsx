@@ -5,17 +5,18 @@ import { StyleSheet } from "react-native";
 
 import { useFormatter } from "../../../atoms/i18n";
 import { AppButton } from "../../../components/AppButton";
-import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
+import { TimePickerSheet } from "../../../components/pickers/TimePickerSheet";
 import { Fill, Row } from "../../../components/Row";
 import { getSkyPhase, SkyCard } from "../../../components/Sky";
+import { SkyText } from "../../../components/SkyText";
 import { skyColors, spacing } from "../../../components/theme/tokens";
 import { TimeText } from "../../../components/TimeText";
 import { toLocalDate } from "../../../domain/time/localDate";
+import { toLocalTime } from "../../../domain/time/localTime";
 import type { WakingPeriod } from "../../../models/schedule";
 import { scheduleTextAtom } from "../atoms";
 import { useDateEdits } from "../hooks/useDateEdits";
-import { WakeTimeSheet } from "./WakeTimeSheet";
 
 export function NextAlarmCard({
   period: { date, alarmAt, work },
@@ -25,29 +26,29 @@ export function NextAlarmCard({
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const text = useAtomValue(scheduleTextAtom);
-  const { setAlarmOn } = useDateEdits(date);
+  const { setAlarmOn, setWakeTime, findWakeTimeError } = useDateEdits(date);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <SkyCard phase={getSkyPhase(alarmAt)}>
       <Row accessible aria-live="polite" testID="next-alarm">
         <Fill>
-          <AppText color={skyColors.mutedText}>
+          <SkyText isMuted>
             {t("schedule.upcoming.nextAlarm", {
               day: text.formatRelativeDate(toLocalDate(alarmAt)),
             })}
-          </AppText>
+          </SkyText>
           <TimeText
             time={alarmAt}
             variant="displayMedium"
             color={skyColors.text}
           />
-          <AppText color={skyColors.mutedText}>
+          <SkyText isMuted>
             {work
               ? t("schedule.upcoming.workStarts", {
                   time: formatTime(work.startsAt),
                 })
               : t("schedule.dayOff")}
-          </AppText>
+          </SkyText>
         </Fill>
         <Icon name="alarm" size={56} color={skyColors.accent} />
       </Row>
@@ -68,7 +69,13 @@ export function NextAlarmCard({
         />
       </Row>
       {isPickerOpen && (
-        <WakeTimeSheet date={date} onClose={() => setIsPickerOpen(false)} />
+        <TimePickerSheet
+          title={t("schedule.date.wakeTimeOnce")}
+          initialTime={toLocalTime(alarmAt)}
+          findError={findWakeTimeError}
+          onConfirm={setWakeTime}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </SkyCard>
   );

@@ -4,17 +4,16 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
-import { Row } from "../../../components/Row";
+import { Chip } from "../../../components/Chip";
+import { ChipGroup } from "../../../components/ChipGroup";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { spacing } from "../../../components/theme/tokens";
 import { findShift } from "../../../domain/schedule/shifts";
 import type { Schedule } from "../../../models/schedule";
 import { scheduleTextAtom } from "../atoms";
 import { getShiftStyle } from "../shiftStyle";
-import { ChoiceChip } from "./ChoiceChip";
 import { DayCell } from "./DayCell";
 import { DayGrid } from "./DayGrid";
 
@@ -66,20 +65,16 @@ export function PatternGrid({
     <>
       <SectionHeader
         title={t("schedule.pattern.days")}
-        action={
-          <AppButton
-            label={t("schedule.shifts.add")}
-            icon="plus"
-            variant="text"
-            onPress={() =>
-              navigation.navigate("ShiftEditor", {
-                shiftId: null,
-                showsWeekdays: false,
-              })
-            }
-            testID="pattern-add-shift"
-          />
-        }
+        action={{
+          label: t("schedule.shifts.add"),
+          icon: "plus",
+          onPress: () =>
+            navigation.navigate("ShiftEditor", {
+              shiftId: null,
+              showsWeekdays: false,
+            }),
+          testID: "pattern-add-shift",
+        }}
       />
       <Card style={styles.card}>
         <AppText variant="bodySmall" isMuted style={styles.inset}>
@@ -90,15 +85,12 @@ export function PatternGrid({
           )}
         </AppText>
         {shifts.length > 0 && (
-          <Row
-            wraps
-            gap="sm"
-            role="radiogroup"
+          <ChipGroup
             aria-label={t("schedule.shifts.title")}
             style={styles.inset}
           >
             {shifts.map((shift) => (
-              <ChoiceChip
+              <Chip
                 key={shift.id}
                 {...getShiftStyle(shifts, shift)}
                 label={text.getShiftTitle(shift)}
@@ -107,7 +99,7 @@ export function PatternGrid({
                 testID={`pattern-shift-${shift.id}`}
               />
             ))}
-          </Row>
+          </ChipGroup>
         )}
         <DayGrid cells={cells} showsWeekdays={isWeekly} />
       </Card>

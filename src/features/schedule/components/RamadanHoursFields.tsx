@@ -33,7 +33,7 @@ export function RamadanHoursFields({
     <Card isList>
       <SwitchRow
         icon="moon-waning-crescent"
-        category="prayer"
+        category="wake"
         title={t("schedule.editor.ramadanHours")}
         description={
           hasRamadanHours

@@ -6,7 +6,9 @@ import { StyleSheet, View } from "react-native";
 import { currentDateAtom } from "../../../atoms/clock";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
-import { Row } from "../../../components/Row";
+import { Chip } from "../../../components/Chip";
+import { ChipGroup } from "../../../components/ChipGroup";
+import { DateRow } from "../../../components/pickers/DateRow";
 import { StepperRow } from "../../../components/StepperRow";
 import { spacing } from "../../../components/theme/tokens";
 import {
@@ -20,8 +22,6 @@ import {
 import { getPatternIndex } from "../../../domain/schedule/workPeriod";
 import { getMonthRange } from "../../../domain/time/month";
 import type { RotationPattern, WorkShift } from "../../../models/schedule";
-import { ChoiceChip } from "./ChoiceChip";
-import { DateRow } from "./DateRow";
 
 interface RotationFieldsProps {
   rotation: RotationPattern;
@@ -47,16 +47,11 @@ export function RotationFields({
 
   return (
     <>
-      <Row
-        wraps
-        gap="sm"
-        role="radiogroup"
-        aria-label={t("schedule.pattern.presetsLabel")}
-      >
+      <ChipGroup aria-label={t("schedule.pattern.presetsLabel")}>
         {ROTATION_PRESETS.map((preset) => {
           const shiftIds = listPresetShiftIds(preset, storedShifts);
           return (
-            <ChoiceChip
+            <Chip
               key={preset}
               label={t(`schedule.pattern.presets.${preset}`)}
               isSelected={shiftIds.join() === rotation.shiftIds.join()}
@@ -65,7 +60,7 @@ export function RotationFields({
             />
           );
         })}
-      </Row>
+      </ChipGroup>
       <Card isList>
         <DateRow
           title={t("schedule.pattern.startDate")}
@@ -80,6 +75,7 @@ export function RotationFields({
         />
         <View style={styles.stepper}>
           <StepperRow
+            icon="repeat"
             label={t("schedule.pattern.length")}
             value={rotation.shiftIds.length}
             {...ROTATION_DAY_COUNT}

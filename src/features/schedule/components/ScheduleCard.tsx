@@ -29,6 +29,7 @@ export function ScheduleCard(): ReactNode {
           ? lines.join("\n")
           : t("schedule.card.empty")
       }
+      isWide
       onPress={() => navigation.navigate("Schedule")}
       testID="schedule-card"
     />

@@ -4,10 +4,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../../atoms/i18n";
-import { AppButton } from "../../../components/AppButton";
-import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
-import { SectionHeader } from "../../../components/SectionHeader";
+import { ListSection } from "../../../components/ListSection";
 import { listShiftWeekdays } from "../../../domain/schedule/scheduleEdits";
 import { calculateWakeTime } from "../../../domain/schedule/workHours";
 import type { WorkShift } from "../../../models/schedule";
@@ -38,54 +36,48 @@ export function ShiftList(): ReactNode {
   }
 
   return (
-    <>
-      <SectionHeader
-        title={t("schedule.shifts.title")}
-        action={
-          <AppButton
-            label={t("schedule.shifts.add")}
-            icon="plus"
-            variant="text"
-            onPress={() => openEditor(null)}
-            testID="add-shift"
-          />
-        }
-      />
-      <Card isList>
-        {shifts.length === 0 && (
-          <ListRow
-            icon="briefcase-outline"
-            category="work"
-            title={t("schedule.shifts.emptyTitle")}
-            description={t("schedule.shifts.emptyMessage")}
-            onPress={() => openEditor(null)}
-            testID="no-shifts"
-          />
-        )}
-        {shifts.map((shift) => (
-          <ListRow
-            key={shift.id}
-            {...getShiftStyle(shifts, shift)}
-            title={text.getShiftTitle(shift)}
-            description={describeShift(shift)}
-            onPress={() => openEditor(shift.id)}
-            testID={`shift-${shift.id}`}
-          />
-        ))}
+    <ListSection
+      title={t("schedule.shifts.title")}
+      action={{
+        label: t("schedule.shifts.add"),
+        icon: "plus",
+        onPress: () => openEditor(null),
+        testID: "add-shift",
+      }}
+    >
+      {shifts.length === 0 && (
         <ListRow
-          icon="repeat"
-          title={
-            isWeekly
-              ? t("schedule.pattern.repeatsWeekly")
-              : t("schedule.pattern.repeatsEvery", {
-                  count: pattern.shiftIds.length,
-                })
-          }
-          description={t("schedule.pattern.rowHint")}
-          onPress={() => navigation.navigate("PatternEditor")}
-          testID="edit-pattern"
+          icon="briefcase-outline"
+          category="work"
+          title={t("schedule.shifts.emptyTitle")}
+          description={t("schedule.shifts.emptyMessage")}
+          onPress={() => openEditor(null)}
+          testID="no-shifts"
         />
-      </Card>
-    </>
+      )}
+      {shifts.map((shift) => (
+        <ListRow
+          key={shift.id}
+          {...getShiftStyle(shifts, shift)}
+          title={text.getShiftTitle(shift)}
+          description={describeShift(shift)}
+          onPress={() => openEditor(shift.id)}
+          testID={`shift-${shift.id}`}
+        />
+      ))}
+      <ListRow
+        icon="repeat"
+        title={
+          isWeekly
+            ? t("schedule.pattern.repeatsWeekly")
+            : t("schedule.pattern.repeatsEvery", {
+                count: pattern.shiftIds.length,
+              })
+        }
+        description={t("schedule.pattern.rowHint")}
+        onPress={() => navigation.navigate("PatternEditor")}
+        testID="edit-pattern"
+      />
+    </ListSection>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useFormatter } from "../../../atoms/i18n";
 import { AppButton } from "../../../components/AppButton";
 import { Card } from "../../../components/Card";
+import { ListSection } from "../../../components/ListSection";
 import { TimeRow } from "../../../components/pickers/TimeRow";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { StepperRow } from "../../../components/StepperRow";
@@ -46,8 +47,7 @@ export function WakingSettings(): ReactNode {
         />
       </Card>
 
-      <SectionHeader title={t("schedule.settings.daysOff")} />
-      <Card isList>
+      <ListSection title={t("schedule.settings.daysOff")}>
         <SwitchRow
           title={t("schedule.settings.dayOffAlarm")}
           isOn={hasDayOffAlarm(schedule)}
@@ -70,7 +70,7 @@ export function WakingSettings(): ReactNode {
             testID="reset-day-off-wake-time"
           />
         )}
-      </Card>
+      </ListSection>
     </>
   );
 }

@@ -36,7 +36,7 @@ export function PlanGroup(): ReactNode {
     if (!prayerSettings.isEnabled) return t("common.off");
     return prayerSettings.location
       ? formatLocation(prayerSettings.location, t, language)
-      : t("settings.prayer.noCity");
+      : t("prayer.location.choose");
   }
 
   if (!profile) {
@@ -59,9 +59,9 @@ export function PlanGroup(): ReactNode {
         testID="settings-profile"
       />
       <ListRow
-        icon="briefcase-outline"
+        icon="calendar-month-outline"
         category="work"
-        title={t("settings.schedule.title")}
+        title={t("schedule.title")}
         description={describeSchedule()}
         onPress={() => navigation.navigate("Schedule")}
         testID="settings-schedule"
@@ -77,7 +77,7 @@ export function PlanGroup(): ReactNode {
       <ListRow
         icon="mosque"
         category="prayer"
-        title={t("settings.prayer.title")}
+        title={t("prayer.title")}
         description={describePrayer()}
         onPress={() => navigation.navigate("PrayerSettings")}
         testID="settings-prayer"

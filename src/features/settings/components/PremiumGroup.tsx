@@ -10,12 +10,12 @@ import { isBarcodeRequiredAtom } from "../../../atoms/wake";
 import { ListRow } from "../../../components/ListRow";
 import { ListSection } from "../../../components/ListSection";
 import { PREMIUM_FEATURE_STYLES } from "../../../components/premium/premiumFeatureStyle";
-import { usePremiumGate } from "../../../components/premium/usePremiumGate";
+import { PremiumRow } from "../../../components/premium/PremiumRow";
 
 export function PremiumGroup(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openPremiumFeature = usePremiumGate();
+
   const isPremium = useAtomValue(isPremiumAtom);
   const isBarcodeRequired = useAtomValue(isBarcodeRequiredAtom);
   const buddyStatus = useAtomValue(buddyStatusAtom);
@@ -27,22 +27,18 @@ export function PremiumGroup(): ReactNode {
       <ListRow
         icon="star-four-points-outline"
         category="wake"
-        title={t("settings.premium.title")}
+        title={t("premium.title")}
         description={t(
           isPremium ? "settings.premium.active" : "settings.premium.inactive",
         )}
         onPress={() => navigation.navigate("Paywall")}
         testID="settings-premium"
       />
-      <ListRow
-        {...PREMIUM_FEATURE_STYLES.barcode}
+      <PremiumRow
+        feature="barcode"
         title={t("premium.features.barcode.title")}
         description={t(isBarcodeRequired ? "common.on" : "common.off")}
-        onPress={() =>
-          openPremiumFeature("barcode", () =>
-            navigation.navigate("BarcodeSettings"),
-          )
-        }
+        onOpen={() => navigation.navigate("BarcodeSettings")}
         testID="settings-barcode"
       />
       <ListRow

@@ -3,15 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../../atoms/services";
 import { AppLogo } from "../../../components/AppLogo";
-import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
 import { PrayerCredits } from "../../../components/prayer/PrayerCredits";
 import { Fill, Row } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
-import { SectionHeader } from "../../../components/SectionHeader";
 import { SkyCard } from "../../../components/Sky";
-import { skyColors } from "../../../components/theme/tokens";
+import { SkyText } from "../../../components/SkyText";
 import type { RouteProps } from "../../../models/routes";
 
 export function AboutAppScreen({ navigation }: RouteProps<"About">): ReactNode {
@@ -22,15 +20,11 @@ export function AboutAppScreen({ navigation }: RouteProps<"About">): ReactNode {
       <SkyCard phase="dawn">
         <Row>
           <Fill>
-            <AppText variant="headlineLarge" color={skyColors.text}>
-              {t("common.appName")}
-            </AppText>
-            <AppText color={skyColors.mutedText}>
-              {t("settings.about.meaning")}
-            </AppText>
-            <AppText variant="bodySmall" color={skyColors.mutedText}>
+            <SkyText variant="headlineLarge">{t("common.appName")}</SkyText>
+            <SkyText isMuted>{t("settings.about.meaning")}</SkyText>
+            <SkyText variant="bodySmall" isMuted>
               {t("settings.about.version", { version: system.getAppVersion() })}
-            </AppText>
+            </SkyText>
           </Fill>
           <AppLogo size={96} />
         </Row>
@@ -55,14 +49,12 @@ export function AboutAppScreen({ navigation }: RouteProps<"About">): ReactNode {
           testID="about-licenses"
         />
       </Card>
-      <SectionHeader title={t("settings.about.credits")} />
-      <PrayerCredits />
-      <Card isList>
+      <PrayerCredits>
         <ListRow
           title={t("settings.about.nutrients")}
           description={t("settings.about.nutrientsCredit")}
         />
-      </Card>
+      </PrayerCredits>
     </Screen>
   );
 }

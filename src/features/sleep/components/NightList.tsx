@@ -10,8 +10,8 @@ import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { ListRow } from "../../../components/ListRow";
+import { ListSection } from "../../../components/ListSection";
 import { Row } from "../../../components/Row";
-import { SectionHeader } from "../../../components/SectionHeader";
 import { Tag } from "../../../components/Tag";
 import { getSleepMinutes } from "../../../domain/sleep/sleepLog";
 import { SLEEP_TARGET_MIN } from "../../../domain/sleep/sleepWeek";
@@ -25,7 +25,7 @@ import {
 
 export function NightList({ plan }: { plan: DayPlan }): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration, formatRelativeDate, formatTimeRange } =
+  const { formatShortDuration, formatRelativeDate, formatTimeRange } =
     useFormatter();
   const navigation = useNavigation();
   const currentDate = useAtomValue(currentDateAtom);
@@ -40,51 +40,57 @@ export function NightList({ plan }: { plan: DayPlan }): ReactNode {
     });
   }
 
+  if (logs.length === 0) {
+    return (
+      <Card isList>
+        <ListRow
+          icon="plus"
+          category="sleep"
+          title={t("sleep.log.add")}
+          onPress={addNight}
+          testID="add-night"
+        />
+      </Card>
+    );
+  }
   return (
-    <>
-      <SectionHeader
-        title={t("sleep.log.title")}
-        action={
-          <AppButton
-            label={t("sleep.log.add")}
-            variant="text"
-            onPress={addNight}
-            testID="add-night"
-          />
-        }
-      />
-      {logs.length > 0 && (
-        <Card isList>
-          {logs.map((log) => (
-            <ListRow
-              key={log.id}
-              title={formatRelativeDate(log.wakeDate, currentDate)}
-              description={formatTimeRange(log.bedAt, log.wakeAt)}
-              trailing={
-                <Row gap="sm">
-                  {log.needsReview ? (
-                    <Tag label={t("sleep.log.needsReview")} category="wake" />
-                  ) : (
-                    <AppText variant="labelLarge">
-                      {formatDuration(getSleepMinutes(log))}
-                    </AppText>
-                  )}
-                  <Icon name="chevron-right" />
-                </Row>
-              }
-              onPress={() => navigation.navigate("NightEditor", log)}
-              testID={`night-${log.wakeDate}`}
-            />
-          ))}
-          {hasMore && (
-            <AppButton
-              label={t("sleep.log.showMore")}
-              variant="text"
-              onPress={() => setShownCount((count) => count + NIGHTS_PER_PAGE)}
-            />
-          )}
-        </Card>
+    <ListSection
+      title={t("sleep.log.title")}
+      action={{
+        label: t("sleep.log.add"),
+        icon: "plus",
+        onPress: addNight,
+        testID: "add-night",
+      }}
+    >
+      {logs.map((log) => (
+        <ListRow
+          key={log.id}
+          title={formatRelativeDate(log.wakeDate, currentDate)}
+          description={formatTimeRange(log.bedAt, log.wakeAt)}
+          trailing={
+            <Row gap="sm">
+              {log.needsReview ? (
+                <Tag label={t("sleep.log.needsReview")} category="wake" />
+              ) : (
+                <AppText variant="labelLarge">
+                  {formatShortDuration(getSleepMinutes(log))}
+                </AppText>
+              )}
+              <Icon name="chevron-right" />
+            </Row>
+          }
+          onPress={() => navigation.navigate("NightEditor", log)}
+          testID={`night-${log.wakeDate}`}
+        />
+      ))}
+      {hasMore && (
+        <AppButton
+          label={t("sleep.log.showMore")}
+          variant="text"
+          onPress={() => setShownCount((count) => count + NIGHTS_PER_PAGE)}
+        />
       )}
-    </>
+    </ListSection>
   );
 }

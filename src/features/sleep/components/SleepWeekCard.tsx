@@ -12,12 +12,14 @@ import { SleepChart } from "../../../components/charts/SleepChart";
 import { EmptyState } from "../../../components/EmptyState";
 import { Row } from "../../../components/Row";
 import { useAppTheme } from "../../../components/theme/themes";
+import { useHasLargeText } from "../../../components/useHasLargeText";
 import { summarizeSleepWeek } from "../../../domain/sleep/sleepWeek";
 
 export function SleepWeekCard(): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { colors } = useAppTheme();
-  const { formatDuration } = useFormatter();
+  const { formatShortDuration } = useFormatter();
   const { days, loggedDayCount, deficitMin } = summarizeSleepWeek(
     useAtomValue(weekSleepLogsAtom),
     useAtomValue(currentDateAtom),
@@ -46,13 +48,13 @@ export function SleepWeekCard(): ReactNode {
             {t("sleep.week.goal")}
           </AppText>
         </View>
-        <View accessible style={styles.deficit}>
+        <View accessible style={!hasLargeText && styles.deficit}>
           <AppText
             variant="titleLarge"
             color={deficitMin > 0 ? colors.tertiary : colors.primary}
             testID="weekly-deficit"
           >
-            {formatDuration(deficitMin)}
+            {formatShortDuration(deficitMin)}
           </AppText>
           <AppText variant="bodySmall" isMuted>
             {t("sleep.week.deficit")}

@@ -5,10 +5,9 @@ import { useTranslation } from "react-i18next";
 import { currentMinuteAtom } from "../../../atoms/clock";
 import { alarmStatusAtom } from "../../../atoms/wake";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
-import { AppText } from "../../../components/AppText";
 import { Row } from "../../../components/Row";
+import { SkyText } from "../../../components/SkyText";
 import { TimeOption } from "../../../components/sleep/TimeOption";
-import { skyColors } from "../../../components/theme/tokens";
 import {
   addExtraAlarm,
   removeExtraAlarm,
@@ -44,9 +43,9 @@ export function WakeTimeOptions({ bedAt }: { bedAt: Timestamp }): ReactNode {
 
   return (
     <>
-      <AppText variant="titleMedium" color={skyColors.text} role="heading">
+      <SkyText variant="titleMedium" role="heading">
         {t("sleep.now.wakeTimes")}
-      </AppText>
+      </SkyText>
       <Row
         wraps
         gap="sm"
@@ -73,9 +72,9 @@ export function WakeTimeOptions({ bedAt }: { bedAt: Timestamp }): ReactNode {
           );
         })}
       </Row>
-      <AppText variant="bodySmall" color={skyColors.mutedText}>
+      <SkyText variant="bodySmall" isMuted>
         {t("sleep.now.addsAlarm")}
-      </AppText>
+      </SkyText>
     </>
   );
 }

@@ -5,17 +5,13 @@ import { useTranslation } from "react-i18next";
 import { currentDateAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
-import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
 import { EditorScreen } from "../../../components/EditorScreen";
 import { FieldError } from "../../../components/FieldError";
-import { ListRow } from "../../../components/ListRow";
-import { DatePickerSheet } from "../../../components/pickers/DatePickerSheet";
+import { DateRow } from "../../../components/pickers/DateRow";
 import { TimeField } from "../../../components/pickers/TimeField";
 import { Row } from "../../../components/Row";
-import { SkyCard } from "../../../components/Sky";
-import { skyColors } from "../../../components/theme/tokens";
 import {
   deleteSleepLog,
   saveSleepLog,
@@ -28,6 +24,7 @@ import {
 import { addDaysToDate, toLocalDate } from "../../../domain/time/localDate";
 import { toLocalTime, toTimestamp } from "../../../domain/time/localTime";
 import type { RouteProps } from "../../../models/routes";
+import { NightDial } from "../components/NightDial";
 import { useNightError } from "../hooks/useNightError";
 
 const MAX_DAYS_BACK = 365;
@@ -36,7 +33,7 @@ export function NightEditorScreen({
   route: { params: original },
 }: RouteProps<"NightEditor">): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatDuration } = useFormatter();
+  const { formatDuration } = useFormatter();
   const writeDatabase = useWriteDatabase();
   const currentDate = useAtomValue(currentDateAtom);
   const [initialForm] = useState({
@@ -45,7 +42,7 @@ export function NightEditorScreen({
     wakeTime: toLocalTime(original.wakeAt),
   });
   const [form, setForm] = useState(initialForm);
-  const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
+
   const [unconfirmedSave, setUnconfirmedSave] = useState<{
     close: () => void;
   } | null>(null);
@@ -97,12 +94,7 @@ export function NightEditorScreen({
       }
       testID="night-editor-screen"
     >
-      <SkyCard phase="night" accessible aria-live="polite">
-        <AppText color={skyColors.mutedText}>{t("sleep.log.total")}</AppText>
-        <AppText variant="displaySmall" color={skyColors.text}>
-          {duration}
-        </AppText>
-      </SkyCard>
+      <NightDial bedTime={form.bedTime} sleepMin={getSleepMinutes(draft)} />
       <Row>
         <TimeField
           label={t("sleep.log.bedTime")}
@@ -119,28 +111,19 @@ export function NightEditorScreen({
       </Row>
       <FieldError message={errorMessage} />
       <Card isList>
-        <ListRow
-          icon="calendar-outline"
+        <DateRow
           category="sleep"
           title={t("sleep.log.wakeDate")}
-          description={formatDate(form.wakeDate)}
-          onPress={() => setIsDatePickerOpen(true)}
-          testID="wake-date"
-        />
-      </Card>
-
-      {isDatePickerOpen && (
-        <DatePickerSheet
-          title={t("sleep.log.wakeDate")}
-          initialDate={form.wakeDate}
+          date={form.wakeDate}
           allowedRange={{
             startDate: addDaysToDate(initialForm.wakeDate, -MAX_DAYS_BACK),
             endDate: currentDate,
           }}
-          onConfirm={(wakeDate) => setForm({ ...form, wakeDate })}
-          onClose={() => setIsDatePickerOpen(false)}
+          onChange={(wakeDate) => setForm({ ...form, wakeDate })}
+          testID="wake-date"
         />
-      )}
+      </Card>
+
       {unconfirmedSave && (
         <ConfirmSheet
           title={t("sleep.log.longTitle", { duration })}

@@ -17,6 +17,7 @@ import { IconAction } from "../../../components/IconAction";
 import { NoticeBar } from "../../../components/NoticeBar";
 import { AdhkarReader } from "../../../components/prayer/AdhkarReader";
 import { SkyScreen } from "../../../components/SkyScreen";
+import { SkyText } from "../../../components/SkyText";
 import { skyColors, spacing } from "../../../components/theme/tokens";
 import { recordWakeTime } from "../../../core/database/repositories/planRepository";
 import {
@@ -111,16 +112,25 @@ export function SleepNowScreen({
     >
       {openSleep && (
         <>
+          <View style={styles.close}>
+            <IconAction
+              icon="chevron-down"
+              label={t("common.back")}
+              color={skyColors.text}
+              onPress={() => navigation.goBack()}
+              testID="close-button"
+            />
+          </View>
           <View style={styles.heading}>
             <Icon name="weather-night" size={64} color={skyColors.accent} />
-            <AppText
+            <SkyText
               variant="headlineLarge"
-              color={skyColors.text}
+
               isCentered
               role="heading"
             >
               {t("sleep.now.title")}
-            </AppText>
+            </SkyText>
             <AppText
               variant="titleSmall"
               color={skyColors.accent}
@@ -135,18 +145,9 @@ export function SleepNowScreen({
                   })
                 : t("sleep.now.noAlarm")}
             </AppText>
-            <AppText color={skyColors.mutedText} isCentered>
+            <SkyText isMuted isCentered>
               {t("sleep.now.since", { time: formatTime(openSleep.bedAt) })}
-            </AppText>
-          </View>
-          <View style={styles.close}>
-            <IconAction
-              icon="chevron-down"
-              label={t("common.back")}
-              color={skyColors.text}
-              onPress={() => navigation.goBack()}
-              testID="close-button"
-            />
+            </SkyText>
           </View>
           <AlarmWarningBanner />
           <WakeTimeOptions bedAt={openSleep.bedAt} />
@@ -164,5 +165,10 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingVertical: spacing.sm,
   },
-  close: { position: "absolute", top: spacing.sm, start: spacing.sm },
+  close: {
+    position: "absolute",
+    top: spacing.sm,
+    start: spacing.sm,
+    zIndex: 1,
+  },
 });

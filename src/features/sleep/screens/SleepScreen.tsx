@@ -3,10 +3,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { currentPlanAtom } from "../../../atoms/plan";
-import { AppText } from "../../../components/AppText";
+import { Footnote } from "../../../components/Footnote";
 import { NoProfilePrompt } from "../../../components/NoProfilePrompt";
 import { Screen } from "../../../components/Screen";
 import { SleepLogPrompts } from "../../../components/sleep/SleepLogPrompts";
+import { SleepNowButton } from "../../../components/sleep/SleepNowButton";
 import { BedtimeCard } from "../components/BedtimeCard";
 import { CustomBedtimeCard } from "../components/CustomBedtimeCard";
 import { NightList } from "../components/NightList";
@@ -20,13 +21,12 @@ export function SleepScreen(): ReactNode {
       {plan ? (
         <>
           <BedtimeCard plan={plan} />
+          <SleepNowButton testID="sleep-tab-sleep-now" />
           <CustomBedtimeCard plan={plan} />
           <SleepLogPrompts />
           <SleepWeekCard />
           <NightList plan={plan} />
-          <AppText variant="bodySmall" isMuted isCentered>
-            {t("sleep.bedtime.estimate")}
-          </AppText>
+          <Footnote>{t("sleep.bedtime.estimate")}</Footnote>
         </>
       ) : (
         <NoProfilePrompt />

@@ -7,7 +7,7 @@ import { currentMinuteAtom } from "../../../atoms/clock";
 import { AppButton } from "../../../components/AppButton";
 import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
-import { SectionHeader } from "../../../components/SectionHeader";
+import { Row } from "../../../components/Row";
 import { MIN_TOUCH_SIZE, spacing } from "../../../components/theme/tokens";
 import { Touchable } from "../../../components/Touchable";
 import type { DayPlan } from "../../../models/plan";
@@ -24,24 +24,25 @@ export function DayTimeline({ plan }: { plan: DayPlan }): ReactNode {
   const pastItems = plan.items.filter(
     (item) => getItemTiming(item, now) === "past",
   );
+  const doneCount = pastItems.filter((item) => item.isDone).length;
   const shownItems = plan.items.filter(
     (item) => showsPastItems || !pastItems.includes(item),
   );
 
   return (
     <View>
-      <SectionHeader
-        title={t(plan.work ? "today.yourDay" : "today.yourDayOff")}
-        action={
-          <AppButton
-            label={t("today.late.action")}
-            icon="clock-alert-outline"
-            variant="tonal"
-            onPress={() => setIsLatenessSheetOpen(true)}
-            testID="late-button"
-          />
-        }
-      />
+      <Row wraps gap="xs">
+        <AppText variant="titleMedium" role="heading" style={styles.title}>
+          {t(plan.work ? "today.yourDay" : "today.yourDayOff")}
+        </AppText>
+        <AppButton
+          label={t("today.late.action")}
+          icon="clock-alert-outline"
+          variant="tonal"
+          onPress={() => setIsLatenessSheetOpen(true)}
+          testID="late-button"
+        />
+      </Row>
       <LatenessNotes plan={plan} />
       {pastItems.length > 0 && (
         <Touchable
@@ -54,10 +55,10 @@ export function DayTimeline({ plan }: { plan: DayPlan }): ReactNode {
             name={showsPastItems ? "chevron-up" : "chevron-down"}
             size={20}
           />
-          <AppText variant="bodySmall" isMuted>
-            {t("today.earlier", {
+          <AppText variant="bodySmall" isMuted style={styles.pastLabel}>
+            {t(doneCount > 0 ? "today.earlierWithDone" : "today.earlier", {
               pastCount: pastItems.length,
-              doneCount: pastItems.filter((item) => item.isDone).length,
+              doneCount,
             })}
           </AppText>
         </Touchable>
@@ -83,7 +84,10 @@ export function DayTimeline({ plan }: { plan: DayPlan }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  title: { flexGrow: 1, paddingStart: spacing.xs },
+  pastLabel: { flexShrink: 1 },
   pastToggle: {
+    maxWidth: "100%",
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
     alignItems: "center",

@@ -5,21 +5,25 @@ import { StyleSheet, View } from "react-native";
 import { useFormatter } from "../../../atoms/i18n";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
 import { Callout } from "../../../components/Callout";
+import { DroppedMealCallouts } from "../../../components/plan/DroppedMealCallouts";
 import { spacing } from "../../../components/theme/tokens";
 import { removeLateness } from "../../../core/database/repositories/planRepository";
 import type { DayPlan } from "../../../models/plan";
 
 /** Each delay with its undo, and each meal that no longer fits. */
 export function LatenessNotes({
-  plan: { date, latenessEntries, droppedMeals },
+  plan: { date, items, latenessEntries, droppedMeals },
 }: {
   plan: DayPlan;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration, formatNumber } = useFormatter();
+  const { formatDuration } = useFormatter();
   const writeDatabase = useWriteDatabase();
   if (latenessEntries.length === 0 && droppedMeals.length === 0) return null;
 
+  const hasMovedMeals =
+    droppedMeals.length > 0 ||
+    items.some((item) => "serving" in item && item.shiftedMin > 0);
   return (
     <View style={styles.notes}>
       {latenessEntries.map(({ id, reason, durationMin }) => (
@@ -27,9 +31,14 @@ export function LatenessNotes({
           key={id}
           severity="info"
           icon="clock-alert-outline"
-          message={t(`today.late.reasons.${reason}`, {
-            duration: formatDuration(durationMin),
-          })}
+          message={t(
+            hasMovedMeals
+              ? `today.late.reasons.${reason}`
+              : "today.late.noMealMoved",
+            {
+              duration: formatDuration(durationMin),
+            },
+          )}
           action={{
             label: t("common.undo"),
             onPress: () =>
@@ -38,18 +47,7 @@ export function LatenessNotes({
           testID={`lateness-${id}`}
         />
       ))}
-      {droppedMeals.map(({ id, slot, reason, kcal }) => (
-        <Callout
-          key={id}
-          severity="warning"
-          icon="food-off-outline"
-          message={t(`today.dropped.${reason}`, {
-            meal: t(`plan.slots.${slot}`),
-            kcal: formatNumber(kcal),
-          })}
-          testID={`dropped-${id}`}
-        />
-      ))}
+      <DroppedMealCallouts meals={droppedMeals} />
     </View>
   );
 }

@@ -30,7 +30,7 @@ export function LatenessSheet({
   onClose,
 }: LatenessSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDuration, formatTime } = useFormatter();
+  const { formatDuration, formatShortDuration, formatTime } = useFormatter();
   const writeDatabase = useWriteDatabase();
   const isMotionReduced = useIsMotionReduced();
   const now = useAtomValue(currentMinuteAtom);
@@ -69,7 +69,7 @@ export function LatenessSheet({
         min={STEP_MIN}
         max={MAX_LATENESS_MIN}
         step={STEP_MIN}
-        formatValue={formatDuration}
+        formatValue={formatShortDuration}
         onChange={setLateMin}
         testID="late-minutes"
       />

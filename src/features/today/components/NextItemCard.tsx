@@ -5,13 +5,13 @@ import { StyleSheet, View } from "react-native";
 
 import { currentMinuteAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
-import { AppText } from "../../../components/AppText";
 import { DayDial, type DialSegment } from "../../../components/DayDial";
 import { getPlanItemStyle } from "../../../components/plan/planItemStyle";
-import { Fill, Row } from "../../../components/Row";
+import { Row } from "../../../components/Row";
 import { getSkyPhase, SkyCard } from "../../../components/Sky";
-import { skyColors, spacing } from "../../../components/theme/tokens";
-import { TimeText } from "../../../components/TimeText";
+import { SkyHeadline } from "../../../components/SkyHeadline";
+import { SkyText } from "../../../components/SkyText";
+import { useHasLargeText } from "../../../components/useHasLargeText";
 import { useIsCompact } from "../../../components/useIsCompact";
 import { toLocalTime, toMinuteOfDay } from "../../../domain/time/localTime";
 import { MINUTE_MS } from "../../../domain/time/units";
@@ -21,6 +21,7 @@ import { useItemText } from "../hooks/useItemText";
 export function NextItemCard({ plan }: { plan: DayPlan }): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatTime } = useFormatter();
+  const hasLargeText = useHasLargeText();
   const isCompact = useIsCompact();
   const now = useAtomValue(currentMinuteAtom);
   const nextWake: PlanItem = {
@@ -33,45 +34,25 @@ export function NextItemCard({ plan }: { plan: DayPlan }): ReactNode {
     plan.items.find(({ plannedAt, isDone }) => plannedAt >= now && !isDone) ??
     nextWake;
   const { title, description } = useItemText(item);
-  const headlineProps = {
-    variant: isCompact ? "titleLarge" : "headlineSmall",
-    maxFontSizeMultiplier: 1.3,
-  } as const;
+
   const remainingMin = (item.plannedAt - now) / MINUTE_MS;
 
   return (
     <SkyCard phase={getSkyPhase(now)} testID="next-item">
-      <Row>
-        <Fill accessible>
-          <AppText color={skyColors.mutedText}>
+      <Row style={hasLargeText && styles.stacked}>
+        <View accessible style={!hasLargeText && styles.inlineText}>
+          <SkyText isMuted>
             {remainingMin < 1
               ? t("today.now")
               : t("today.next", { duration: formatDuration(remainingMin) })}
-          </AppText>
-          <View style={styles.headline}>
-            <AppText
-              {...headlineProps}
-              color={skyColors.text}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            <TimeText
-              {...headlineProps}
-              color={skyColors.accent}
-              time={item.plannedAt}
-            />
-          </View>
+          </SkyText>
+          <SkyHeadline title={title} time={item.plannedAt} />
           {description && (
-            <AppText
-              variant="bodySmall"
-              color={skyColors.mutedText}
-              numberOfLines={2}
-            >
+            <SkyText variant="bodySmall" isMuted>
               {description}
-            </AppText>
+            </SkyText>
           )}
-        </Fill>
+        </View>
         <DayDial
           segments={listDialSegments(plan)}
           markerMinuteOfDay={toMinuteOfDay(toLocalTime(now))}
@@ -82,13 +63,13 @@ export function NextItemCard({ plan }: { plan: DayPlan }): ReactNode {
             wakeTime: formatTime(plan.sleep.wakeAt),
           })}
         >
-          <AppText
+          <SkyText
             variant={isCompact ? "labelSmall" : "labelLarge"}
-            color={skyColors.text}
+
             maxFontSizeMultiplier={1}
           >
             {formatTime(now)}
-          </AppText>
+          </SkyText>
         </DayDial>
       </Row>
     </SkyCard>
@@ -117,6 +98,6 @@ function listDialSegments({ items }: DayPlan): DialSegment[] {
 }
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
-  title: { flexShrink: 1 },
+  stacked: { flexDirection: "column", alignItems: "flex-start" },
+  inlineText: { flex: 1 },
 });

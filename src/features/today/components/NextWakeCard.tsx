@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { currentDateAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
@@ -12,6 +12,7 @@ import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { Row } from "../../../components/Row";
 import { BedtimeOptions } from "../../../components/sleep/BedtimeOptions";
+import { SleepNowButton } from "../../../components/sleep/SleepNowButton";
 import { MIN_TOUCH_SIZE, spacing } from "../../../components/theme/tokens";
 import { Touchable } from "../../../components/Touchable";
 import { toLocalDate } from "../../../domain/time/localDate";
@@ -19,16 +20,16 @@ import { HOUR_MS } from "../../../domain/time/units";
 import type { DayPlan } from "../../../models/plan";
 import { comingAlarmsAtom } from "../atoms";
 import { ReadinessRow } from "./ReadinessRow";
-import { SleepNowButton } from "./SleepNowButton";
 
 const SAME_NIGHT_MS = 12 * HOUR_MS;
+const MIN_SUMMARY_WIDTH = 110;
 
 export function NextWakeCard({ plan }: { plan: DayPlan }): ReactNode {
   return (
     <Card style={styles.card} testID="next-wake">
       <Row wraps gap="sm">
         <NextAlarmSummary />
-        <SleepNowButton />
+        <SleepNowButton testID="sleep-now" />
       </Row>
       <BedtimeOptions plan={plan} />
       <AlreadyUpButton />
@@ -42,6 +43,7 @@ function NextAlarmSummary(): ReactNode {
   const { formatRelativeDate, formatTime } = useFormatter();
   const navigation = useNavigation();
   const currentDate = useAtomValue(currentDateAtom);
+  const { fontScale } = useWindowDimensions();
   const [alarm, followingAlarm] = useAtomValue(comingAlarmsAtom);
 
   function describeAlarm({ kind, dueAt }: typeof alarm): string {
@@ -56,14 +58,14 @@ function NextAlarmSummary(): ReactNode {
     <Touchable
       onPress={() => navigation.navigate("UpcomingDays")}
       accessibilityHint={t("today.alarm.change")}
-      style={styles.summary}
+      style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
       testID="next-alarm"
     >
       <AppText variant="titleMedium">
         {alarm ? describeAlarm(alarm) : t("today.alarm.none")}
       </AppText>
       <Row gap="xs">
-        <AppText variant="bodySmall" isMuted>
+        <AppText variant="bodySmall" isMuted style={styles.day}>
           {alarm
             ? formatRelativeDate(toLocalDate(alarm.dueAt), currentDate)
             : t("today.alarm.set")}
@@ -81,10 +83,11 @@ function NextAlarmSummary(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 0 },
+  day: { flexShrink: 1 },
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 110,
+
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "center",
   },

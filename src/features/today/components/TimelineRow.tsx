@@ -91,7 +91,7 @@ export const TimelineRow = memo(function TimelineRowContent({
             )}
           </Row>
           {description && (
-            <AppText variant="bodySmall" isMuted numberOfLines={2}>
+            <AppText variant="bodySmall" isMuted>
               {description}
             </AppText>
           )}

@@ -37,7 +37,7 @@ export function TodayScreen(): ReactNode {
         plan && (
           <IconAction
             icon="calendar-clock-outline"
-            label={t("today.comingDays")}
+            label={t("schedule.upcoming.title")}
             onPress={() => navigation.navigate("UpcomingDays")}
             testID="upcoming-days-button"
           />

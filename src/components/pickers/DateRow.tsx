@@ -1,13 +1,15 @@
 import { type ReactNode, useState } from "react";
 
-import { useFormatter } from "../../../atoms/i18n";
-import { ListRow } from "../../../components/ListRow";
-import { DatePickerSheet } from "../../../components/pickers/DatePickerSheet";
-import { toNoonDate } from "../../../domain/time/localDate";
-import type { DateRange, LocalDate } from "../../../models/time";
+import { useFormatter } from "../../atoms/i18n";
+import { toNoonDate } from "../../domain/time/localDate";
+import type { DateRange, LocalDate } from "../../models/time";
+import { ListRow } from "../ListRow";
+import type { Category } from "../theme/tokens";
+import { DatePickerSheet } from "./DatePickerSheet";
 
 interface DateRowProps {
   title: string;
+  category?: Category;
   date: LocalDate;
   allowedRange: DateRange;
   onChange: (date: LocalDate) => void;
@@ -17,6 +19,7 @@ interface DateRowProps {
 /** A list row that shows a date and opens a picker for it. */
 export function DateRow({
   title,
+  category,
   date,
   allowedRange,
   onChange,
@@ -28,6 +31,7 @@ export function DateRow({
     <>
       <ListRow
         icon="calendar-outline"
+        category={category}
         title={title}
         description={`${formatDate(date)} ${toNoonDate(date).getFullYear()}`}
         onPress={() => setIsPickerOpen(true)}

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
-import { useServices } from "../../../atoms/services";
-import { logError } from "../../../core/logError";
+import { useServices } from "../atoms/services";
+import { logError } from "../core/logError";
 
 /** True until the OS reports otherwise. */
 export function useIsOnline(): boolean {

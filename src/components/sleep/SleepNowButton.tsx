@@ -3,14 +3,14 @@ import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useServices } from "../../../atoms/services";
-import { openSleepAtom } from "../../../atoms/sleep";
-import { useWriteDatabase } from "../../../atoms/writeDatabase";
-import { AppButton } from "../../../components/AppButton";
-import { openSleepLog } from "../../../core/database/repositories/sleepRepository";
-import { floorToMinute } from "../../../domain/time/localTime";
+import { useServices } from "../../atoms/services";
+import { openSleepAtom } from "../../atoms/sleep";
+import { useWriteDatabase } from "../../atoms/writeDatabase";
+import { openSleepLog } from "../../core/database/repositories/sleepRepository";
+import { floorToMinute } from "../../domain/time/localTime";
+import { AppButton } from "../AppButton";
 
-export function SleepNowButton(): ReactNode {
+export function SleepNowButton({ testID }: { testID: string }): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const navigation = useNavigation();
@@ -32,7 +32,7 @@ export function SleepNowButton(): ReactNode {
       icon={isSleeping ? "sleep" : "power-sleep"}
       variant={isSleeping ? "tonal" : "filled"}
       onPress={openSleepScreen}
-      testID="sleep-now"
+      testID={testID}
     />
   );
 }
