@@ -68,7 +68,7 @@ describe("the coming days", () => {
     await advanceBy(3 * MINUTE_MS);
     await pressTestIds("check-button");
     await openRoute("UpcomingDays");
-    expectText("next-alarm", "Next alarm · Tomorrow");
+    expectText("next-alarm", "Wake-up alarm · Tomorrow");
   });
 
   it("leads to the schedule when no alarm is set", async () => {

@@ -175,6 +175,14 @@ describe("alarm card", () => {
     );
   });
 
+  test("the Suhoor alarm opens Ramadan, not the work alarm", async () => {
+    await launchApp({ time: "2027-02-15T20:00", seed: seedPrayer });
+
+    await pressTestId("next-alarm");
+
+    expect(screen.getByTestId("ramadan-screen")).toBeOnTheScreen();
+  });
+
   test("a past bedtime is disabled", async () => {
     await launchApp({ time: "2027-01-11T23:00" });
 

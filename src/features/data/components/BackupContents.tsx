@@ -1,4 +1,3 @@
-import { useHasLargeText } from "../../../components/useHasLargeText";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -7,6 +6,7 @@ import { useFormatter } from "../../../atoms/i18n";
 import { AppText } from "../../../components/AppText";
 import { CategoryIcon } from "../../../components/CategoryIcon";
 import { Fill, Row } from "../../../components/Row";
+import { useHasLargeText } from "../../../components/useHasLargeText";
 import type { Tables } from "../../../core/transfer/tableSchemas";
 
 const TOTALS = [

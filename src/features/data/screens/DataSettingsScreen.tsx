@@ -1,10 +1,10 @@
-import { EmptyState } from "../../../components/EmptyState";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { preferencesAtom } from "../../../atoms/preferences";
 import { Callout } from "../../../components/Callout";
+import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
 import { DeleteCard } from "../components/DeleteCard";
 import { ExportCard } from "../components/ExportCard";

@@ -6,11 +6,15 @@ import { useTranslation } from "react-i18next";
 import { currentDateAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
 import { isPremiumAtom } from "../../../atoms/premium";
+import { weekSleepLogsAtom } from "../../../atoms/sleep";
 import { FeatureCard } from "../../../components/FeatureCard";
 import { PREMIUM_FEATURE_STYLES } from "../../../components/premium/premiumFeatureStyle";
 import { PremiumTag } from "../../../components/premium/PremiumTag";
 import { usePremiumGate } from "../../../components/premium/usePremiumGate";
-import { useWeeklyReport } from "../hooks/useWeeklyReport";
+import {
+  getAverageSleepMinutes,
+  summarizeSleepWeek,
+} from "../../../domain/sleep/sleepWeek";
 
 export function ReportCard(): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +22,12 @@ export function ReportCard(): ReactNode {
   const navigation = useNavigation();
   const openPremiumFeature = usePremiumGate();
   const isPremium = useAtomValue(isPremiumAtom);
-  const { averageSleepMin } = useWeeklyReport(useAtomValue(currentDateAtom));
+  const averageSleepMin = getAverageSleepMinutes(
+    summarizeSleepWeek(
+      useAtomValue(weekSleepLogsAtom),
+      useAtomValue(currentDateAtom),
+    ),
+  );
   return (
     <FeatureCard
       {...PREMIUM_FEATURE_STYLES.report}

@@ -24,6 +24,16 @@ import { ReadinessRow } from "./ReadinessRow";
 const SAME_NIGHT_MS = 12 * HOUR_MS;
 const MIN_SUMMARY_WIDTH = 110;
 
+/** The screen on which the user changes each kind of alarm. */
+const ROUTE_BY_ALARM_KIND = {
+  work: "UpcomingDays",
+  dayOff: "UpcomingDays",
+  suhoor: "Ramadan",
+  fajr: "PrayerSettings",
+  sleepNow: "SleepNow",
+  test: "AlarmCheck",
+} as const;
+
 export function NextWakeCard({ plan }: { plan: DayPlan }): ReactNode {
   return (
     <Card style={styles.card} testID="next-wake">
@@ -56,7 +66,9 @@ function NextAlarmSummary(): ReactNode {
 
   return (
     <Touchable
-      onPress={() => navigation.navigate("UpcomingDays")}
+      onPress={() =>
+        navigation.navigate(ROUTE_BY_ALARM_KIND[alarm?.kind ?? "work"])
+      }
       accessibilityHint={t("today.alarm.change")}
       style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
       testID="next-alarm"
