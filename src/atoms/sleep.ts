@@ -8,7 +8,7 @@ import {
 } from "../core/database/repositories/sleepRepository";
 import { SLEEP_SETTINGS } from "../core/database/repositories/sleepSettings";
 import { listWakeRecords } from "../core/database/repositories/wakeRepository";
-import { findPlannedBedtime } from "../domain/sleep/plannedSleep";
+import { listPlannedSleeps } from "../domain/sleep/plannedSleep";
 import { getSleepMinutes, MIN_SLEEP_MIN } from "../domain/sleep/sleepLog";
 import { getWeekEndingOn } from "../domain/sleep/sleepWeek";
 import { floorToMinute } from "../domain/time/localTime";
@@ -53,17 +53,17 @@ export const sleepSuggestionAtom = createQueryAtom(
 
     const inputs = get(planInputsAtom);
     const wokeAt = getWokeAt(record);
-    const bedAt = inputs && findPlannedBedtime(inputs, record.dueAt);
-    if (wokeAt === null || bedAt === null) return null;
+    if (!inputs || wokeAt === null) return null;
 
-    const suggestion = {
-      wakeId: record.wakeId,
-      bedAt,
-      wakeAt: floorToMinute(wokeAt),
-    };
-    const isLoggable =
-      getSleepMinutes(suggestion) >= MIN_SLEEP_MIN &&
-      !findOverlappingLog(database, suggestion);
-    return isLoggable ? suggestion : null;
+    const sleep = listPlannedSleeps(
+      inputs,
+      record.dueAt,
+      floorToMinute(wokeAt),
+    ).find(
+      (interval) =>
+        getSleepMinutes(interval) >= MIN_SLEEP_MIN &&
+        !findOverlappingLog(database, interval),
+    );
+    return sleep ? { ...sleep, wakeId: record.wakeId } : null;
   },
 );

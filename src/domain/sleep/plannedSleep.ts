@@ -10,17 +10,28 @@ import {
   MIN_SLEEP_MIN,
 } from "./sleepLog";
 
-/** Returns when the sleep or nap that ends with the alarm at `dueAt` was planned to start. */
-export function findPlannedBedtime(
+/**
+ * Lists the planned sleep up to the alarm at `dueAt`, which ended at `wokeAt`.
+ * A nap comes after its night, which no alarm ended.
+ */
+export function listPlannedSleeps(
   inputs: PlanInputs,
   dueAt: Timestamp,
-): Timestamp | null {
+  wokeAt: Timestamp,
+): SleepInterval[] {
   const { sleep } = findCurrentPlan(inputs, dueAt - MAX_EARLY_WAKE_MS - 1);
-  if (sleep.wakeAt === dueAt) return sleep.bedAt;
-  const nap = findCurrentPlan(inputs, dueAt - 1).items.find(
+  if (sleep.wakeAt === dueAt) return [{ bedAt: sleep.bedAt, wakeAt: wokeAt }];
+
+  const plan = findCurrentPlan(inputs, dueAt - 1);
+  const nap = plan.items.find(
     (item) => item.type === "nap" && item.endsAt === dueAt,
   );
-  return nap?.plannedAt ?? null;
+  if (!nap) return [];
+  const { bedAt, wakeAt } = findCurrentPlan(inputs, plan.startsAt - 1).sleep;
+  return [
+    { bedAt, wakeAt },
+    { bedAt: nap.plannedAt, wakeAt: wokeAt },
+  ];
 }
 
 /** Returns the date of the plan that a wake from `interval` starts, or null after a nap. */
