@@ -94,3 +94,14 @@ test.each([
     expect(alarms.map((alarm) => alarm.kind)).toEqual(expectedKinds);
   },
 );
+
+test("a morning workout does not keep a late-shift worker up all night", () => {
+  const inputs = createPlanInputs({
+    schedule: createMondayToWednesdaySchedule("14:00-22:00"),
+    workouts: [createMondayWorkout("07:00", { weekday: 2 })],
+  });
+
+  expect(toLocalTime(buildDayPlan(inputs, "2027-01-11").sleep.bedAt)).toBe(
+    "03:15",
+  );
+});

@@ -24,7 +24,7 @@ export interface DayOutline extends WakingDay {
 
 const MIN_TIME_IN_BED_MS = 30 * MINUTE_MS;
 const WORKOUT_TO_BED_MS = 30 * MINUTE_MS;
-const MIN_CYCLE_COUNT_AFTER_WORKOUT = 2;
+const MIN_CYCLE_COUNT_AFTER_WORKOUT = 4;
 
 export function buildDayOutline(
   context: PlanContext,
@@ -100,7 +100,7 @@ function findLastSleepEnd({ previous, wakeAt, nap }: WakingDay): Timestamp {
   return isDoubleShift ? previous.alarmAt : wakeAt;
 }
 
-/** A workout shortly before the next wake overlaps the sleep rather than cancelling it. */
+/** A workout that would leave under four cycles overlaps the sleep instead of delaying it. */
 function delayPastWorkouts(
   { sessions, next }: WakingDay,
   earliestBedAt: Timestamp,
