@@ -17,5 +17,6 @@ module.exports = {
   ],
   workerIdleMemoryLimit: "1500MB",
   collectCoverageFrom: ["src/**/*.{ts,tsx}"],
+  coverageThreshold: { global: { lines: 90 }, "./src/domain/": { lines: 95 } },
   coverageReporters: ["text-summary", "json-summary"],
 };
