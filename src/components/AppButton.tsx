@@ -70,6 +70,9 @@ export function AppButton({
         variant={isLarge ? "titleMedium" : "labelLarge"}
         color={color}
         isCentered
+        // A footer's button must leave room for the content above it.
+        maxFontSizeMultiplier={isLarge ? 1.5 : 1.7}
+
         style={styles.label}
       >
         {label}

@@ -33,12 +33,13 @@ export function ListRow({
   ...viewProps
 }: ListRowProps): ReactNode {
   const hasLargeText = useHasLargeText();
+  const rowStyle = [styles.row, hasLargeText && styles.wrapping];
   const content = (
     <>
       {icon && !hasLargeText && (
         <CategoryIcon icon={icon} category={category} />
       )}
-      <Fill accessible={!onPress}>
+      <Fill accessible={!onPress} style={hasLargeText && styles.wideText}>
         <AppText variant="titleSmall">{title}</AppText>
         {description !== undefined && (
           <AppText variant="bodySmall" isMuted>
@@ -50,14 +51,14 @@ export function ListRow({
   );
   if (!onPress) {
     return (
-      <View style={styles.row} {...viewProps}>
+      <View style={rowStyle} {...viewProps}>
         {content}
         {trailing}
       </View>
     );
   }
   return (
-    <Touchable style={styles.row} onPress={onPress} {...viewProps}>
+    <Touchable style={rowStyle} onPress={onPress} {...viewProps}>
       {content}
       {trailing ?? <Icon name="chevron-right" />}
     </Touchable>
@@ -73,4 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  // Together these move a wide trailing element below the text.
+  wrapping: { flexWrap: "wrap", alignContent: "center", rowGap: spacing.xs },
+  wideText: { minWidth: "65%" },
 });

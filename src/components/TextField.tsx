@@ -47,7 +47,7 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
-        <AppText variant="labelMedium" isMuted>
+        <AppText variant="labelMedium" isMuted maxFontSizeMultiplier={1.7}>
           {label}
         </AppText>
       )}

@@ -36,7 +36,12 @@ export function PickerColumn({
   );
   return (
     <View style={[styles.column, { flex }]}>
-      <AppText variant="labelMedium" isMuted isCentered>
+      <AppText
+        variant="labelMedium"
+        isMuted
+        isCentered
+        maxFontSizeMultiplier={1.4}
+      >
         {label}
       </AppText>
       <View style={[styles.frame, { backgroundColor: colors.surfaceVariant }]}>

@@ -1,16 +1,10 @@
 import { atom, useStore } from "jotai";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { useServices } from "../../../atoms/services";
 import { mathLevelAtom } from "../../../atoms/wake";
-import { SkyText } from "../../../components/SkyText";
 import {
   fontFamilies,
   skyColors,
@@ -26,10 +20,8 @@ import { useIsShort } from "../hooks/useIsShort";
 import { AnswerField } from "./AnswerField";
 import { ExpressionText } from "./ExpressionText";
 import { Keypad } from "./Keypad";
+import { StepCaption } from "./StepCaption";
 import { StepScreen } from "./StepScreen";
-
-/** The height that the step needs at a font scale of 1. */
-const MIN_WINDOW_HEIGHT = 568;
 
 interface ArithmeticChallengeProps {
   header: ReactNode;
@@ -52,11 +44,6 @@ export function ArithmeticChallenge({
   const { getRandom } = useServices();
   const store = useStore();
   const isShort = useIsShort();
-  // Larger captions would push the problem behind the keypad.
-  const maxFontScale = Math.max(
-    1,
-    useWindowDimensions().height / MIN_WINDOW_HEIGHT,
-  );
   const [answerAtom] = useState(() => atom(""));
   const [attempt, setAttempt] = useState(() => ({
     problem: createNextProblem(initialWrongAnswerCount),
@@ -90,7 +77,6 @@ export function ArithmeticChallenge({
   return (
     <StepScreen
       {...screenProps}
-      maxMessageFontScale={maxFontScale}
       footer={
         <Keypad
           onDigit={(digit) =>
@@ -106,13 +92,9 @@ export function ArithmeticChallenge({
       }
     >
       <View style={styles.problem}>
-        <SkyText
-          isCentered
-          variant={isShort ? "bodyMedium" : "titleSmall"}
-          maxFontSizeMultiplier={maxFontScale}
-        >
+        <StepCaption variant={isShort ? "bodyMedium" : "titleSmall"}>
           {prompt}
-        </SkyText>
+        </StepCaption>
         <ExpressionText
           expression={attempt.problem.expression}
           variant={isShort ? "displaySmall" : "displayMedium"}
@@ -126,9 +108,9 @@ export function ArithmeticChallenge({
           answerAtom={answerAtom}
           rejectionCount={attempt.isRetry ? attempt.wrongAnswerCount : 0}
         />
-        <SkyText isCentered maxFontSizeMultiplier={maxFontScale}>
+        <StepCaption>
           {attempt.isRetry ? t("alarm.math.wrong") : "\u00a0"}
-        </SkyText>
+        </StepCaption>
       </View>
     </StepScreen>
   );

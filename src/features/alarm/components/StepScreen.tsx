@@ -8,13 +8,13 @@ import { SkyScreen } from "../../../components/SkyScreen";
 import { SkyText } from "../../../components/SkyText";
 import { spacing } from "../../../components/theme/tokens";
 import { useIsShort } from "../hooks/useIsShort";
+import { StepCaption } from "./StepCaption";
 
 interface StepScreenProps {
   /** Above the title. */
   header?: ReactNode;
   title?: string;
   message?: ReactNode;
-  maxMessageFontScale?: number;
   /** Centred in the remaining space. */
   children: ReactNode;
   footer: ReactNode;
@@ -26,7 +26,6 @@ export function StepScreen({
   header,
   title,
   message,
-  maxMessageFontScale = 2,
   children,
   footer,
   testID,
@@ -52,13 +51,7 @@ export function StepScreen({
           </SkyText>
         )}
         {message !== undefined && (
-          <SkyText
-            isCentered
-            variant="titleSmall"
-            maxFontSizeMultiplier={maxMessageFontScale}
-          >
-            {message}
-          </SkyText>
+          <StepCaption variant="titleSmall">{message}</StepCaption>
         )}
       </View>
       <View style={styles.body}>{children}</View>

@@ -6,10 +6,10 @@ import { prayerSettingsAtom } from "../../../atoms/prayer";
 import { AppButton } from "../../../components/AppButton";
 import { ErrorBoundary } from "../../../components/ErrorBoundary";
 import { AdhkarReader } from "../../../components/prayer/AdhkarReader";
-import { SkyText } from "../../../components/SkyText";
 import { useSecondsUntil } from "../../../components/useSecondsUntil";
 import { getCheckTime } from "../../../domain/wake/wakeDeadlines";
 import type { WakeState } from "../../../models/wake";
+import { StepCaption } from "../components/StepCaption";
 import { StepIcon } from "../components/StepIcon";
 import { StepScreen } from "../components/StepScreen";
 
@@ -29,7 +29,7 @@ export function AwaitingCheckStep({
       message={<CheckCountdown state={state} />}
       footer={
         <>
-          <SkyText isCentered>{t("alarm.awaitingCheck.note")}</SkyText>
+          <StepCaption>{t("alarm.awaitingCheck.note")}</StepCaption>
           <AppButton
             label={t("common.continue")}
             variant="sky"

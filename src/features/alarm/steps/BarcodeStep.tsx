@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "../../../atoms/services";
 import { lastBarcodeAtom, useWakeDispatch } from "../../../atoms/wake";
 import { AppButton } from "../../../components/AppButton";
-import { SkyText } from "../../../components/SkyText";
 import { isBarcodeAccepted } from "../../../domain/wake/barcode";
 import { BARCODE_TIMEOUT_MS } from "../../../domain/wake/wakeRules";
 import type { WakeState } from "../../../models/wake";
 import { BarcodeViewfinder } from "../components/BarcodeViewfinder";
+import { StepCaption } from "../components/StepCaption";
 import { StepIndicator } from "../components/StepIndicator";
 import { StepScreen } from "../components/StepScreen";
 import type { CameraOwnership } from "../hooks/useCameraOwnership";
@@ -53,13 +53,12 @@ export function BarcodeStep({ state, camera }: BarcodeStepProps): ReactNode {
       message={t("alarm.barcode.message")}
       footer={
         <>
-          <SkyText
-            isCentered
+          <StepCaption
             variant={isRefused ? "titleMedium" : "bodyMedium"}
             aria-live="polite"
           >
             {t(isRefused ? "alarm.barcode.refused" : "alarm.barcode.hint")}
-          </SkyText>
+          </StepCaption>
           {offersMath && (
             <AppButton
               label={t("alarm.barcode.fallback")}

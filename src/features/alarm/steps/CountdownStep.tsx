@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useWakeDispatch } from "../../../atoms/wake";
-import { SkyText } from "../../../components/SkyText";
 import type { Timestamp } from "../../../models/time";
 import type { WakeState } from "../../../models/wake";
 import { AwakeButton } from "../components/AwakeButton";
 import { CountdownRing } from "../components/CountdownRing";
+import { StepCaption } from "../components/StepCaption";
 import { StepIndicator } from "../components/StepIndicator";
 import { StepScreen } from "../components/StepScreen";
 
@@ -20,7 +20,7 @@ export function CountdownStep({ state }: { state: WakeState }): ReactNode {
       message={t("alarm.countdown.message")}
       footer={
         <>
-          <SkyText isCentered>{t("alarm.countdown.note")}</SkyText>
+          <StepCaption>{t("alarm.countdown.note")}</StepCaption>
           <AwakeButton
             onPress={() => dispatch({ type: "awakePressed" })}
             testID="awake-button"

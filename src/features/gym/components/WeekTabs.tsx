@@ -24,7 +24,7 @@ export function WeekTabs({
 }: WeekTabsProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { formatWeekday } = useFormatter();
+  const { formatShortWeekday } = useFormatter();
 
   return (
     <View role="tablist" style={styles.tabs}>
@@ -37,7 +37,7 @@ export function WeekTabs({
             key={weekday}
             role="tab"
             aria-selected={isSelected}
-            aria-label={`${formatWeekday(weekday)} · ${t(day ? `gym.focus.${day.focus}` : "gym.restDay.title")}`}
+            aria-label={`${formatShortWeekday(weekday)} · ${t(day ? `gym.focus.${day.focus}` : "gym.restDay.title")}`}
             onPress={() => onSelect(weekday)}
             style={styles.tab}
             testID={`gym-day-${weekday}`}

@@ -7,6 +7,7 @@ import { CategoryIcon } from "../../../components/CategoryIcon";
 import { FigureTile } from "../../../components/FigureTile";
 import type { IconName } from "../../../components/Icon";
 import { Fill, Row } from "../../../components/Row";
+import { useHasLargeText } from "../../../components/useHasLargeText";
 import type { Nutrients } from "../../../domain/nutrition/servingTotals";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
 
@@ -27,11 +28,14 @@ export function DishHeader({
   proteinG,
 }: DishHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const formatUnit = useUnitFormatter();
   return (
     <Card testID="dish-header">
       <Row>
-        <CategoryIcon icon={icon} category="meal" size={56} />
+        {!hasLargeText && (
+          <CategoryIcon icon={icon} category="meal" size={56} />
+        )}
         <Fill>
           <AppText variant="titleLarge" role="heading">
             {name}

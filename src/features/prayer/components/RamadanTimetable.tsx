@@ -12,6 +12,7 @@ import { Row } from "../../../components/Row";
 import { useAppTheme } from "../../../components/theme/themes";
 import { spacing } from "../../../components/theme/tokens";
 import { Touchable } from "../../../components/Touchable";
+import { useIsCompact } from "../../../components/useIsCompact";
 import type { RamadanDay } from "../../../domain/prayer/ramadanStatus";
 import { remainingRamadanDaysAtom, saveFastingAtom } from "../atoms";
 
@@ -22,6 +23,7 @@ export function RamadanTimetable({
   isEditable: boolean;
 }): ReactNode {
   const { t } = useTranslation();
+  const isStacked = useIsCompact();
   const days = useAtomValue(remainingRamadanDaysAtom);
   return (
     <Card isList>
@@ -31,15 +33,15 @@ export function RamadanTimetable({
         </AppText>
       )}
       <Row gap="sm" style={styles.header} aria-hidden>
-        <View style={styles.dateColumn} />
+        {!isStacked && <View style={styles.dateColumn} />}
         {[t("plan.prayers.fajr"), t("plan.slots.iftar")].map((heading) => (
           <AppText
             key={heading}
             variant="labelSmall"
             isMuted
             isCentered
-            maxFontSizeMultiplier={1.2}
-            style={styles.timeColumn}
+            maxFontSizeMultiplier={1.7}
+            style={isStacked ? styles.stackedTime : styles.timeColumn}
           >
             {heading}
           </AppText>
@@ -63,12 +65,17 @@ function DayRow({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatDate, formatTime } = useFormatter();
+  const isStacked = useIsCompact();
   const saveFasting = useSetAtom(saveFastingAtom);
   const { date, fajrAt, iftarAt, isFasting } = day;
   const hijriDateLabel = useHijriDateLabel(date);
   const row = (
-    <Row gap="sm" style={[styles.row, { borderColor: colors.outlineVariant }]}>
-      <View style={styles.dateColumn}>
+    <Row
+      gap="sm"
+      wraps={isStacked}
+      style={[styles.row, { borderColor: colors.outlineVariant }]}
+    >
+      <View style={isStacked ? styles.stackedDate : styles.dateColumn}>
         <AppText variant="labelLarge">{hijriDateLabel}</AppText>
         <AppText variant="bodySmall" isMuted>
           {formatDate(date)}
@@ -79,8 +86,8 @@ function DayRow({
           key={time}
           isMuted={!isFasting}
           isCentered
-          maxFontSizeMultiplier={1.2}
-          style={styles.timeColumn}
+          maxFontSizeMultiplier={1.7}
+          style={isStacked ? styles.stackedTime : styles.timeColumn}
         >
           {formatTime(time)}
         </AppText>
@@ -127,5 +134,13 @@ const styles = StyleSheet.create({
   },
   dateColumn: { flex: 1 },
   timeColumn: { width: "22%", minWidth: 58 },
+  stackedDate: {
+    width: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+  stackedTime: { flex: 1 },
   checkColumn: { width: spacing.xl },
 });

@@ -56,7 +56,7 @@ export function CaptureActions({ scan }: { scan: PhotoScan }): ReactNode {
   return (
     <>
       {(maxPhotoCount === 1 || photos.length < maxPhotoCount) && (
-        <Row gap="sm">
+        <Row gap="sm" wraps>
           <AppButton
             {...cameraProps}
             label={t("scan.photos.camera")}
@@ -85,5 +85,5 @@ export function CaptureActions({ scan }: { scan: PhotoScan }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sourceButton: { flex: 1 },
+  sourceButton: { flexGrow: 1, minWidth: "45%" },
 });

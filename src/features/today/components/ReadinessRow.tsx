@@ -11,6 +11,7 @@ import { Fill } from "../../../components/Row";
 import { useAppTheme } from "../../../components/theme/themes";
 import { MIN_TOUCH_SIZE, spacing } from "../../../components/theme/tokens";
 import { Touchable } from "../../../components/Touchable";
+import { useHasLargeText } from "../../../components/useHasLargeText";
 
 /** Says whether the OS holds the next alarm, and opens Alarm check. */
 export function ReadinessRow(): ReactNode {
@@ -18,6 +19,7 @@ export function ReadinessRow(): ReactNode {
   const { colors, categories } = useAppTheme();
   const navigation = useNavigation();
   const readiness = useAtomValue(alarmStatusAtom)?.readiness;
+  const hasLargeText = useHasLargeText();
   const styleByReadiness = {
     ready: { icon: "shield-check", color: categories.prayer.foreground },
     mayBeQuiet: { icon: "volume-low", color: colors.tertiary },
@@ -40,9 +42,11 @@ export function ReadinessRow(): ReactNode {
             : t("today.alarm.checking")}
         </AppText>
       </Fill>
-      <AppText variant="labelMedium" isMuted maxFontSizeMultiplier={1.3}>
-        {t("alarm.status.title")}
-      </AppText>
+      {!hasLargeText && (
+        <AppText variant="labelMedium" isMuted>
+          {t("alarm.status.title")}
+        </AppText>
+      )}
       <Icon name="chevron-right" size={18} />
     </Touchable>
   );

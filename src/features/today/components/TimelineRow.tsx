@@ -13,6 +13,7 @@ import { Tag } from "../../../components/Tag";
 import { useAppTheme } from "../../../components/theme/themes";
 import { spacing } from "../../../components/theme/tokens";
 import { Touchable } from "../../../components/Touchable";
+import { useHasLargeText } from "../../../components/useHasLargeText";
 import { setItemDone } from "../../../core/database/repositories/planRepository";
 import type { PlanItem } from "../../../models/plan";
 import type { LocalDate } from "../../../models/time";
@@ -43,6 +44,8 @@ export const TimelineRow = memo(function TimelineRowContent({
   const { title, description } = useItemText(item);
   const { digits, period } = useFormatter().splitTime(item.plannedAt);
   const { icon, category } = getPlanItemStyle(item);
+  const hasLargeText = useHasLargeText();
+  const maxTimeScale = hasLargeText ? 1.7 : 1.2;
   const lineColor = { backgroundColor: colors.outlineVariant };
 
   return (
@@ -52,12 +55,12 @@ export const TimelineRow = memo(function TimelineRowContent({
         style={styles.details}
         testID={`item-${item.id}`}
       >
-        <View style={styles.time}>
+        <View style={hasLargeText ? styles.largeTime : styles.time}>
           <AppText
             variant="labelMedium"
             isMuted
             isCentered
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={maxTimeScale}
           >
             {digits}
           </AppText>
@@ -66,17 +69,19 @@ export const TimelineRow = memo(function TimelineRowContent({
               variant="bodySmall"
               isMuted
               isCentered
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={maxTimeScale}
             >
               {period}
             </AppText>
           )}
         </View>
-        <View style={styles.marker}>
-          <Fill style={[styles.line, !isFirst && lineColor]} />
-          <CategoryIcon icon={icon} category={category} />
-          <Fill style={[styles.line, !isLast && lineColor]} />
-        </View>
+        {!hasLargeText && (
+          <View style={styles.marker}>
+            <Fill style={[styles.line, !isFirst && lineColor]} />
+            <CategoryIcon icon={icon} category={category} />
+            <Fill style={[styles.line, !isLast && lineColor]} />
+          </View>
+        )}
         <Fill style={styles.text}>
           <Row wraps gap="sm">
             <AppText
@@ -119,6 +124,7 @@ const styles = StyleSheet.create({
     gap: 10,
   },
   time: { width: 44 },
+  largeTime: { width: 64 },
   marker: { alignSelf: "stretch", alignItems: "center" },
   line: { width: 2 },
   text: { paddingVertical: 6 },
