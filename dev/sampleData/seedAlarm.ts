@@ -1,10 +1,6 @@
 import type { Database } from "../../src/core/database/Database";
 import { saveWakeRecord } from "../../src/core/database/repositories/wakeRepository";
-import {
-  countDaysBetween,
-  getWeekday,
-  listDates,
-} from "../../src/domain/time/localDate";
+import { getWeekday, listRangeDates } from "../../src/domain/time/localDate";
 import { toTimestamp } from "../../src/domain/time/localTime";
 import { MINUTE_MS } from "../../src/domain/time/units";
 import type { DateRange } from "../../src/models/time";
@@ -12,11 +8,8 @@ import type { DateRange } from "../../src/models/time";
 const LAST_WORK_WEEKDAY = 4;
 
 /** The sample user's 07:30 wakes. Every ninth day of a month needs the backup. */
-export function seedAlarm(
-  database: Database,
-  { startDate, endDate }: DateRange,
-): void {
-  const dates = listDates(startDate, countDaysBetween(startDate, endDate) + 1);
+export function seedAlarm(database: Database, range: DateRange): void {
+  const dates = listRangeDates(range);
   database.runInTransaction(() => {
     for (const date of dates) {
       if (getWeekday(date) > LAST_WORK_WEEKDAY) continue;

@@ -2,7 +2,7 @@ import type { Database } from "../../src/core/database/Database";
 import { insertTask } from "../../src/core/database/repositories/focusTaskRepository";
 import { addFocusTime } from "../../src/core/database/repositories/focusTimeRepository";
 import { DEFAULT_COUNTDOWN } from "../../src/domain/focus/countdown";
-import { countDaysBetween, listDates } from "../../src/domain/time/localDate";
+import { listRangeDates } from "../../src/domain/time/localDate";
 import { MINUTE_MS } from "../../src/domain/time/units";
 import { addTask } from "../../src/features/focus/taskCommands";
 import type { DateRange } from "../../src/models/time";
@@ -24,29 +24,24 @@ export function seedOpenTasks(database: Database, titles = OPEN_TITLES): void {
 }
 
 /** Replaces all tasks and focus time. */
-export function seedFocus(
-  database: Database,
-  { startDate, endDate }: DateRange,
-): void {
+export function seedFocus(database: Database, range: DateRange): void {
   database.runInTransaction(() => {
     database.deleteRows("focus_tasks", "TRUE");
     database.deleteRows("focus_days", "TRUE");
     seedOpenTasks(database);
-    listDates(startDate, countDaysBetween(startDate, endDate) + 1).forEach(
-      (date, index) => {
-        const focusedMs =
-          FOCUSED_MINUTES[index % FOCUSED_MINUTES.length] * MINUTE_MS;
-        insertTask(database, {
-          ...DEFAULT_COUNTDOWN,
-          title: DONE_TITLES[index % DONE_TITLES.length],
-          sortIndex: 0,
-          isUrgent: false,
-          state: "done",
-          focusedMs,
-          doneDate: date,
-        });
-        addFocusTime(database, date, focusedMs);
-      },
-    );
+    listRangeDates(range).forEach((date, index) => {
+      const focusedMs =
+        FOCUSED_MINUTES[index % FOCUSED_MINUTES.length] * MINUTE_MS;
+      insertTask(database, {
+        ...DEFAULT_COUNTDOWN,
+        title: DONE_TITLES[index % DONE_TITLES.length],
+        sortIndex: 0,
+        isUrgent: false,
+        state: "done",
+        focusedMs,
+        doneDate: date,
+      });
+      addFocusTime(database, date, focusedMs);
+    });
   });
 }

@@ -4,26 +4,20 @@ import {
   getWaterMl,
 } from "../../src/core/database/repositories/waterRepository";
 import { recordWeight } from "../../src/core/database/repositories/weightRepository";
-import {
-  countDaysBetween,
-  getWeekday,
-  listDates,
-} from "../../src/domain/time/localDate";
+import { getWeekday, listRangeDates } from "../../src/domain/time/localDate";
 import type { DateRange } from "../../src/models/time";
 import { SAMPLE_PROFILE } from "./sampleUser";
 
 const FRIDAY = 5;
 
 /** Stores daily water, and weekly weigh-ins that end at the sample profile's weight. */
-export function seedMeals(
-  database: Database,
-  { startDate, endDate }: DateRange,
-): void {
-  const dates = listDates(startDate, countDaysBetween(startDate, endDate) + 1);
+export function seedMeals(database: Database, range: DateRange): void {
+  const dates = listRangeDates(range);
   const fridays = dates.filter((date) => getWeekday(date) === FRIDAY);
   database.runInTransaction(() => {
     dates.forEach((date, index) => {
-      const volumeMl = date === endDate ? 1000 : 2000 + ((index * 3) % 5) * 250;
+      const volumeMl =
+        date === range.endDate ? 1000 : 2000 + ((index * 3) % 5) * 250;
       addWater(database, date, volumeMl - getWaterMl(database, date));
     });
     fridays.reverse().forEach((date, weeksAgo) => {

@@ -3,7 +3,7 @@ import {
   findOverlappingLog,
   saveSleepLog,
 } from "../../src/core/database/repositories/sleepRepository";
-import { countDaysBetween, listDates } from "../../src/domain/time/localDate";
+import { listRangeDates } from "../../src/domain/time/localDate";
 import { toTimestamp } from "../../src/domain/time/localTime";
 import { HOUR_MS } from "../../src/domain/time/units";
 import type { DateRange } from "../../src/models/time";
@@ -13,22 +13,20 @@ const SAMPLE_HOURS = [6, 7, 8, 8, 5, 8, 8];
 /** Logs one night on each date of `range`, cycling through `sleepHours`. */
 export function seedSleep(
   database: Database,
-  { startDate, endDate }: DateRange,
+  range: DateRange,
   sleepHours = SAMPLE_HOURS,
 ): void {
-  listDates(startDate, countDaysBetween(startDate, endDate) + 1).forEach(
-    (date, index) => {
-      const wakeAt = toTimestamp(date, "07:30");
-      const interval = {
-        bedAt: wakeAt - sleepHours[index % sleepHours.length] * HOUR_MS,
-        wakeAt,
-      };
-      if (!findOverlappingLog(database, interval))
-        saveSleepLog(database, {
-          ...interval,
-          source: "alarm",
-          needsReview: false,
-        });
-    },
-  );
+  listRangeDates(range).forEach((date, index) => {
+    const wakeAt = toTimestamp(date, "07:30");
+    const interval = {
+      bedAt: wakeAt - sleepHours[index % sleepHours.length] * HOUR_MS,
+      wakeAt,
+    };
+    if (!findOverlappingLog(database, interval))
+      saveSleepLog(database, {
+        ...interval,
+        source: "alarm",
+        needsReview: false,
+      });
+  });
 }

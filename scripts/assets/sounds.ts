@@ -1,3 +1,5 @@
+import { clampNumber, sumBy } from "../../src/domain/numbers";
+
 export const SAMPLE_RATE_HZ = 16_000;
 
 /** iOS replaces a notification or AlarmKit sound of 30 s or more. */
@@ -147,12 +149,5 @@ function getGate(
   rampSec = RAMP_DURATION_SEC,
 ): number {
   const edgeDistanceSec = Math.min(timeSec, durationSec - timeSec);
-  return Math.max(0, Math.min(1, edgeDistanceSec / rampSec));
-}
-
-function sumBy<Item>(
-  items: Item[],
-  getValue: (item: Item, index: number) => number,
-): number {
-  return items.reduce((total, item, index) => total + getValue(item, index), 0);
+  return clampNumber(edgeDistanceSec / rampSec, 0, 1);
 }

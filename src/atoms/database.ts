@@ -5,6 +5,7 @@ import {
   getSettings,
   type SettingsGroup,
 } from "../core/database/repositories/settingsRepository";
+import { sumBy } from "../domain/numbers";
 import { type AppStore, servicesAtom } from "./services";
 
 export const databaseAtom = atom(
@@ -30,7 +31,7 @@ export function createQueryAtom<Result>(
 ): Atom<Result> {
   const commitCountAtom = atom((get) => {
     const commitCounts = get(commitCountByTableAtom);
-    return tables.reduce((sum, table) => sum + (commitCounts[table] ?? 0), 0);
+    return sumBy(tables, (table) => commitCounts[table] ?? 0);
   });
   return atom((get) => {
     get(commitCountAtom);

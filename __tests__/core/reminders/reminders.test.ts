@@ -28,7 +28,7 @@ import { markItemDone } from "../../../src/core/reminders/markItemDone";
 import { EMPTY_SCHEDULE } from "../../../src/domain/schedule/defaults";
 import { toLocalDate } from "../../../src/domain/time/localDate";
 import { toLocalTime } from "../../../src/domain/time/localTime";
-import { HOUR_MS } from "../../../src/domain/time/units";
+import { DAY_MS, HOUR_MS } from "../../../src/domain/time/units";
 import { createTestDevice } from "../../../test/createTestDevice";
 import { createMondayWorkout } from "../../../test/planInputs";
 import { parseTime } from "../../../test/time";
@@ -220,9 +220,7 @@ describe("prayer alarms", () => {
         const last = listPending(services)
           .filter(({ channel }) => channel.sound === sound)
           .at(-1)!;
-        return Math.floor(
-          (last.fireAt - services.clock.getTime()) / (24 * HOUR_MS),
-        );
+        return Math.floor((last.fireAt - services.clock.getTime()) / DAY_MS);
       };
 
       expect([countDays("prayer"), countDays("default")]).toEqual([

@@ -11,7 +11,7 @@ import {
   toLocalDate,
 } from "../../../src/domain/time/localDate";
 import { toLocalTime } from "../../../src/domain/time/localTime";
-import { HOUR_MS, MINUTE_MS } from "../../../src/domain/time/units";
+import { DAY_MS, MINUTE_MS } from "../../../src/domain/time/units";
 import {
   ASR_SCHOOLS,
   PRAYER_METHODS,
@@ -107,7 +107,7 @@ describe("at high latitudes", () => {
         date,
       );
 
-      const nightMs = times.sunrise + 24 * HOUR_MS - times.maghrib;
+      const nightMs = times.sunrise + DAY_MS - times.maghrib;
       expect(
         Math.abs(times.sunrise - times.fajr - nightMs / 7),
       ).toBeLessThanOrEqual(MINUTE_MS);

@@ -1,10 +1,8 @@
 import fc from "fast-check";
 
 import { estimateExpiry } from "../../../src/domain/subscription/products";
-import { HOUR_MS } from "../../../src/domain/time/units";
+import { DAY_MS } from "../../../src/domain/time/units";
 import { parseTime } from "../../../test/time";
-
-const DAY_MS = 24 * HOUR_MS;
 
 test.each([
   ["monthly", "2027-01-11", "2027-01-11", "2027-02-11"],

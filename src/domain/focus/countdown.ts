@@ -1,5 +1,6 @@
 import type { Countdown } from "../../models/focus";
 import type { LocalDate, Timestamp } from "../../models/time";
+import { clampNumber } from "../numbers";
 import { addDaysToDate, toLocalDate } from "../time/localDate";
 import { toTimestamp } from "../time/localTime";
 import { MINUTE_MS } from "../time/units";
@@ -32,9 +33,10 @@ export function getRunningMs(
   now: Timestamp,
 ): number {
   if (runningSince === null) return 0;
-  return Math.max(
+  return clampNumber(
+    now - runningSince,
     0,
-    Math.min(now - runningSince, durationMin * MINUTE_MS - elapsedMs),
+    durationMin * MINUTE_MS - elapsedMs,
   );
 }
 

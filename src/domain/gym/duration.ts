@@ -1,4 +1,5 @@
 import type { PlannedExercise } from "../../models/gym";
+import { sumBy } from "../numbers";
 
 const SECONDS_PER_UNIT = { reps: 4, seconds: 1, minutes: 60 };
 const SETUP_SEC = { bodyweight: 15, equipment: 45 };
@@ -8,20 +9,13 @@ const MIN_OPTIONAL_SET_COUNT = 2;
 export function estimateDurationSec(
   exercises: readonly PlannedExercise[],
 ): number {
-  return exercises.reduce(
-    (totalSec, { exercise, setCount, amount, unit, restSec }) => {
-      const workSec =
-        amount * SECONDS_PER_UNIT[unit] * (exercise.isPerSide ? 2 : 1);
-      const setupSec =
-        SETUP_SEC[exercise.equipment.length > 0 ? "equipment" : "bodyweight"];
-      return (
-        totalSec +
-        setCount * (workSec + restSec) +
-        (unit === "minutes" ? 0 : setupSec)
-      );
-    },
-    0,
-  );
+  return sumBy(exercises, ({ exercise, setCount, amount, unit, restSec }) => {
+    const workSec =
+      amount * SECONDS_PER_UNIT[unit] * (exercise.isPerSide ? 2 : 1);
+    const setupSec =
+      SETUP_SEC[exercise.equipment.length > 0 ? "equipment" : "bodyweight"];
+    return setCount * (workSec + restSec) + (unit === "minutes" ? 0 : setupSec);
+  });
 }
 
 /**

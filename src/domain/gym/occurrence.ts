@@ -7,7 +7,8 @@ import {
   type Weekday,
   WEEKDAYS,
 } from "../../models/time";
-import { buildDayPlans } from "../plan/buildDayPlan";
+import { wrapIndex } from "../numbers";
+import { buildPlanAndNeighbors } from "../plan/buildDayPlan";
 import { type BusyInterval, listBusyIntervals } from "../plan/busyIntervals";
 import { getWorkoutMealGap } from "../plan/workoutSessions";
 import { containsInstant, hasOverlap } from "../time/interval";
@@ -32,7 +33,7 @@ export function findDateOfWeekday(
 ): LocalDate {
   return addDaysToDate(
     startDate,
-    (weekday - getWeekday(startDate) + WEEKDAYS.length) % WEEKDAYS.length,
+    wrapIndex(weekday - getWeekday(startDate), WEEKDAYS.length),
   );
 }
 
@@ -52,7 +53,7 @@ export function findWorkoutOccurrence(
   workoutId: number,
   date: LocalDate,
 ): WorkoutOccurrence | null {
-  const plans = buildDayPlans(inputs, addDaysToDate(date, -1), 3);
+  const plans = buildPlanAndNeighbors(inputs, date);
   const items = plans.flatMap((plan) => plan.items);
   const gymItems = items
     .filter((item) => item.type === "gym")

@@ -1,5 +1,6 @@
 import type { Workout, WorkoutFocus } from "../../models/gym";
 import { type Weekday, WEEKDAYS } from "../../models/time";
+import { wrapIndex } from "../numbers";
 
 const UPPER_LOWER: WorkoutFocus[] = ["upper", "lower"];
 const PUSH_PULL_LEGS: WorkoutFocus[] = ["push", "pull", "legs"];
@@ -60,5 +61,5 @@ function groupConsecutiveDays(weekdays: readonly Weekday[]): Weekday[][] {
 }
 
 function shiftWeekday(weekday: Weekday, offset: -1 | 1): Weekday {
-  return WEEKDAYS[(weekday + offset + WEEKDAYS.length) % WEEKDAYS.length];
+  return WEEKDAYS[wrapIndex(weekday + offset, WEEKDAYS.length)];
 }

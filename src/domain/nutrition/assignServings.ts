@@ -6,6 +6,7 @@ import type {
   Serving,
 } from "../../models/nutrition";
 import type { LocalDate } from "../../models/time";
+import { sumBy } from "../numbers";
 import { countDaysBetween } from "../time/localDate";
 import { composeMeal } from "./composeMeal";
 import {
@@ -72,8 +73,7 @@ export function assignServings({
     dayIndex: countDaysBetween("1970-01-01", date),
     proteinDensity: targets.proteinG / targets.kcal,
   };
-  const proteinGoalG =
-    day.proteinDensity * requests.reduce((sum, { kcal }) => sum + kcal, 0);
+  const proteinGoalG = day.proteinDensity * sumBy(requests, ({ kcal }) => kcal);
 
   let meals = suggestMeals(day, requests, proteinGoalG);
 

@@ -1,4 +1,5 @@
 import type { Dish, FoodSlot, Serving, SideKind } from "../../models/nutrition";
+import { clampNumber } from "../numbers";
 import { SIDE_DISHES } from "./menu";
 import { getRotationItem, type MenuDay } from "./menuDay";
 import {
@@ -83,9 +84,10 @@ function distributeKcal(
   if (needsAnotherSide())
     return enlargePortions([fullMain, ...fullSides], kcal);
 
-  const sideScale = Math.min(
+  const sideScale = clampNumber(
+    missingKcal / sumKcal(fullSides),
+    MIN_SIDE_SCALE,
     1,
-    Math.max(MIN_SIDE_SCALE, missingKcal / sumKcal(fullSides)),
   );
   const sides = fullSides.map(({ dish, grams }) => ({
     dish,

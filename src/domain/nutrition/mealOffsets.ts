@@ -1,4 +1,5 @@
 import type { LocalTime } from "../../models/time";
+import { wrapIndex } from "../numbers";
 import { fromMinuteOfDay, toMinuteOfDay } from "../time/localTime";
 import { MINUTES_PER_DAY } from "../time/units";
 
@@ -9,9 +10,10 @@ export function calculateMealOffset(
   wakeTime: LocalTime,
   mealTime: LocalTime,
 ): number | null {
-  const offsetMin =
-    (toMinuteOfDay(mealTime) - toMinuteOfDay(wakeTime) + MINUTES_PER_DAY) %
-    MINUTES_PER_DAY;
+  const offsetMin = wrapIndex(
+    toMinuteOfDay(mealTime) - toMinuteOfDay(wakeTime),
+    MINUTES_PER_DAY,
+  );
   return offsetMin <= MAX_MEAL_OFFSET_MIN ? offsetMin : null;
 }
 

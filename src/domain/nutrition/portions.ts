@@ -1,4 +1,5 @@
 import type { Dish } from "../../models/nutrition";
+import { sumBy } from "../numbers";
 
 export const MAX_DISH_GRAMS = 600;
 
@@ -18,15 +19,12 @@ export function roundGrams(grams: number): number {
 }
 
 export function sumKcal(amounts: DishAmount[]): number {
-  return amounts.reduce(
-    (sum, { dish, grams }) => sum + (dish.kcalPer100g * grams) / 100,
-    0,
-  );
+  return sumBy(amounts, ({ dish, grams }) => (dish.kcalPer100g * grams) / 100);
 }
 
 export function sumProteinG(amounts: DishAmount[]): number {
-  return amounts.reduce(
-    (sum, { dish, grams }) => sum + (dish.proteinPer100g * grams) / 100,
-    0,
+  return sumBy(
+    amounts,
+    ({ dish, grams }) => (dish.proteinPer100g * grams) / 100,
   );
 }

@@ -1,4 +1,5 @@
 import type { Dish, Serving } from "../../models/nutrition";
+import { clampNumber } from "../numbers";
 import { composeMeal, type MealDraft } from "./composeMeal";
 import { getRotationItem, type MenuDay } from "./menuDay";
 import {
@@ -119,7 +120,7 @@ function listSideOptions(
       );
       return {
         dish,
-        grams: roundGrams(Math.min(maxGrams, Math.max(minGrams, neededGrams))),
+        grams: roundGrams(clampNumber(neededGrams, minGrams, maxGrams)),
       };
     });
 }

@@ -1,10 +1,11 @@
 import type { Serving } from "../../models/nutrition";
+import { sumBy } from "../numbers";
 
 export type Nutrients = Pick<Serving, "kcal" | "proteinG">;
 
 export function sumServings(items: { serving: Serving }[]): Nutrients {
   return {
-    kcal: items.reduce((sum, { serving }) => sum + serving.kcal, 0),
-    proteinG: items.reduce((sum, { serving }) => sum + serving.proteinG, 0),
+    kcal: sumBy(items, ({ serving }) => serving.kcal),
+    proteinG: sumBy(items, ({ serving }) => serving.proteinG),
   };
 }

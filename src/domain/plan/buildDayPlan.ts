@@ -6,7 +6,7 @@ import type {
 } from "../../models/plan";
 import type { LocalDate, Timestamp } from "../../models/time";
 import { containsInstant } from "../time/interval";
-import { listDates } from "../time/localDate";
+import { listDateAndNeighbors, listDates } from "../time/localDate";
 import { memoizeByDate } from "../time/memoizeByDate";
 import { getAdjustments } from "./adjustments";
 import { buildDateMenu, type ServedFood } from "./dateMenu";
@@ -29,6 +29,17 @@ export function buildDayPlans(
   dayCount: number,
 ): DayPlan[] {
   return listDates(startDate, dayCount).map(createPlanBuilder(inputs));
+}
+
+/**
+ * Builds the previous plan, that of `date` and the next one. A date's Suhoor,
+ * Iftar and workout can be in any of the three.
+ */
+export function buildPlanAndNeighbors(
+  inputs: PlanInputs,
+  date: LocalDate,
+): DayPlan[] {
+  return listDateAndNeighbors(date).map(createPlanBuilder(inputs));
 }
 
 /** Returns the plan that contains `now`; after midnight, that is often yesterday's. */

@@ -5,6 +5,7 @@ import type {
 } from "../../models/nutrition";
 import type { FoodItem, PlanInputs } from "../../models/plan";
 import type { LocalDate } from "../../models/time";
+import { sumBy } from "../numbers";
 import {
   assignServings,
   getShakeKcal,
@@ -12,7 +13,12 @@ import {
 } from "../nutrition/assignServings";
 import { sumServings } from "../nutrition/servingTotals";
 import { calculateTargets } from "../nutrition/targets";
-import { addDaysToDate, calculateAge, listDates } from "../time/localDate";
+import {
+  addDaysToDate,
+  calculateAge,
+  listDateAndNeighbors,
+  listDates,
+} from "../time/localDate";
 import { HOUR_MS } from "../time/units";
 import { getAdjustments } from "./adjustments";
 import type { DayOutline } from "./dayOutline";
@@ -52,7 +58,7 @@ export function buildDateMenu(context: PlanContext, day: DayOutline): DateMenu {
     0,
     targets.kcal * targetFraction - shakeKcal * shakeCount - eaten.kcal,
   );
-  const totalShare = sumValues(foods.map((food) => food.share ?? 0));
+  const totalShare = sumBy(foods, (food) => food.share ?? 0);
   const requests = foods.map((food) => ({
     slot: food.slot,
     kcal:
@@ -71,7 +77,7 @@ export function buildDateMenu(context: PlanContext, day: DayOutline): DateMenu {
 
   const expectedProteinG = targets.proteinG * targetFraction;
   const proteinG =
-    eaten.proteinG + sumValues(servings.map((serving) => serving.proteinG));
+    eaten.proteinG + sumBy(servings, (serving) => serving.proteinG);
   return {
     foods: foods.map((food, index) => ({
       ...food,
@@ -99,7 +105,7 @@ function calculateTargetFraction(
     day.sleep.bedAt,
   );
   return (
-    sumValues(awakeIntervals.map(({ startsAt, endsAt }) => endsAt - startsAt)) /
+    sumBy(awakeIntervals, ({ startsAt, endsAt }) => endsAt - startsAt) /
     FULL_DAY_AWAKE_MS
   );
 }
@@ -125,9 +131,7 @@ function findMealChoice(
   date: LocalDate,
   food: TimedFood,
 ): MealChoice | null {
-  const planDates = food.isTiedToFast
-    ? listDates(addDaysToDate(date, -1), 3)
-    : [date];
+  const planDates = food.isTiedToFast ? listDateAndNeighbors(date) : [date];
   return (
     planDates
       .map(
@@ -136,8 +140,4 @@ function findMealChoice(
       )
       .find(Boolean) ?? null
   );
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }

@@ -1,5 +1,6 @@
 import type { DayAdjustments, DroppedMeal, Lateness } from "../../models/plan";
 import type { Timestamp } from "../../models/time";
+import { sumBy } from "../numbers";
 import { MINUTE_MS } from "../time/units";
 import { getAdjustments } from "./adjustments";
 import type { ServedFood } from "./dateMenu";
@@ -25,9 +26,9 @@ export function applyLateness(
 ): ShiftedMeals {
   const adjustments = getAdjustments(context.inputs, day.date);
   const lateWake = findLateWake(day, adjustments);
-  const reportedMin = adjustments.latenessEntries.reduce(
-    (sum, entry) => sum + entry.durationMin,
-    0,
+  const reportedMin = sumBy(
+    adjustments.latenessEntries,
+    (entry) => entry.durationMin,
   );
   const window = getMealWindow(context, day);
   const doneMeals = adjustments.doneItems.filter(

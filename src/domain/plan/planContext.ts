@@ -3,11 +3,10 @@ import type { PrayerDay } from "../../models/prayer";
 import type { Interval } from "../../models/schedule";
 import type { LocalDate, Timestamp } from "../../models/time";
 import { calculatePrayerDay } from "../prayer/prayerTimes";
-import { isFastingDate, SUHOOR_BEFORE_FAJR_MIN } from "../prayer/ramadan";
+import { getSuhoorTime, isFastingDate } from "../prayer/ramadan";
 import { Roster } from "../schedule/Roster";
 import { containsInstant, listDatesAround } from "../time/interval";
 import { memoizeByDate } from "../time/memoizeByDate";
-import { MINUTE_MS } from "../time/units";
 
 /** From Fajr to Maghrib. */
 export interface Fast extends Interval {
@@ -38,7 +37,7 @@ export function createPlanContext(inputs: PlanInputs): PlanContext {
     if (!times) return null;
     return {
       date,
-      suhoorAt: times.fajr - SUHOOR_BEFORE_FAJR_MIN * MINUTE_MS,
+      suhoorAt: getSuhoorTime(times.fajr),
       startsAt: times.fajr,
       endsAt: times.maghrib,
     };

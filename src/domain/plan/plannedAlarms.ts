@@ -6,12 +6,12 @@ import { getSleepMinutes, MAX_PLAUSIBLE_SLEEP_MIN } from "../sleep/sleepLog";
 import { containsInstant, listDatesAround } from "../time/interval";
 import { toLocalDate } from "../time/localDate";
 import { toLocalTime, toTimestamp } from "../time/localTime";
-import { HOUR_MS } from "../time/units";
+import { DAY_MS, HOUR_MS } from "../time/units";
 import { buildDayOutline } from "./dayOutline";
 import { findPlanDate } from "./planBounds";
 import { createPlanContext, type PlanContext } from "./planContext";
 
-const PRAYER_ALARM_HORIZON_MS = 60 * 24 * HOUR_MS;
+const PRAYER_ALARM_HORIZON_MS = 60 * DAY_MS;
 /** After a wake without an alarm, the user may still be asleep for this long. */
 const OVERSLEEP_MARGIN_MS = 3 * HOUR_MS;
 

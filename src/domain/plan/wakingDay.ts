@@ -2,7 +2,7 @@ import type { Interval, WakingPeriod } from "../../models/schedule";
 import type { LocalDate } from "../../models/time";
 import { getSleepAfterShift, NAP_MS } from "../schedule/sleepLimits";
 import { isAfterMidnightShift } from "../schedule/workHours";
-import { addDaysToDate } from "../time/localDate";
+import { listDateAndNeighbors } from "../time/localDate";
 import { HOUR_MS } from "../time/units";
 import type { PlanContext } from "./planContext";
 import { listSessionsAround, type WorkoutSession } from "./workoutSessions";
@@ -24,8 +24,8 @@ export function resolveWakingDay(
   context: PlanContext,
   date: LocalDate,
 ): WakingDay {
-  const [previous, period, next] = [-1, 0, 1].map((dayOffset) =>
-    context.roster.getWakingPeriod(addDaysToDate(date, dayOffset)),
+  const [previous, period, next] = listDateAndNeighbors(date).map(
+    context.roster.getWakingPeriod,
   );
   const recoveryNap = findRecoveryNap(period, next);
   const preShiftNap =

@@ -1,4 +1,5 @@
 import type { GeoPoint } from "../../models/prayer";
+import { clampNumber } from "../numbers";
 
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -12,5 +13,5 @@ export function calculateDistanceKm(start: GeoPoint, end: GeoPoint): number {
     Math.sin(startLatitude) * Math.sin(endLatitude) +
     Math.cos(startLatitude) * Math.cos(endLatitude) * Math.cos(longitudeDelta);
   // Rounding can put `cosine` just outside the domain of acos.
-  return EARTH_RADIUS_KM * Math.acos(Math.max(-1, Math.min(1, cosine)));
+  return EARTH_RADIUS_KM * Math.acos(clampNumber(cosine, -1, 1));
 }

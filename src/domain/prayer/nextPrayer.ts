@@ -4,7 +4,7 @@ import {
   type PrayerTime,
 } from "../../models/prayer";
 import type { Timestamp } from "../../models/time";
-import { addDaysToDate, toLocalDate } from "../time/localDate";
+import { listDateAndNeighbors, toLocalDate } from "../time/localDate";
 import { calculatePrayerDay } from "./prayerTimes";
 
 /** Returns the first prayer at or after `now`. Null when there are no times. */
@@ -13,8 +13,7 @@ export function findNextPrayer(
   now: Timestamp,
 ): PrayerTime | null {
   // At high latitudes the previous date's Isha can fall after midnight.
-  for (const dayOffset of [-1, 0, 1]) {
-    const date = addDaysToDate(toLocalDate(now), dayOffset);
+  for (const date of listDateAndNeighbors(toLocalDate(now))) {
     const times = calculatePrayerDay(settings, date)?.times;
     const name =
       times && PRAYER_NAMES.find((candidate) => times[candidate] >= now);

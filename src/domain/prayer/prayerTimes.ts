@@ -15,7 +15,7 @@ import {
 import type { LocalDate } from "../../models/time";
 import { addDaysToDate, toNoonDate } from "../time/localDate";
 import { floorToMinute } from "../time/localTime";
-import { HOUR_MS, MINUTE_MS } from "../time/units";
+import { DAY_MS, MINUTE_MS } from "../time/units";
 import { getAsrSchool, getPrayerMethod } from "./countryDefaults";
 import { createMethodParameters } from "./methodParameters";
 import { isRamadanDate } from "./ramadan";
@@ -26,7 +26,6 @@ const HIGH_LATITUDE_DEGREES = 48;
 const LATITUDE_STEP_DEGREES = 0.5;
 const RAMADAN_MAGHRIB_PRECAUTION_MIN = 2;
 const UMM_AL_QURA_RAMADAN_ISHA_DELAY_MIN = 30;
-const DAY_MS = 24 * HOUR_MS;
 
 /**
  * Returns the times of `date` in strictly increasing order, on whole minutes,

@@ -1,11 +1,16 @@
 import type { PrayerSettings } from "../../models/prayer";
-import type { DateRange, LocalDate } from "../../models/time";
-import { addDaysToDate, calculateAge } from "../time/localDate";
+import type { DateRange, LocalDate, Timestamp } from "../../models/time";
+import { addDaysToDate, calculateAge, containsDate } from "../time/localDate";
+import { MINUTE_MS } from "../time/units";
 import { getHijriDate, RAMADAN_MONTH } from "./hijri";
 
 const FASTING_BY_DEFAULT_AGE_YEARS = 13;
 
-export const SUHOOR_BEFORE_FAJR_MIN = 45;
+const SUHOOR_BEFORE_FAJR_MS = 45 * MINUTE_MS;
+
+export function getSuhoorTime(fajrAt: Timestamp): Timestamp {
+  return fajrAt - SUHOOR_BEFORE_FAJR_MS;
+}
 
 /** False on every date while prayer is turned off. */
 export function isRamadanDate(
@@ -39,9 +44,7 @@ export function isFastingDate(
     settings.location !== null &&
     isRamadanDate(settings, date) &&
     (settings.isChildFastingOn || !isFastingOptIn(birthDate, date)) &&
-    !settings.notFastingRanges.some(
-      ({ startDate, endDate }) => startDate <= date && date <= endDate,
-    )
+    !settings.notFastingRanges.some((range) => containsDate(range, date))
   );
 }
 

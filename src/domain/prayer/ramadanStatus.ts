@@ -2,14 +2,9 @@ import type { PrayerSettings, RamadanStatus } from "../../models/prayer";
 import type { LocalDate, Timestamp } from "../../models/time";
 import { addDaysToDate, listDates, toLocalDate } from "../time/localDate";
 import { toLocalTime } from "../time/localTime";
-import { MINUTE_MS } from "../time/units";
 import { findRamadan } from "./hijri";
 import { calculatePrayerDay } from "./prayerTimes";
-import {
-  isFastingDate,
-  isRamadanDate,
-  SUHOOR_BEFORE_FAJR_MIN,
-} from "./ramadan";
+import { getSuhoorTime, isFastingDate, isRamadanDate } from "./ramadan";
 
 /** Early enough for a user who works or sleeps through the evening. */
 const ANNOUNCEMENT_TIME = "15:00";
@@ -71,7 +66,7 @@ export function getRamadanDay(
   if (!times || !isRamadanDate(settings, date)) return null;
   return {
     date,
-    suhoorAt: times.fajr - SUHOOR_BEFORE_FAJR_MIN * MINUTE_MS,
+    suhoorAt: getSuhoorTime(times.fajr),
     fajrAt: times.fajr,
     iftarAt: times.maghrib,
     isFasting: isFastingDate(settings, birthDate, date),

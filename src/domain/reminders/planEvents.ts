@@ -13,8 +13,12 @@ import { listPrayerItems } from "../plan/prayerItems";
 import { listRoutineItems } from "../plan/routineItems";
 import { scheduleFood } from "../plan/scheduleFood";
 import { containsInstant } from "../time/interval";
-import { addDaysToDate, listDates } from "../time/localDate";
-import { HOUR_MS, MINUTE_MS } from "../time/units";
+import {
+  addDaysToDate,
+  listDateAndNeighbors,
+  listDates,
+} from "../time/localDate";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time/units";
 
 /** Five prayers a day fill the larger OS limit, 64, within this. */
 const HORIZON_DAY_COUNT = 13;
@@ -65,7 +69,7 @@ export function listPlanEvents(
   const context = createPlanContext(inputs);
   const horizon = {
     startsAt: from,
-    endsAt: from + HORIZON_DAY_COUNT * 24 * HOUR_MS,
+    endsAt: from + HORIZON_DAY_COUNT * DAY_MS,
   };
   const isRequested = ({ kind, fireAt }: ReminderEvent): boolean =>
     containsInstant(horizon, fireAt) && !disabledKinds.includes(kind);
@@ -105,10 +109,7 @@ export function listPlanEvents(
 }
 
 function isNearFast(context: PlanContext, date: LocalDate): boolean {
-  return (
-    context.hasPrayers &&
-    listDates(addDaysToDate(date, -1), 3).some(context.getFast)
-  );
+  return context.hasPrayers && listDateAndNeighbors(date).some(context.getFast);
 }
 
 function resolveOpenSleep(

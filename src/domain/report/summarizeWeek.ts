@@ -2,6 +2,7 @@ import type { PlanItem } from "../../models/plan";
 import type { SleepLog } from "../../models/sleep";
 import type { LocalDate } from "../../models/time";
 import type { WakeRecord } from "../../models/wake";
+import { sumBy } from "../numbers";
 import { getAverageSleepMinutes, summarizeSleepWeek } from "../sleep/sleepWeek";
 import { toLocalDate } from "../time/localDate";
 import { HOUR_MS } from "../time/units";
@@ -54,7 +55,7 @@ export function summarizeWeek(
     ...summarizeActivity(history, day.date),
   }));
   const sumField = (field: keyof ActivityTotals): number =>
-    days.reduce((sum, day) => sum + day[field], 0);
+    sumBy(days, (day) => day[field]);
   const wakeCount = sumField("wakeCount");
   const onTimeWakeCount = sumField("onTimeWakeCount");
   return {
@@ -108,7 +109,7 @@ function summarizeActivity(
       (result) => result === "onTime" || result === "early",
     ).length,
     mealCount: doneItems.filter(
-      (item) => "targetDate" in item && item.targetDate === date,
+      (item) => "serving" in item && item.targetDate === date,
     ).length,
     workoutCount: doneItems.filter(
       (item) => item.type === "gym" && toLocalDate(item.plannedAt) === date,

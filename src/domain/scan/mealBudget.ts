@@ -2,8 +2,7 @@ import type { DayPlan, FoodItem, PlanInputs } from "../../models/plan";
 import type { Goal } from "../../models/profile";
 import type { LocalDate, Timestamp } from "../../models/time";
 import { type Nutrients, sumServings } from "../nutrition/servingTotals";
-import { buildDayPlans } from "../plan/buildDayPlan";
-import { addDaysToDate } from "../time/localDate";
+import { buildPlanAndNeighbors } from "../plan/buildDayPlan";
 
 /** What the day's targets leave for one meal. */
 export interface MealBudget extends Nutrients {
@@ -23,8 +22,7 @@ export function listBudgetedMeals(
   inputs: PlanInputs,
   date: LocalDate,
 ): BudgetedMeal[] {
-  // Suhoor counts toward the date of its fast, but is often in the previous plan.
-  const plans = buildDayPlans(inputs, addDaysToDate(date, -1), 3);
+  const plans = buildPlanAndNeighbors(inputs, date);
   const [, currentPlan] = plans;
   const allItems = plans.flatMap(listFoodItems);
   return plans.flatMap((targetPlan) => {

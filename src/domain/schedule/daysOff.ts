@@ -1,9 +1,8 @@
 import type { Schedule } from "../../models/schedule";
 import type { LocalTime } from "../../models/time";
 import { fromMinuteOfDay } from "../time/localTime";
+import { DEFAULT_WAKE_TIME } from "./defaults";
 import { getWakeMinute, isDaytimeShift } from "./workHours";
-
-const DEFAULT_WAKE_TIME = "07:30";
 
 /** Defaults to the wake time of the pattern's earliest daytime shift. */
 export function getUsualWakeTime({

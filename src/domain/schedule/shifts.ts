@@ -1,6 +1,5 @@
 import type { WorkHours, WorkShift } from "../../models/schedule";
-
-const DEFAULT_COMMUTE_MIN = 30;
+import { DEFAULT_WORK_HOURS } from "./defaults";
 
 export function findShift(
   shifts: WorkShift[],
@@ -9,14 +8,10 @@ export function findShift(
   return shifts.find((shift) => shift.id === shiftId) ?? null;
 }
 
-/** Creates a 09:00–17:00 shift with the commute of the first of `existingShifts`. */
+/** Creates a shift with `DEFAULT_WORK_HOURS` and the commute of the first of `existingShifts`. */
 export function createDefaultShift(existingShifts: WorkShift[]): WorkShift {
-  return createShift(existingShifts, {
-    startTime: "09:00",
-    endTime: "17:00",
-    commuteMin: existingShifts[0]?.commuteMin ?? DEFAULT_COMMUTE_MIN,
-    earlyWakeTime: null,
-  });
+  const { commuteMin } = existingShifts[0] ?? DEFAULT_WORK_HOURS;
+  return createShift(existingShifts, { ...DEFAULT_WORK_HOURS, commuteMin });
 }
 
 /** Creates an unnamed shift whose id none of `existingShifts` has. */

@@ -1,5 +1,6 @@
 import type { WorkHours, WorkShift } from "../../models/schedule";
 import type { LocalTime } from "../../models/time";
+import { wrapIndex } from "../numbers";
 import { fromMinuteOfDay, toMinuteOfDay } from "../time/localTime";
 import { MINUTES_PER_DAY } from "../time/units";
 
@@ -28,9 +29,7 @@ export function findMinuteBefore(
   time: LocalTime,
   limitMinute: number,
 ): number | null {
-  const leadMin = toMinuteOfDay(
-    fromMinuteOfDay(limitMinute - toMinuteOfDay(time)),
-  );
+  const leadMin = wrapIndex(limitMinute - toMinuteOfDay(time), MINUTES_PER_DAY);
   const isSameDate = time <= fromMinuteOfDay(limitMinute);
   return isSameDate || leadMin <= MAX_LEAD_ACROSS_MIDNIGHT_MIN
     ? limitMinute - leadMin

@@ -6,8 +6,14 @@ import type {
   WorkShift,
 } from "../../models/schedule";
 import type { DateRange, LocalDate, Timestamp } from "../../models/time";
+import { wrapIndex } from "../numbers";
 import { isRamadanDate } from "../prayer/ramadan";
-import { addDaysToDate, countDaysBetween, getWeekday } from "../time/localDate";
+import {
+  addDaysToDate,
+  containsDate,
+  countDaysBetween,
+  getWeekday,
+} from "../time/localDate";
 import { fromMinuteOfDay, toTimestamp } from "../time/localTime";
 import { MINUTE_MS, MINUTES_PER_DAY } from "../time/units";
 import { findShift } from "./shifts";
@@ -58,9 +64,7 @@ export function resolveWorkPeriod(
 }
 
 export function isOnLeave(leaves: DateRange[], date: LocalDate): boolean {
-  return leaves.some(
-    (leave) => leave.startDate <= date && date <= leave.endDate,
-  );
+  return leaves.some((leave) => containsDate(leave, date));
 }
 
 /** A rotation repeats in both directions from its `startDate`. */
@@ -69,10 +73,9 @@ export function getPatternIndex(
   date: LocalDate,
 ): number {
   if (pattern.kind === "weekly") return getWeekday(date);
-  const dayCount = pattern.shiftIds.length;
-  return (
-    ((countDaysBetween(pattern.startDate, date) % dayCount) + dayCount) %
-    dayCount
+  return wrapIndex(
+    countDaysBetween(pattern.startDate, date),
+    pattern.shiftIds.length,
   );
 }
 

@@ -1,8 +1,8 @@
 import type { Subscription } from "../../models/premium";
 import type { Timestamp } from "../../models/time";
-import { HOUR_MS } from "../time/units";
+import { DAY_MS } from "../time/units";
 
-const OFFLINE_GRACE_MS = 3 * 24 * HOUR_MS;
+const OFFLINE_GRACE_MS = 3 * DAY_MS;
 
 export function grantsPremium(
   subscription: Subscription | null,

@@ -3,7 +3,12 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInYears } from "date-fns/differenceInYears";
 import { formatISO } from "date-fns/formatISO";
 
-import type { LocalDate, Timestamp, Weekday } from "../../models/time";
+import type {
+  DateRange,
+  LocalDate,
+  Timestamp,
+  Weekday,
+} from "../../models/time";
 
 /** Slices `date`, because parsing a date string is several times slower. */
 export function createDate(date: LocalDate, minuteOfDay: number): Date {
@@ -37,6 +42,19 @@ export function listDates(startDate: LocalDate, dayCount: number): LocalDate[] {
   return Array.from({ length: dayCount }, (_, index) =>
     addDaysToDate(startDate, index),
   );
+}
+
+export function listRangeDates({ startDate, endDate }: DateRange): LocalDate[] {
+  return listDates(startDate, countDaysBetween(startDate, endDate) + 1);
+}
+
+/** Returns the previous date, `date` and the next date. */
+export function listDateAndNeighbors(date: LocalDate): LocalDate[] {
+  return [addDaysToDate(date, -1), date, addDaysToDate(date, 1)];
+}
+
+export function containsDate(range: DateRange, date: LocalDate): boolean {
+  return range.startDate <= date && date <= range.endDate;
 }
 
 export function getWeekday(date: LocalDate): Weekday {

@@ -1,4 +1,5 @@
 import type { LocalDate, LocalTime, Timestamp } from "../../models/time";
+import { wrapIndex } from "../numbers";
 import { createDate } from "./localDate";
 import { MINUTE_MS, MINUTES_PER_DAY } from "./units";
 
@@ -8,8 +9,7 @@ export function toMinuteOfDay(time: LocalTime): number {
 
 /** Wraps a `minuteOfDay` outside 0–1439 around midnight. */
 export function fromMinuteOfDay(minuteOfDay: number): LocalTime {
-  const wrapped =
-    ((minuteOfDay % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  const wrapped = wrapIndex(minuteOfDay, MINUTES_PER_DAY);
   const hours = String(Math.floor(wrapped / 60)).padStart(2, "0");
   const minutes = String(wrapped % 60).padStart(2, "0");
   return `${hours}:${minutes}`;

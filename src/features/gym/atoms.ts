@@ -3,7 +3,7 @@ import { atom } from "jotai";
 import { currentDateAtom } from "../../atoms/clock";
 import { createQueryAtom } from "../../atoms/database";
 import { equipmentAtom, workoutsAtom } from "../../atoms/gym";
-import { currentPlanAtom } from "../../atoms/plan";
+import { currentPlanDateAtom } from "../../atoms/plan";
 import { profileAtom } from "../../atoms/profile";
 import { listExerciseSwaps } from "../../core/database/repositories/exerciseRepository";
 import { buildGymPlan } from "../../domain/gym/buildGymPlan";
@@ -33,6 +33,6 @@ export const gymPlanAtom = atom((get) => {
 /** The first of the seven dates on display. It is yesterday from midnight until the wake. */
 export const firstVisibleDateAtom = atom((get) => {
   const currentDate = get(currentDateAtom);
-  const planDate = get(currentPlanAtom)?.date ?? currentDate;
+  const planDate = get(currentPlanDateAtom) ?? currentDate;
   return planDate < currentDate ? planDate : currentDate;
 });

@@ -2,16 +2,16 @@ import { atom } from "jotai";
 
 import { currentDateAtom } from "../../atoms/clock";
 import { mealSettingsAtom } from "../../atoms/nutrition";
-import { currentPlanAtom, planInputsAtom } from "../../atoms/plan";
+import { currentPlanDateAtom, planInputsAtom } from "../../atoms/plan";
 import { profileAtom } from "../../atoms/profile";
 import { writeDatabaseAtom } from "../../atoms/writeDatabase";
 import { MEAL_SETTINGS } from "../../core/database/repositories/mealSettings";
 import { updateSettings } from "../../core/database/repositories/settingsRepository";
 import type { Diet } from "../../domain/nutrition/menu";
 import { ADULT_AGE_YEARS } from "../../domain/nutrition/targets";
-import { buildDayPlans } from "../../domain/plan/buildDayPlan";
-import { createPlanContext } from "../../domain/plan/planContext";
-import { addDaysToDate, calculateAge } from "../../domain/time/localDate";
+import { buildPlanAndNeighbors } from "../../domain/plan/buildDayPlan";
+import { Roster } from "../../domain/schedule/Roster";
+import { calculateAge } from "../../domain/time/localDate";
 import { toLocalTime } from "../../domain/time/localTime";
 import type { MealSettings } from "../../models/nutrition";
 import type { FoodItem } from "../../models/plan";
@@ -39,11 +39,11 @@ export const dietAtom = atom((get): Diet => {
  */
 export const currentMealsAtom = atom((get): PlannedMeal[] => {
   const inputs = get(planInputsAtom);
-  const date = get(currentPlanAtom)?.date;
+  const date = get(currentPlanDateAtom);
   if (!inputs || !date) return [];
-  return buildDayPlans(inputs, addDaysToDate(date, -1), 3).flatMap((plan) =>
+  return buildPlanAndNeighbors(inputs, date).flatMap((plan) =>
     plan.items
-      .filter((item) => "slot" in item)
+      .filter((item) => "serving" in item)
       .filter((item) => plan.date === date || item.targetDate === date)
       .map((item) => ({ planDate: plan.date, item })),
   );
@@ -52,11 +52,9 @@ export const currentMealsAtom = atom((get): PlannedMeal[] => {
 /** The origin of the meal offsets. Unlike the plan's start, it ignores an early wake. */
 export const plannedWakeTimeAtom = atom((get): LocalTime | null => {
   const inputs = get(planInputsAtom);
-  const date = get(currentPlanAtom)?.date;
+  const date = get(currentPlanDateAtom);
   if (!inputs || !date) return null;
-  return toLocalTime(
-    createPlanContext(inputs).roster.getWakingPeriod(date).wakeAt,
-  );
+  return toLocalTime(new Roster(inputs).getWakingPeriod(date).wakeAt);
 });
 
 export const updateMealSettingsAtom = atom(

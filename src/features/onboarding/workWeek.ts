@@ -1,4 +1,8 @@
 import { buildWeeklySchedule } from "../../domain/schedule/buildWeeklySchedule";
+import {
+  DEFAULT_WAKE_TIME,
+  DEFAULT_WORK_HOURS,
+} from "../../domain/schedule/defaults";
 import type { Schedule, WorkHours } from "../../models/schedule";
 import { type LocalTime, type Weekday, WEEKDAYS } from "../../models/time";
 
@@ -20,14 +24,9 @@ export function createDefaultWorkWeek(countryCode: string): WorkWeek {
     weekdays: FRIDAY_WEEKEND_COUNTRIES.includes(countryCode)
       ? [0, 1, 2, 3, 4]
       : [1, 2, 3, 4, 5],
-    usualHours: {
-      startTime: "09:00",
-      endTime: "17:00",
-      commuteMin: 30,
-      earlyWakeTime: null,
-    },
+    usualHours: DEFAULT_WORK_HOURS,
     hoursByWeekday: null,
-    dailyWakeTime: "07:30",
+    dailyWakeTime: DEFAULT_WAKE_TIME,
   };
 }
 

@@ -1,10 +1,10 @@
-import { HOUR_MS } from "../../../domain/time/units";
+import { DAY_MS } from "../../../domain/time/units";
 import type { BuddyAlert } from "../../../models/buddy";
 import type { Timestamp } from "../../../models/time";
 import type { Database } from "../Database";
 
 const RECENT_ALERT_COUNT = 10;
-const RETENTION_MS = 30 * 24 * HOUR_MS;
+const RETENTION_MS = 30 * DAY_MS;
 
 export interface RecentAlert extends BuddyAlert {
   status: Exclude<BuddyAlert["status"], "reserved">;

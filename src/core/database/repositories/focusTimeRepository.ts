@@ -2,6 +2,7 @@ import {
   getCountdownEnd,
   splitRunningMsByDate,
 } from "../../../domain/focus/countdown";
+import { containsDate } from "../../../domain/time/localDate";
 import { SECOND_MS } from "../../../domain/time/units";
 import type { DateRange, LocalDate, Timestamp } from "../../../models/time";
 import type { Database } from "../Database";
@@ -31,7 +32,7 @@ export function sumFocusSecondsByDate(
   const focusedMsByDate = getFocusedMsByDate(database, range);
   const task = getActiveTask(database);
   for (const [date, runningMs] of task ? splitRunningMsByDate(task, now) : []) {
-    if (date >= range.startDate && date <= range.endDate)
+    if (containsDate(range, date))
       focusedMsByDate.set(date, (focusedMsByDate.get(date) ?? 0) + runningMs);
   }
   return new Map(

@@ -1,3 +1,4 @@
+import { clampNumber } from "../../../domain/numbers";
 import type { LocalDate } from "../../../models/time";
 import type { Database } from "../Database";
 
@@ -17,9 +18,10 @@ export function addWater(
   date: LocalDate,
   changeMl: number,
 ): void {
-  const volumeMl = Math.min(
+  const volumeMl = clampNumber(
+    getWaterMl(database, date) + changeMl,
+    0,
     MAX_DAILY_WATER_ML,
-    Math.max(0, getWaterMl(database, date) + changeMl),
   );
   database.upsertRow("water_totals", { date, volumeMl });
 }
