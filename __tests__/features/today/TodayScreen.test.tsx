@@ -7,7 +7,14 @@ import { seedNurseSchedule } from "../../../dev/sampleData/seedSchedule";
 import { recordWakeTime } from "../../../src/core/database/repositories/planRepository";
 import { saveSchedule } from "../../../src/core/database/repositories/scheduleRepository";
 import { saveWorkout } from "../../../src/core/database/repositories/workoutRepository";
-import { launchApp, pressTestId, pressText } from "../../../test/launchApp";
+import {
+  flushUpdates,
+  launchApp,
+  pressTestId,
+  pressText,
+} from "../../../test/launchApp";
+
+const TAB_TRANSITION_MS = 60;
 
 async function reportLateness(presetMin) {
   await pressTestId("late-button");
@@ -76,6 +83,7 @@ describe("timeline", () => {
     });
 
     await pressTestId(`item-${itemId}`);
+    await flushUpdates(TAB_TRANSITION_MS);
 
     expect(screen.getByTestId(expectedTestId)).toBeOnTheScreen();
   });
