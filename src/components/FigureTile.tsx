@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignSelf: "stretch",
+    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
     borderRadius: radius.chip,
   },
