@@ -1,7 +1,6 @@
 import { OFFICE_SCHEDULE, SAMPLE_PROFILE } from "../dev/sampleData/sampleUser";
 import { MEAL_SETTINGS } from "../src/core/database/repositories/mealSettings";
 import { createEmptyAdjustments } from "../src/domain/plan/adjustments";
-import { createDefaultPrayerSettings } from "../src/domain/prayer/cities";
 import { DEFAULT_PRAYER_SETTINGS } from "../src/domain/prayer/defaults";
 import { buildWeeklySchedule } from "../src/domain/schedule/buildWeeklySchedule";
 import { toLocalDate } from "../src/domain/time/localDate";
@@ -16,6 +15,7 @@ import type {
 } from "../src/models/plan";
 import type { DateOverride, WorkHours } from "../src/models/schedule";
 import { type Weekday, WEEKDAYS } from "../src/models/time";
+import { createDefaultPrayerSettings } from "../dev/createDefaultPrayerSettings";
 
 export const RIYADH_PRAYER_SETTINGS = createDefaultPrayerSettings({
   latitude: 24.71,

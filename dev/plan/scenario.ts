@@ -1,7 +1,6 @@
 import { z } from "zod/v3";
 
 import { MEAL_SETTINGS } from "../../src/core/database/repositories/mealSettings";
-import { createDefaultPrayerSettings } from "../../src/domain/prayer/cities";
 import { DEFAULT_PRAYER_SETTINGS } from "../../src/domain/prayer/defaults";
 import { PROFILE_LIMITS } from "../../src/domain/profile/limits";
 import { buildWeeklySchedule } from "../../src/domain/schedule/buildWeeklySchedule";
@@ -16,6 +15,7 @@ import type { PlanInputs } from "../../src/models/plan";
 import { ACTIVITY_FACTORS, GOALS, SEXES } from "../../src/models/profile";
 import type { Schedule } from "../../src/models/schedule";
 import { type LocalDate, type Weekday, WEEKDAYS } from "../../src/models/time";
+import { createDefaultPrayerSettings } from "../createDefaultPrayerSettings";
 
 export interface Scenario {
   inputs: PlanInputs;

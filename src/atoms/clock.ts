@@ -12,6 +12,11 @@ export const currentDateAtom = atom((get) =>
   toLocalDate(get(currentMinuteAtom)),
 );
 
+/** An atom that resolves wall-clock times reads this, to follow a change of time zone. */
+export const utcOffsetAtom = atom((get) =>
+  new Date(get(currentMinuteAtom)).getTimezoneOffset(),
+);
+
 /** Updates `currentMinuteAtom` at each minute boundary and on resume. */
 export function watchClock(store: AppStore): void {
   const { clock, system } = store.get(servicesAtom);

@@ -1,4 +1,4 @@
-import { type Atom, atom, type Getter } from "jotai";
+import { type Atom, atom, type Getter, useAtomValue } from "jotai";
 
 import { Database } from "../core/database/Database";
 import {
@@ -7,6 +7,7 @@ import {
 } from "../core/database/repositories/settingsRepository";
 import { sumBy } from "../domain/numbers";
 import { type AppStore, servicesAtom } from "./services";
+import { useMemo } from "react";
 
 export const databaseAtom = atom(
   (get) => new Database(get(servicesAtom).sqlite),
@@ -48,3 +49,14 @@ export function createSettingsAtom<Settings>(
   );
   return atom((get) => JSON.parse(get(jsonAtom)));
 }
+
+/** Runs `query`, which must be memoized, again after each commit to `table`. */
+export function useTableQuery<Result>(
+  table: string,
+  query: (database: Database) => Result,
+): Awaited<Result> {
+  return useAtomValue(
+    useMemo(() => createQueryAtom([table], query), [table, query]),
+  );
+}
+

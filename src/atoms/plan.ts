@@ -4,11 +4,11 @@ import { useMemo } from "react";
 import { loadPlanInputs, PLAN_TABLES } from "../core/plan/loadPlanInputs";
 import { buildDayPlan } from "../domain/plan/buildDayPlan";
 import { findCurrentPlanDate } from "../domain/plan/planBounds";
-import type { DayPlan } from "../models/plan";
+import type { DayPlan, FoodItem } from "../models/plan";
 import type { LocalDate } from "../models/time";
-import { currentDateAtom, currentMinuteAtom } from "./clock";
+import { currentDateAtom, currentMinuteAtom, utcOffsetAtom } from "./clock";
 import { createQueryAtom } from "./database";
-import { utcOffsetAtom } from "./utcOffset";
+import type { MealReference } from "../models/routes/meals";
 
 /** Null when there is no profile. */
 export const planInputsAtom = createQueryAtom(PLAN_TABLES, (database, get) => {
@@ -61,3 +61,10 @@ export function usePlan(date: LocalDate): DayPlan | null {
   );
   return useAtomValue(planAtom);
 }
+
+/** Null if the plan no longer has the meal, e.g. after lateness dropped it. */
+export function useFoodItem({ date, itemId }: MealReference): FoodItem | null {
+  const item = usePlan(date)?.items.find(({ id }) => id === itemId);
+  return item && "serving" in item ? item : null;
+}
+

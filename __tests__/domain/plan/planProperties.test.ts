@@ -7,7 +7,6 @@ import {
   findCurrentPlan,
 } from "../../../src/domain/plan/buildDayPlan";
 import { listPlannedAlarms } from "../../../src/domain/plan/plannedAlarms";
-import { createDefaultPrayerSettings } from "../../../src/domain/prayer/cities";
 import { calculatePrayerDay } from "../../../src/domain/prayer/prayerTimes";
 import { isFastingDate } from "../../../src/domain/prayer/ramadan";
 import { addDaysToDate, listDates } from "../../../src/domain/time/localDate";
@@ -22,6 +21,7 @@ import {
 } from "../../../test/planArbitraries";
 import { listFoodItems } from "../../../test/planInputs";
 import { setTimeZone } from "../../../test/time";
+import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 
 interface Week {
   timeZone: string;

@@ -1,8 +1,4 @@
-import {
-  CITY_RECORDS,
-  createDefaultPrayerSettings,
-  createDeviceLocation,
-} from "../../../src/domain/prayer/cities";
+import { CITY_RECORDS, createDeviceLocation } from "../../../src/domain/prayer/cities";
 import {
   getCityRegion,
   searchCities,
@@ -13,6 +9,7 @@ import {
 } from "../../../src/domain/prayer/countryDefaults";
 import { hasSameUtcOffset } from "../../../src/domain/prayer/timeZones";
 import { parseTime } from "../../../test/time";
+import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 
 const CITIES = CITY_RECORDS.map(({ city }) => city);
 

@@ -1,7 +1,6 @@
 import fc from "fast-check";
 
 import { RIYADH } from "../../../dev/FakeLocation";
-import { createDefaultPrayerSettings } from "../../../src/domain/prayer/cities";
 import { MAX_PRAYER_OFFSET_MIN } from "../../../src/domain/prayer/defaults";
 import { findNextPrayer } from "../../../src/domain/prayer/nextPrayer";
 import { calculatePrayerDay } from "../../../src/domain/prayer/prayerTimes";
@@ -18,6 +17,7 @@ import {
   PRAYER_TIME_NAMES,
 } from "../../../src/models/prayer";
 import { parseTime, setTimeZone } from "../../../test/time";
+import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 
 const RIYADH_SETTINGS = createDefaultPrayerSettings(RIYADH);
 const TROMSO_SETTINGS = createDefaultPrayerSettings({

@@ -1,7 +1,6 @@
 import fc from "fast-check";
 
 import { RIYADH } from "../../../dev/FakeLocation";
-import { createDefaultPrayerSettings } from "../../../src/domain/prayer/cities";
 import { findRamadan, getHijriDate } from "../../../src/domain/prayer/hijri";
 import {
   isFastingDate,
@@ -14,6 +13,7 @@ import {
 } from "../../../src/domain/prayer/ramadanStatus";
 import { addDaysToDate, listDates } from "../../../src/domain/time/localDate";
 import { parseTime } from "../../../test/time";
+import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 
 const SETTINGS = createDefaultPrayerSettings(RIYADH);
 

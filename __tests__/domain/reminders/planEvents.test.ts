@@ -61,7 +61,7 @@ test.each(["2027-01-13", "2027-02-06", "2027-02-17", "2027-03-06"])(
           const actual = listPlanEvents(inputs, {
             from,
             disabledKinds: ["windDown"],
-            openSleep: null,
+            sleepNowAlarmAt: null,
           })
             .filter(({ fireAt }) => isInRange(fireAt))
             .map((event) =>

@@ -1,9 +1,6 @@
 import type { i18n } from "i18next";
 
-import {
-  listPlanEvents,
-  type SleepNowPeriod,
-} from "../../domain/reminders/planEvents";
+import { listPlanEvents } from "../../domain/reminders/planEvents";
 import type { PlanInputs } from "../../models/plan";
 import type { Reminder, ReminderEvent } from "../../models/reminder";
 import type { Timestamp } from "../../models/time";
@@ -11,8 +8,7 @@ import type { Database } from "../database/Database";
 import { getFocusTimerEnd } from "../database/repositories/focusTimeRepository";
 import { REMINDER_SETTINGS } from "../database/repositories/reminderSettings";
 import { getSettings } from "../database/repositories/settingsRepository";
-import { getOpenSleep } from "../database/repositories/sleepRepository";
-import { listExtraAlarms } from "../database/repositories/wakeRepository";
+import { findExtraAlarm } from "../database/repositories/wakeRepository";
 import type { Formatter } from "../i18n/Formatter";
 import { buildReminders } from "./buildReminders";
 import { memoizeTranslations } from "./memoizeTranslations";
@@ -45,7 +41,7 @@ export function listReminders({
     ? listPlanEvents(planInputs, {
         from,
         disabledKinds,
-        openSleep: loadOpenSleep(database),
+        sleepNowAlarmAt: findExtraAlarm(database, "sleepNow")?.ringAt ?? null,
       })
     : [];
   const focusEvents = disabledKinds.includes("focus")
@@ -60,18 +56,10 @@ export function listReminders({
 
 /** Sounds during planned sleep too, because a user who started the timer is awake. */
 function listFocusEvents(database: Database, from: Timestamp): ReminderEvent[] {
-  const timerEnd = getFocusTimerEnd(database);
-  if (!timerEnd || timerEnd.endsAt < from) return [];
-  const fireAt = timerEnd.endsAt;
+  const fireAt = getFocusTimerEnd(database);
+if (fireAt === null || fireAt < from) return [];
   // Each countdown has its own id, because a second press of one id is ignored.
   return [{ kind: "focus", key: `focus-${fireAt}`, fireAt }];
 }
 
-function loadOpenSleep(database: Database): SleepNowPeriod | null {
-  const sleep = getOpenSleep(database);
-  if (!sleep) return null;
-  const alarm = listExtraAlarms(database).find(
-    ({ kind, ringAt }) => kind === "sleepNow" && ringAt > sleep.bedAt,
-  );
-  return { bedAt: sleep.bedAt, wakeAt: alarm?.ringAt ?? null };
-}
+

@@ -1,11 +1,5 @@
-import type {
-  City,
-  GeoPoint,
-  PrayerLocation,
-  PrayerSettings,
-} from "../../models/prayer";
+import type { City, GeoPoint, PrayerLocation } from "../../models/prayer";
 import cityRows from "./data/cities.json";
-import { DEFAULT_PRAYER_SETTINGS } from "./defaults";
 import { calculateDistanceKm } from "./distance";
 
 type CityRow = [
@@ -63,7 +57,3 @@ export function createDeviceLocation(
   return { city: CITY_RECORDS[nearestIndex].city, devicePoint };
 }
 
-/** The settings of a user who allowed location at `point` and changed nothing. */
-export function createDefaultPrayerSettings(point: GeoPoint): PrayerSettings {
-  return { ...DEFAULT_PRAYER_SETTINGS, location: createDeviceLocation(point) };
-}

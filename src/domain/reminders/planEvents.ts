@@ -19,6 +19,7 @@ import {
   listDates,
 } from "../time/localDate";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time/units";
+import type { OpenSleep } from "../../models/sleep";
 
 /** Five prayers a day fill the larger OS limit, 64, within this. */
 const HORIZON_DAY_COUNT = 13;
@@ -49,22 +50,19 @@ const KIND_BY_SLOT = {
 
 const SLEEP_WITHOUT_ALARM_MS = 10 * HOUR_MS;
 
-/** `wakeAt` is the time of the chosen Sleep Now alarm, if any. */
-export interface SleepNowPeriod {
-  bedAt: Timestamp;
-  wakeAt: Timestamp | null;
-}
+
 
 interface EventQuery {
   from: Timestamp;
   disabledKinds: readonly ReminderKind[];
-  openSleep: SleepNowPeriod | null;
+  /** The time of the stored Sleep Now alarm, which may belong to an earlier sleep. */
+sleepNowAlarmAt: Timestamp | null;
 }
 
 /** Lists the plan's events that get a reminder, prayers first. Chooses no dishes. */
 export function listPlanEvents(
   inputs: PlanInputs,
-  { from, disabledKinds, openSleep }: EventQuery,
+  { from, disabledKinds, sleepNowAlarmAt }: EventQuery,
 ): ReminderEvent[] {
   const context = createPlanContext(inputs);
   const horizon = {
@@ -75,7 +73,7 @@ export function listPlanEvents(
     containsInstant(horizon, fireAt) && !disabledKinds.includes(kind);
 
   const dayEvents: ReminderEvent[] = [];
-  const sleeps = openSleep ? [resolveOpenSleep(context, openSleep)] : [];
+  const sleeps = inputs.openSleep ? [resolveOpenSleep(context, inputs.openSleep, sleepNowAlarmAt)] : [];
   // A night worker's plan can hold the food of the previous or the next date's fast.
   const firstDate = findPlanDate(context, from);
   for (const date of listDates(
@@ -114,9 +112,8 @@ function isNearFast(context: PlanContext, date: LocalDate): boolean {
 
 function resolveOpenSleep(
   context: PlanContext,
-  { bedAt, wakeAt }: SleepNowPeriod,
-): Interval {
-  if (wakeAt !== null) return { startsAt: bedAt, endsAt: wakeAt };
+  { bedAt }: OpenSleep, alarmAt: Timestamp | null): Interval {
+if (alarmAt !== null && alarmAt > bedAt) return { startsAt: bedAt, endsAt: alarmAt };
   const nextDate = addDaysToDate(findPlanDate(context, bedAt), 1);
   const next = context.roster.getWakingPeriod(nextDate);
   const hasAlarm = next.isAlarmOn && next.alarmAt === next.wakeAt;

@@ -1,10 +1,9 @@
 import { atom } from "jotai";
 
-import { currentDateAtom, currentMinuteAtom } from "../../atoms/clock";
+import { currentDateAtom, currentMinuteAtom, utcOffsetAtom } from "../../atoms/clock";
 import { createQueryAtom } from "../../atoms/database";
 import { formatterAtom, i18nAtom } from "../../atoms/i18n";
 import { noticeAtom } from "../../atoms/notice";
-import { utcOffsetAtom } from "../../atoms/utcOffset";
 import { isWakeFinishedAtom } from "../../atoms/wake";
 import { writeDatabaseAtom } from "../../atoms/writeDatabase";
 import { replaceScheduleState } from "../../core/database/repositories/scheduleRepository";

@@ -2,7 +2,7 @@ import { atom } from "jotai";
 
 import { createQueryAtom } from "../../atoms/database";
 import { listLatestSleepLogs } from "../../core/database/repositories/sleepRepository";
-import { listExtraAlarms } from "../../core/database/repositories/wakeRepository";
+import { findExtraAlarm } from "../../core/database/repositories/wakeRepository";
 
 export const NIGHTS_PER_PAGE = 7;
 
@@ -21,5 +21,5 @@ export const shownNightsAtom = createQueryAtom(
 );
 
 export const sleepNowAlarmAtom = createQueryAtom(["extra_alarms"], (database) =>
-  listExtraAlarms(database).find((alarm) => alarm.kind === "sleepNow"),
+  findExtraAlarm(database, "sleepNow"),
 );

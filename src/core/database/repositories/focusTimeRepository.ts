@@ -43,14 +43,10 @@ export function sumFocusSecondsByDate(
   );
 }
 
-/** Null unless a countdown was started. `endsAt` is in the past once it has expired. */
-export function getFocusTimerEnd(
-  database: Database,
-): { endsAt: Timestamp; title: string } | null {
+/** Null unless a countdown is running or has expired. After expiry it is in the past. */
+export function getFocusTimerEnd(database: Database): Timestamp | null {
   const task = getActiveTask(database);
-  if (!task) return null;
-  const endsAt = getCountdownEnd(task);
-  return endsAt === null ? null : { endsAt, title: task.title };
+  return task && getCountdownEnd(task);
 }
 
 function getFocusedMsByDate(

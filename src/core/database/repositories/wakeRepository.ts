@@ -19,6 +19,10 @@ export function listExtraAlarms(database: Database): ExtraAlarm[] {
   return database.selectRows("SELECT kind, ringAt FROM extra_alarms");
 }
 
+export function findExtraAlarm(database: Database, kind: ExtraAlarm["kind"]): ExtraAlarm | undefined {
+  return listExtraAlarms(database).find((alarm) => alarm.kind === kind);
+}
+
 export function saveWakeRecord(database: Database, record: WakeRecord): void {
   database.upsertRow("wake_records", record);
 }

@@ -1,7 +1,6 @@
-import { useAtomValue } from "jotai";
-import { useMemo } from "react";
+import { useCallback } from "react";
 
-import { createQueryAtom } from "../../../atoms/database";
+import { useTableQuery } from "../../../atoms/database";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
 import {
   listDoneExerciseIds,
@@ -11,6 +10,7 @@ import { setItemDone } from "../../../core/database/repositories/planRepository"
 import type { WorkoutOccurrence } from "../../../domain/gym/occurrence";
 import type { GymPlanDay } from "../../../models/gym";
 import type { LocalDate } from "../../../models/time";
+import type { Database } from "../../../core/database/Database";
 
 interface ExerciseProgress {
   /** The done exercises among those of the day. */
@@ -25,15 +25,7 @@ export function useExerciseProgress(
   { planDate, item }: WorkoutOccurrence,
 ): ExerciseProgress {
   const writeDatabase = useWriteDatabase();
-  const storedIds = useAtomValue(
-    useMemo(
-      () =>
-        createQueryAtom(["done_exercises"], (database) =>
-          listDoneExerciseIds(database, date),
-        ),
-      [date],
-    ),
-  );
+  const storedIds = useTableQuery("done_exercises", useCallback((database: Database) => listDoneExerciseIds(database, date), [date]));
   const exerciseIds = day.exercises.map(({ exercise }) => exercise.id);
 
   return {

@@ -20,9 +20,9 @@ import {
   MAX_DAILY_WATER_ML,
 } from "../../../core/database/repositories/waterRepository";
 import type { LocalDate } from "../../../models/time";
-import { useTableQuery } from "../hooks/useTableQuery";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
 import { TargetBar } from "./TargetBar";
+import { useTableQuery } from "../../../atoms/database";
 
 const GLASS_ML = 250;
 

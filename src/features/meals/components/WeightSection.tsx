@@ -10,11 +10,11 @@ import { SectionHeader } from "../../../components/SectionHeader";
 import { spacing } from "../../../components/theme/tokens";
 import type { Database } from "../../../core/database/Database";
 import { listLatestWeights } from "../../../core/database/repositories/weightRepository";
-import { useTableQuery } from "../hooks/useTableQuery";
 import { CardSegment } from "./CardSegment";
 import { WeightRow } from "./WeightRow";
 import type { WeightSummary } from "./WeightSummaryRow";
 import { WeightTrendCard } from "./WeightTrendCard";
+import { useTableQuery } from "../../../atoms/database";
 
 const PAGE_SIZE = 40;
 

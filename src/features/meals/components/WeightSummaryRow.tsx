@@ -12,8 +12,8 @@ import { findWeight } from "../../../core/database/repositories/weightRepository
 import { isWeighInReminderOn } from "../../../domain/nutrition/weighIn";
 import { getWeekday } from "../../../domain/time/localDate";
 import { dietAtom } from "../atoms";
-import { useTableQuery } from "../hooks/useTableQuery";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
+import { useTableQuery } from "../../../atoms/database";
 
 export interface WeightSummary {
   weightKg: number;

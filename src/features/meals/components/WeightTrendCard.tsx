@@ -14,10 +14,10 @@ import type { Database } from "../../../core/database/Database";
 import { listWeights } from "../../../core/database/repositories/weightRepository";
 import { calculateWeightChange } from "../../../domain/nutrition/weighIn";
 import { addDaysToDate } from "../../../domain/time/localDate";
-import { useTableQuery } from "../hooks/useTableQuery";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
 import { WeightChart } from "./WeightChart";
 import type { WeightSummary } from "./WeightSummaryRow";
+import { useTableQuery } from "../../../atoms/database";
 
 const PERIODS = ["month", "quarter", "year"] as const;
 type Period = (typeof PERIODS)[number];

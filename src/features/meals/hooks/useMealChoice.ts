@@ -1,21 +1,14 @@
 import { useCallback } from "react";
 
 import type { Database } from "../../../core/database/Database";
-import { getAdjustmentsByDate } from "../../../core/database/repositories/planRepository";
+import { getMealChoice } from "../../../core/database/repositories/planRepository";
 import type { MealChoice } from "../../../models/nutrition";
 import type { MealReference } from "../../../models/routes/meals";
-import { useTableQuery } from "./useTableQuery";
+import { useTableQuery } from "../../../atoms/database";
 
 export function useMealChoice({
   date,
   itemId,
 }: MealReference): MealChoice | null {
-  const query = useCallback(
-    (database: Database) =>
-      getAdjustmentsByDate(database, { startDate: date, endDate: date })[date],
-    [date],
-  );
-  return (
-    useTableQuery("meal_choices", query)?.mealChoiceByItemId[itemId] ?? null
-  );
+  return useTableQuery("meal_choices", useCallback((database: Database) => getMealChoice(database, date, itemId), [date, itemId]));
 }

@@ -15,7 +15,7 @@ import { toLocalDate } from "../../../domain/time/localDate";
 import type { RouteProps } from "../../../models/routes";
 import { MissingMealScreen } from "../components/MissingMealScreen";
 import { ServingDetails } from "../components/ServingDetails";
-import { useFoodItem } from "../hooks/useFoodItem";
+import { useFoodItem } from "../../../atoms/plan";
 
 export function MealDetailScreen({
   navigation,

@@ -13,8 +13,8 @@ import type { RouteProps } from "../../../models/routes";
 import { dietAtom } from "../atoms";
 import { DishList } from "../components/DishList";
 import { MissingMealScreen } from "../components/MissingMealScreen";
-import { useFoodItem } from "../hooks/useFoodItem";
 import { useMealChoice } from "../hooks/useMealChoice";
+import { useFoodItem } from "../../../atoms/plan";
 
 export function MealSwapScreen({
   navigation,

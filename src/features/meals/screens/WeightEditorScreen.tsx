@@ -25,9 +25,9 @@ import { PROFILE_LIMITS } from "../../../domain/profile/limits";
 import type { WeightEntry } from "../../../models/nutrition";
 import type { Profile } from "../../../models/profile";
 import type { RouteProps } from "../../../models/routes";
-import { useTableQuery } from "../hooks/useTableQuery";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
 import { useWeightWriter } from "../hooks/useWeightWriter";
+import { useTableQuery } from "../../../atoms/database";
 
 const MAX_INPUT_LENGTH = 10;
 

@@ -1,12 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { usePlan } from "../../../atoms/plan";
+import { useFoodItem } from "../../../atoms/plan";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
-import {
-  getAdjustmentsByDate,
-  saveMealChoice,
-  setItemDone,
-} from "../../../core/database/repositories/planRepository";
+import { saveMealChoice, setItemDone, getMealChoice } from "../../../core/database/repositories/planRepository";
 import { getPlanItemTitle } from "../../../core/i18n/planItemText";
 import type { MealChoice } from "../../../models/nutrition";
 import type { FoodItem } from "../../../models/plan";
@@ -23,17 +19,14 @@ interface DishLog {
 export function useDishLog(date: LocalDate, meal: FoodItem): DishLog {
   const { t } = useTranslation();
   const writeDatabase = useWriteDatabase();
-  const planItem = usePlan(date)?.items.find(({ id }) => id === meal.id);
-  const item = planItem && "serving" in planItem ? planItem : meal;
+  const item = useFoodItem({ date, itemId: meal.id }) ?? meal;
 
   function logDish({ name, kcal, protein: proteinG }: ScannedDish): void {
     const serving = { portions: [], restaurantDishName: name, kcal, proteinG };
-    let previousChoice: MealChoice | undefined;
+    let previousChoice: MealChoice | null = null;
     writeDatabase(
       (database) => {
-        const range = { startDate: date, endDate: date };
-        const adjustments = getAdjustmentsByDate(database, range)[date];
-        previousChoice = adjustments?.mealChoiceByItemId[item.id];
+        previousChoice = getMealChoice(database, date, item.id);
         saveMealChoice(database, date, item.id, {
           kind: "restaurant",
           name,
@@ -45,7 +38,7 @@ export function useDishLog(date: LocalDate, meal: FoodItem): DishLog {
       {
         message: t("scan.dishes.loggedAs", { meal: getPlanItemTitle(item, t) }),
         undo(database) {
-          saveMealChoice(database, date, item.id, previousChoice ?? null);
+          saveMealChoice(database, date, item.id, previousChoice);
           setItemDone(database, date, item, item.isDone);
         },
       },
