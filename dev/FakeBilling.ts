@@ -6,7 +6,7 @@ import type {
 import type { Clock } from "../src/core/platform/Clock";
 import {
   estimateExpiry,
-  findPlan,
+  findSubscriptionPlan,
   PRODUCT_ID_BY_PLAN,
 } from "../src/domain/subscription/products";
 import {
@@ -67,7 +67,7 @@ export class FakeBilling implements BillingService {
   }
 
   async purchase(productId: string): Promise<PurchaseResult> {
-    const plan = findPlan(productId);
+    const plan = findSubscriptionPlan(productId);
     if (!plan) throw new Error(`Unknown productId ${productId}`);
     const outcome = await this.waitForOutcome();
     if (outcome === "cancel") return { status: "cancelled" };

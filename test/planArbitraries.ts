@@ -13,7 +13,7 @@ import {
 import { Roster } from "../src/domain/schedule/Roster";
 import { assignShifts } from "../src/domain/schedule/shifts";
 import { addDaysToDate, listDates } from "../src/domain/time/localDate";
-import { fromMinuteOfDay, toMinuteOfDay } from "../src/domain/time/localTime";
+import { fromMinuteOfDay, getMinuteOfDay } from "../src/domain/time/localTime";
 import { ACTIVITY_FACTORS, GOALS, SEXES } from "../src/models/profile";
 import type { Schedule } from "../src/models/schedule";
 import { WEEKDAYS } from "../src/models/time";
@@ -40,7 +40,7 @@ const hoursArbitrary = fc
   })
   .map(({ durationMin, ...hours }) => ({
     ...hours,
-    endTime: fromMinuteOfDay(toMinuteOfDay(hours.startTime) + durationMin),
+    endTime: fromMinuteOfDay(getMinuteOfDay(hours.startTime) + durationMin),
   }));
 
 const scheduleArbitrary = fc

@@ -1,3 +1,4 @@
+import { createDefaultPrayerSettings } from "../dev/createDefaultPrayerSettings";
 import { OFFICE_SCHEDULE, SAMPLE_PROFILE } from "../dev/sampleData/sampleUser";
 import { MEAL_SETTINGS } from "../src/core/database/repositories/mealSettings";
 import { createEmptyAdjustments } from "../src/domain/plan/adjustments";
@@ -15,7 +16,6 @@ import type {
 } from "../src/models/plan";
 import type { DateOverride, WorkHours } from "../src/models/schedule";
 import { type Weekday, WEEKDAYS } from "../src/models/time";
-import { createDefaultPrayerSettings } from "../dev/createDefaultPrayerSettings";
 
 export const RIYADH_PRAYER_SETTINGS = createDefaultPrayerSettings({
   latitude: 24.71,
@@ -110,6 +110,6 @@ export function formatItems(items: PlanItem[]) {
   );
 }
 
-export function formatDateTime(timestamp: number) {
+export function toLocalDateTime(timestamp: number) {
   return `${toLocalDate(timestamp)}T${toLocalTime(timestamp)}`;
 }

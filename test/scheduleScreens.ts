@@ -7,7 +7,7 @@ import {
   pressTestId,
   selectPickerValue,
 } from "./launchApp";
-import { formatDateTime } from "./planInputs";
+import { toLocalDateTime } from "./planInputs";
 
 /** Launches the app on `route`. `listRings` reads the OS's next alarms as `01-12T07:30`. */
 export async function launchOnRoute(route: string, setup?: DeviceSetup) {
@@ -18,7 +18,7 @@ export async function launchOnRoute(route: string, setup?: DeviceSetup) {
       .listRequests()
       .filter((request) => request.type === "ring")
       .slice(0, count)
-      .map((request) => formatDateTime(request.fireAt).slice(5));
+      .map((request) => toLocalDateTime(request.fireAt).slice(5));
   return { ...app, listRings };
 }
 

@@ -64,7 +64,7 @@ export class PairRegistry {
   createPair(client: Client, code: string): PairReply {
     this.checkAttemptLimit(client);
     const expiresAt = this.findPendingPair(code)?.expiresAt ?? 0;
-    if (expiresAt > this.getTime()) this.refuseAttempt(client, "codeInUse");
+    if (expiresAt > this.getTime()) this.rejectAttempt(client, "codeInUse");
     this.deleteDevice(client);
     return this.savePair({
       pairId: this.generateId(),
@@ -83,9 +83,9 @@ export class PairRegistry {
     if (isRepeatedRequest) return buildPairReply(currentPair);
     this.checkAttemptLimit(client);
     const pair = this.findPendingPair(code);
-    if (!pair || pair === currentPair) this.refuseAttempt(client, "wrongCode");
+    if (!pair || pair === currentPair) this.rejectAttempt(client, "wrongCode");
     if (pair.expiresAt <= this.getTime())
-      this.refuseAttempt(client, "expiredCode");
+      this.rejectAttempt(client, "expiredCode");
     this.deleteDevice(client);
     return this.savePair({
       ...pair,
@@ -183,7 +183,7 @@ export class PairRegistry {
       throw new PushError("tooManyAttempts");
   }
 
-  private refuseAttempt({ address }: Client, reason: PushFailure): never {
+  private rejectAttempt({ address }: Client, reason: PushFailure): never {
     const attempt = { address, failedAt: this.getTime() };
     this.state.update({
       failedAttempts: [...this.state.get().failedAttempts, attempt],

@@ -24,7 +24,7 @@ const LOGICAL_EDGES: Record<string, string> = {
   Right: "End",
 };
 
-/** Closes the gaps between react-native-web's layout and a phone's. */
+/** Patches react-native-web where its layout differs from a phone's. */
 export function emulateNativeLayout(direction: "ltr" | "rtl"): void {
   const isRTL = direction === "rtl";
   Object.assign(document.documentElement, {

@@ -143,8 +143,8 @@ const replaceHeldAlertsAtom = atom(null, async (get, set) => {
 export const unpairAtom = atom(null, (_get, set) => set(leavePairAtom, "none"));
 
 /**
- * Brings this phone and the endpoint up to date with each other. Never rejects.
- * A paired owner asks only on `display` of the pairing: the alarm resumes the
+ * Synchronizes the pairing between this phone and the endpoint. Never rejects.
+ * A paired owner polls only on `display` of the pairing: the alarm resumes the
  * app, so a request on each `lifecycle` event would reveal every wake time.
  */
 export const syncBuddyAtom = atom(

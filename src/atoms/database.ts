@@ -1,4 +1,5 @@
 import { type Atom, atom, type Getter, useAtomValue } from "jotai";
+import { useMemo } from "react";
 
 import { Database } from "../core/database/Database";
 import {
@@ -7,7 +8,6 @@ import {
 } from "../core/database/repositories/settingsRepository";
 import { sumBy } from "../domain/numbers";
 import { type AppStore, servicesAtom } from "./services";
-import { useMemo } from "react";
 
 export const databaseAtom = atom(
   (get) => new Database(get(servicesAtom).sqlite),
@@ -59,4 +59,3 @@ export function useTableQuery<Result>(
     useMemo(() => createQueryAtom([table], query), [table, query]),
   );
 }
-

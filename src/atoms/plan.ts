@@ -5,10 +5,10 @@ import { loadPlanInputs, PLAN_TABLES } from "../core/plan/loadPlanInputs";
 import { buildDayPlan } from "../domain/plan/buildDayPlan";
 import { findCurrentPlanDate } from "../domain/plan/planBounds";
 import type { DayPlan, FoodItem } from "../models/plan";
+import type { MealReference } from "../models/routes/meals";
 import type { LocalDate } from "../models/time";
 import { currentDateAtom, currentMinuteAtom, utcOffsetAtom } from "./clock";
 import { createQueryAtom } from "./database";
-import type { MealReference } from "../models/routes/meals";
 
 /** Null when there is no profile. */
 export const planInputsAtom = createQueryAtom(PLAN_TABLES, (database, get) => {
@@ -67,4 +67,3 @@ export function useFoodItem({ date, itemId }: MealReference): FoodItem | null {
   const item = usePlan(date)?.items.find(({ id }) => id === itemId);
   return item && "serving" in item ? item : null;
 }
-

@@ -83,7 +83,7 @@ export const locateUserAtom = atom(
   null,
   async (get, set): Promise<LocationResult["status"]> => {
     const initialSaveCount = get(locationSaveCountAtom);
-    const result = await readLocation(get(servicesAtom).location);
+    const result = await requestLocation(get(servicesAtom).location);
     if (result.status !== "found") return result.status;
     // A city that the user chose while the request was pending takes precedence.
     if (get(locationSaveCountAtom) !== initialSaveCount) return "found";
@@ -95,7 +95,9 @@ export const locateUserAtom = atom(
   },
 );
 
-async function readLocation(service: LocationService): Promise<LocationResult> {
+async function requestLocation(
+  service: LocationService,
+): Promise<LocationResult> {
   try {
     if (!(await service.requestPermission())) return { status: "denied" };
     return await service.getCurrentLocation();

@@ -53,7 +53,7 @@ export async function callStore<Result>(
   operation: (billing: BillingService) => Promise<Result>,
 ): Promise<Result | StoreFailure> {
   try {
-    // Offline, both stores answer from a cache that knows of no renewal or expiry.
+    // Offline, both stores return cached data, which omits renewals and expiries.
     if (!(await network.isOnline())) return "offline";
     return await raceTimeout(clock, STORE_TIMEOUT_MS, operation(billing));
   } catch (error) {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Circle, Path, Svg } from "react-native-svg";
 
-import { MINUTES_PER_DAY } from "../domain/time/units";
+import { DAY_MIN } from "../domain/time/units";
 import { type Category, darkCategories, skyColors } from "./theme/tokens";
 
 const VIEW_SIZE = 100;
@@ -81,7 +81,7 @@ export function DayDial({
 }
 
 function getPoint(minuteOfDay: number): { x: number; y: number } {
-  const angleFromMidnight = (2 * Math.PI * minuteOfDay) / MINUTES_PER_DAY;
+  const angleFromMidnight = (2 * Math.PI * minuteOfDay) / DAY_MIN;
   return {
     x: CENTER - RADIUS * Math.sin(angleFromMidnight),
     y: CENTER + RADIUS * Math.cos(angleFromMidnight),
@@ -92,7 +92,7 @@ function buildArcPath({ startMinuteOfDay, durationMin }: DialSegment): string {
   const start = getPoint(startMinuteOfDay);
   // SVG omits an arc whose ends coincide.
   const end = getPoint(startMinuteOfDay + Math.max(1, durationMin));
-  const largeArcFlag = durationMin > MINUTES_PER_DAY / 2 ? 1 : 0;
+  const largeArcFlag = durationMin > DAY_MIN / 2 ? 1 : 0;
   return `M ${start.x} ${start.y} A ${RADIUS} ${RADIUS} 0 ${largeArcFlag} 1 ${end.x} ${end.y}`;
 }
 

@@ -155,7 +155,7 @@ describe("alerts", () => {
     );
   });
 
-  test("a cancellation is not overtaken by the list that it replaces", async () => {
+  test("concurrent holdAlerts calls apply in call order", async () => {
     const { owner, pairId } = await createPairedPhones();
     await Promise.all([
       owner.push.holdAlerts([

@@ -44,7 +44,7 @@ describe("parsePairingCode", () => {
   );
 
   test.each(["", "04829", "0482911", "048a291", "048291 or 111111"])(
-    "refuses %j",
+    "rejects %j",
     (text) => {
       expect(parsePairingCode(text)).toBeNull();
     },

@@ -12,10 +12,13 @@ import {
 } from "../../../src/domain/time/localDate";
 import { FOOD_TAGS, MEAT_TAGS } from "../../../src/models/nutrition";
 import {
+  assignDayServings,
+  SHARES_BY_DAY_KIND,
+} from "../../../test/assignDayServings";
+import {
   createProfileArbitrary,
   typicalAdultArbitrary,
 } from "../../../test/nutritionArbitraries";
-import { serveDay, SHARES_BY_DAY_KIND } from "../../../test/serveDay";
 
 const ANY_DAY = {
   date: fc.nat(363).map((dayCount) => addDaysToDate("2027-01-01", dayCount)),
@@ -46,7 +49,7 @@ function assertProperty(arbitraries, checkSetup) {
 
 test("calories are within 5% of the target", () => {
   assertProperty(ANY_DAY, (setup) => {
-    const { targets, totals } = serveDay(setup);
+    const { targets, totals } = assignDayServings(setup);
     expect(Math.abs(totals.kcal / targets.kcal - 1)).toBeLessThanOrEqual(0.05);
   });
 });
@@ -54,7 +57,7 @@ test("calories are within 5% of the target", () => {
 test("every portion is from 1 to 600 g", () => {
   assertProperty(ANY_DAY, (setup) => {
     expect(
-      serveDay(setup).portions.filter(
+      assignDayServings(setup).portions.filter(
         ({ grams }) => !(grams >= 1 && grams <= 600),
       ),
     ).toEqual([]);
@@ -63,7 +66,7 @@ test("every portion is from 1 to 600 g", () => {
 
 test("no portion has an ingredient that is excluded or unsuitable for the age", () => {
   assertProperty(ANY_DAY, (setup) => {
-    const { portions, ageYears } = serveDay(setup);
+    const { portions, ageYears } = assignDayServings(setup);
     const forbiddenAmounts = portions
       .flatMap(({ dishId }) => listIngredients(findDish(dishId)))
       .filter(
@@ -77,8 +80,8 @@ test("no portion has an ingredient that is excluded or unsuitable for the age", 
 
 test("no main dish repeats on consecutive days of any kinds", () => {
   assertProperty({ ...ANY_DAY, nextDayKind: ANY_DAY.dayKind }, (setup) => {
-    const { mainDishIds } = serveDay(setup);
-    const nextDay = serveDay({
+    const { mainDishIds } = assignDayServings(setup);
+    const nextDay = assignDayServings({
       ...setup,
       date: addDaysToDate(setup.date, 1),
       dayKind: setup.nextDayKind,
@@ -93,7 +96,7 @@ test("a swap keeps the earlier meals, the other main dishes and the calories", (
   assertProperty(
     { ...ANY_DAY, mealSeed: fc.nat(), dishSeed: fc.nat() },
     (setup) => {
-      const original = serveDay(setup);
+      const original = assignDayServings(setup);
       const index = setup.mealSeed % original.servings.length;
       const slot = Object.keys(original.servingBySlot)[index];
       const dishes = listSwapDishes(slot, {
@@ -102,7 +105,7 @@ test("a swap keeps the earlier meals, the other main dishes and the calories", (
       });
       const dishId = dishes[setup.dishSeed % dishes.length].id;
 
-      const swapped = serveDay({
+      const swapped = assignDayServings({
         ...setup,
         choices: { [slot]: { kind: "dish", dishId } },
       });
@@ -128,10 +131,10 @@ test("a protein shortfall remains when every meal is swapped for its densest dis
       seed: 5,
       numRuns: 1000,
     })
-    .filter((setup) => hasShortfall(serveDay(setup)));
+    .filter((setup) => hasShortfall(assignDayServings(setup)));
 
   const avoidableSetups = setups.filter((setup) => {
-    const { ageYears, servingBySlot } = serveDay(setup);
+    const { ageYears, servingBySlot } = assignDayServings(setup);
     const day = {
       ...setup,
       ageYears,
@@ -142,7 +145,7 @@ test("a protein shortfall remains when every meal is swapped for its densest dis
       { kind: "dish", dishId: listDensestDishes(day, slot)[0].id },
     ]);
     return !hasShortfall(
-      serveDay({ ...setup, choices: Object.fromEntries(choices) }),
+      assignDayServings({ ...setup, choices: Object.fromEntries(choices) }),
     );
   });
 
@@ -153,14 +156,14 @@ test("a protein shortfall remains when every meal is swapped for its densest dis
 describe("for a typical adult on a common diet", () => {
   test("protein is at least 90% of the target", () => {
     assertProperty(COMMON_DAY, (setup) => {
-      const { targets, totals } = serveDay(setup);
+      const { targets, totals } = assignDayServings(setup);
       expect(totals.proteinG / targets.proteinG).toBeGreaterThanOrEqual(0.9);
     });
   });
 
   test("protein above 30% of calories is at most 1.4 times the target", () => {
     assertProperty(COMMON_DAY, (setup) => {
-      const { targets, totals } = serveDay(setup);
+      const { targets, totals } = assignDayServings(setup);
       expect(totals.proteinG).toBeLessThanOrEqual(
         Math.max(1.4 * targets.proteinG, (0.3 * targets.kcal) / 4),
       );
@@ -171,7 +174,7 @@ describe("for a typical adult on a common diet", () => {
     assertProperty(
       { ...COMMON_DAY, dayKind: fc.constantFrom("regular", "workout") },
       (setup) => {
-        const { portions, targets } = serveDay(setup);
+        const { portions, targets } = assignDayServings(setup);
         fc.pre(targets.kcal <= 4000);
         expect(
           portions.filter(

@@ -4,7 +4,7 @@ import { assignServings } from "../../../src/domain/nutrition/assignServings";
 import { findDish } from "../../../src/domain/nutrition/menu";
 import { listDates } from "../../../src/domain/time/localDate";
 import { MEAT_TAGS } from "../../../src/models/nutrition";
-import { serveDay } from "../../../test/serveDay";
+import { assignDayServings } from "../../../test/assignDayServings";
 
 const WEEK = listDates("2027-01-11", 7);
 const MONTH = listDates("2027-01-01", 30);
@@ -30,7 +30,7 @@ const listIngredientIds = (portions) =>
 
 describe("portions", () => {
   test("grams are the meal's calories divided by the dish's energy density", () => {
-    const { snack } = serveDay({
+    const { snack } = assignDayServings({
       choices: { snack: chooseDish("dates-yogurt") },
     }).servingBySlot;
 
@@ -39,7 +39,7 @@ describe("portions", () => {
   });
 
   test("sides make up for a dish capped at 600 g", () => {
-    const { servingBySlot, targets } = serveDay({
+    const { servingBySlot, targets } = assignDayServings({
       profile: LARGE_MAN,
       choices: { lunch: chooseDish("chicken-kabsa") },
     });
@@ -51,8 +51,8 @@ describe("portions", () => {
     expect(servingBySlot.lunch.kcal / targets.kcal).toBeCloseTo(0.35);
   });
 
-  test("nuts are capped at a handful", () => {
-    const { snack } = serveDay({
+  test("nuts are capped at 50 g", () => {
+    const { snack } = assignDayServings({
       profile: LARGE_MAN,
       choices: { snack: chooseDish("mixed-nuts") },
     }).servingBySlot;
@@ -62,7 +62,10 @@ describe("portions", () => {
 
   test("every Iftar includes dates", () => {
     for (const date of MONTH) {
-      const { iftar } = serveDay({ date, dayKind: "fasting" }).servingBySlot;
+      const { iftar } = assignDayServings({
+        date,
+        dayKind: "fasting",
+      }).servingBySlot;
       expect(iftar.portions).toContainEqual({ dishId: "dates", grams: 24 });
     }
   });
@@ -74,7 +77,7 @@ describe("the shake", () => {
     ["soyProtein", ["dairy"]],
   ])("has 30 g of protein when made with %s", (ingredientId, excludedTags) => {
     for (const date of WEEK) {
-      const { shake } = serveDay({
+      const { shake } = assignDayServings({
         date,
         excludedTags,
         dayKind: "workout",
@@ -87,7 +90,7 @@ describe("the shake", () => {
   test("is milk or yogurt without powder at 17", () => {
     const profile = { ...SAMPLE_PROFILE, birthDate: "2009-06-01" };
     for (const date of WEEK) {
-      const { shake } = serveDay({
+      const { shake } = assignDayServings({
         date,
         profile,
         dayKind: "workout",
@@ -101,7 +104,7 @@ describe("the shake", () => {
 
 test("a four-year-old gets no whole nuts or seeds", () => {
   const portions = MONTH.flatMap(
-    (date) => serveDay({ date, profile: CHILD }).portions,
+    (date) => assignDayServings({ date, profile: CHILD }).portions,
   );
 
   expect(listIngredientIds(portions).join()).not.toMatch(
@@ -119,7 +122,7 @@ describe("variety", () => {
     "no main dish repeats within a week that excludes %s",
     (_name, excludedTags) => {
       const dishIds = WEEK.flatMap(
-        (date) => serveDay({ date, excludedTags }).mainDishIds,
+        (date) => assignDayServings({ date, excludedTags }).mainDishIds,
       );
 
       expect(new Set(dishIds).size).toBe(28);
@@ -149,7 +152,9 @@ describe("choices", () => {
       proteinG: 12,
     };
 
-    expect(serveDay({ choices: { lunch } }).servingBySlot.lunch).toEqual({
+    expect(
+      assignDayServings({ choices: { lunch } }).servingBySlot.lunch,
+    ).toEqual({
       portions: [],
       restaurantDishName: "Mixed grill",
       kcal: 1130,
@@ -164,7 +169,10 @@ describe("choices", () => {
     const excludedTags = ["shellfish"];
 
     expect(
-      serveDay({ excludedTags, choices: { lunch: chooseDish(dishId) } }),
-    ).toEqual(serveDay({ excludedTags }));
+      assignDayServings({
+        excludedTags,
+        choices: { lunch: chooseDish(dishId) },
+      }),
+    ).toEqual(assignDayServings({ excludedTags }));
   });
 });

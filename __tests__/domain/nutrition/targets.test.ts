@@ -5,11 +5,11 @@ import { calculateTargets } from "../../../src/domain/nutrition/targets";
 import { createProfileArbitrary } from "../../../test/nutritionArbitraries";
 
 const DATE = "2027-01-11";
-const calculateFor = (changes) =>
+const calculateSampleTargets = (changes) =>
   calculateTargets({ ...SAMPLE_PROFILE, ...changes }, DATE);
 
 test("an active man of 30 years, 180 cm and 80 kg gets the reference targets", () => {
-  expect(calculateFor({})).toEqual({
+  expect(calculateSampleTargets({})).toEqual({
     kcal: 2759,
     proteinG: 128,
     waterMl: 2800,
@@ -72,7 +72,10 @@ test.each([
     ["minimumKcal"],
   ],
 ])("calories: %s", (_name, changes, kcal, appliedLimits) => {
-  expect(calculateFor(changes)).toMatchObject({ kcal, appliedLimits });
+  expect(calculateSampleTargets(changes)).toMatchObject({
+    kcal,
+    appliedLimits,
+  });
 });
 
 test.each([
@@ -82,7 +85,7 @@ test.each([
 ])(
   "%d kg gives %d g of protein and %d ml of water",
   (weightKg, proteinG, waterMl, appliedLimits) => {
-    expect(calculateFor({ weightKg })).toMatchObject({
+    expect(calculateSampleTargets({ weightKg })).toMatchObject({
       proteinG,
       waterMl,
       appliedLimits,
@@ -93,9 +96,9 @@ test.each([
 test("no minor gets a deficit or an ideal weight", () => {
   fc.assert(
     fc.property(createProfileArbitrary({ min: 4, max: 17 }), (profile) => {
-      const targets = calculateFor({ ...profile, goal: "lose" });
+      const targets = calculateSampleTargets({ ...profile, goal: "lose" });
       expect(targets.kcal).toBe(
-        calculateFor({ ...profile, goal: "keep" }).kcal,
+        calculateSampleTargets({ ...profile, goal: "keep" }).kcal,
       );
       expect(targets.idealWeightKg).toBeNull();
     }),

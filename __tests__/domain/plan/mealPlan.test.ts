@@ -16,9 +16,9 @@ import {
   createMondayWorkout,
   createPlanInputs,
   createWeeklySchedule,
-  formatDateTime,
   formatItems,
   listFoodItems,
+  toLocalDateTime,
 } from "../../../test/planInputs";
 import { parseTime } from "../../../test/time";
 
@@ -173,7 +173,7 @@ describe("a workout", () => {
     ).toBe(expected);
   });
 
-  it("keeps its food in place when the user is late", () => {
+  it("keeps the times of its food when the user is late", () => {
     expect(
       formatFood(
         buildMonday(
@@ -316,7 +316,7 @@ describe("the weigh-in", () => {
       const weighIns = buildDayPlans(inputs, MONDAY, 7).flatMap(({ items }) =>
         items.filter((item) => item.type === "weighIn"),
       );
-      expect(weighIns.map((item) => formatDateTime(item.plannedAt))).toEqual(
+      expect(weighIns.map((item) => toLocalDateTime(item.plannedAt))).toEqual(
         expected,
       );
     },

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 import { sumServings } from "../../../src/domain/nutrition/servingTotals";
 import {
   buildDayPlan,
@@ -21,7 +22,6 @@ import {
 } from "../../../test/planArbitraries";
 import { listFoodItems } from "../../../test/planInputs";
 import { setTimeZone } from "../../../test/time";
-import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 
 interface Week {
   timeZone: string;
@@ -187,7 +187,7 @@ describe("any schedule, in any time zone", () => {
     });
   });
 
-  it("keeps sleeps at most 20 h apart unless a shift or a workout is in the way", () => {
+  it("keeps sleeps at most 20 h apart unless a shift or a workout prevents it", () => {
     assertForPlans(weeks, (plans) => {
       const sleeps = listIntervalItems(plans, ["bed", "nap"]);
       const obligationEnds = [
@@ -248,7 +248,7 @@ describe("any schedule, in any time zone", () => {
     );
   });
 
-  it("loses and doubles nothing between plans", () => {
+  it("omits and duplicates nothing between plans", () => {
     assertForPlans(weeks, (plans, { prayerSettings }) => {
       expect(plans.slice(1).map((plan) => plan.startsAt)).toEqual(
         plans.slice(0, -1).map((plan) => plan.endsAt),

@@ -7,8 +7,8 @@ import {
   createOverride,
   createPlanInputs,
   createWeeklySchedule,
-  formatDateTime,
   RIYADH_PRAYER_SETTINGS,
+  toLocalDateTime,
 } from "../../../test/planInputs";
 import { parseTime, setTimeZone } from "../../../test/time";
 
@@ -23,7 +23,7 @@ function listAlarms(changes: Partial<PlanInputs>, from: string, wakeCount = 1) {
 /** Formats each alarm as `01-11T07:30 work`. */
 function formatAlarms(...parameters: Parameters<typeof listAlarms>) {
   return listAlarms(...parameters).map(
-    (alarm) => `${formatDateTime(alarm.ringAt).slice(5)} ${alarm.kind}`,
+    (alarm) => `${toLocalDateTime(alarm.ringAt).slice(5)} ${alarm.kind}`,
   );
 }
 

@@ -11,9 +11,9 @@ import {
   createMondayWorkout,
   createPlanInputs,
   createWeeklySchedule,
-  formatDateTime,
   formatItems,
   RIYADH_PRAYER_SETTINGS,
+  toLocalDateTime,
 } from "../../../test/planInputs";
 import { parseTime } from "../../../test/time";
 
@@ -158,7 +158,7 @@ describe("a chosen bedtime", () => {
         }),
       });
       const { sleep } = buildDayPlan(inputs, MONDAY);
-      expect([formatDateTime(sleep.bedAt), sleep.isChosenByUser]).toEqual([
+      expect([toLocalDateTime(sleep.bedAt), sleep.isChosenByUser]).toEqual([
         expected,
         chosen === expected,
       ]);

@@ -1,4 +1,8 @@
-import { CITY_RECORDS, createDeviceLocation } from "../../../src/domain/prayer/cities";
+import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
+import {
+  CITY_RECORDS,
+  createDeviceLocation,
+} from "../../../src/domain/prayer/cities";
 import {
   getCityRegion,
   searchCities,
@@ -9,7 +13,6 @@ import {
 } from "../../../src/domain/prayer/countryDefaults";
 import { hasSameUtcOffset } from "../../../src/domain/prayer/timeZones";
 import { parseTime } from "../../../test/time";
-import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 
 const CITIES = CITY_RECORDS.map(({ city }) => city);
 

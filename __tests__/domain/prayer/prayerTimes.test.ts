@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 import { RIYADH } from "../../../dev/FakeLocation";
 import { MAX_PRAYER_OFFSET_MIN } from "../../../src/domain/prayer/defaults";
 import { findNextPrayer } from "../../../src/domain/prayer/nextPrayer";
@@ -17,7 +18,6 @@ import {
   PRAYER_TIME_NAMES,
 } from "../../../src/models/prayer";
 import { parseTime, setTimeZone } from "../../../test/time";
-import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 
 const RIYADH_SETTINGS = createDefaultPrayerSettings(RIYADH);
 const TROMSO_SETTINGS = createDefaultPrayerSettings({

@@ -1,9 +1,9 @@
+import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 import { calculatePrayerDay } from "../../../src/domain/prayer/prayerTimes";
 import { toTimestamp } from "../../../src/domain/time/localTime";
 import { MINUTE_MS } from "../../../src/domain/time/units";
 import { PRAYER_NAMES } from "../../../src/models/prayer";
 import { setTimeZone } from "../../../test/time";
-import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 
 const RAMADAN_DATE = "2026-03-01";
 

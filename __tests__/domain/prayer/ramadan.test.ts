@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 import { RIYADH } from "../../../dev/FakeLocation";
 import { findRamadan, getHijriDate } from "../../../src/domain/prayer/hijri";
 import {
@@ -13,7 +14,6 @@ import {
 } from "../../../src/domain/prayer/ramadanStatus";
 import { addDaysToDate, listDates } from "../../../src/domain/time/localDate";
 import { parseTime } from "../../../test/time";
-import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
 
 const SETTINGS = createDefaultPrayerSettings(RIYADH);
 

@@ -10,13 +10,13 @@ import {
 } from "../../../test/planInputs";
 
 describe("schedule conflicts", () => {
-  it("refuses equal times", () => {
+  it("rejects equal times", () => {
     expect(
       findScheduleConflict(createWeeklySchedule({ 1: "09:00-09:00" }))?.kind,
     ).toBe("equalTimes");
   });
 
-  it("refuses an overlap across the end of the pattern", () => {
+  it("rejects an overlap across the end of the pattern", () => {
     expect(
       findScheduleConflict(
         createWeeklySchedule({ 6: "22:00-08:00", 0: "07:00-15:00" }),
@@ -36,7 +36,7 @@ describe("schedule conflicts", () => {
     ).toBeNull();
   });
 
-  it("refuses an overlap that only Ramadan hours cause", () => {
+  it("rejects an overlap that only Ramadan hours cause", () => {
     const schedule = createWeeklySchedule({
       1: "14:00-22:00",
       2: "04:00-12:00",
@@ -55,7 +55,7 @@ describe("schedule conflicts", () => {
     ["2027-01-12", 2, "2027-01-11"],
     ["2027-01-13", 1, "2027-01-13"],
   ])(
-    "refuses an override on %s that overlaps a neighbouring date",
+    "rejects an override on %s that overlaps a neighbouring date",
     (date, shiftId, expectedDate) => {
       const inputs = createPlanInputs({
         schedule: createWeeklySchedule({ 1: "22:00-08:00", 4: "07:00-15:00" }),

@@ -1,5 +1,5 @@
 import {
-  judgeBedtime,
+  classifyBedtime,
   suggestBedtimes,
 } from "../../../src/domain/sleep/bedtime";
 import { toLocalTime } from "../../../src/domain/time/localTime";
@@ -30,7 +30,7 @@ describe("suggestBedtimes", () => {
   });
 });
 
-describe("judgeBedtime", () => {
+describe("classifyBedtime", () => {
   it.each([
     ["11T22:14", 18, "long"],
     ["11T22:15", 18, "healthy"],
@@ -41,10 +41,10 @@ describe("judgeBedtime", () => {
     ["11T23:15", 17, "healthy"],
     ["11T23:16", 17, "tooShort"],
   ])(
-    "judges %s before a 07:30 wake, at age %i, as %s",
+    "classifies %s before a 07:30 wake, at age %i, as %s",
     (bedtime, ageYears, expected) => {
       expect(
-        judgeBedtime(
+        classifyBedtime(
           parseTime(`2027-01-${bedtime}`),
           parseTime("2027-01-12T07:30"),
           ageYears,

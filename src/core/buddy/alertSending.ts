@@ -37,7 +37,7 @@ export async function runWithRetries<Result>(
       await new Promise<void>((resolve) =>
         clock.startTimer(Math.max(0, retryAt - clock.getTime()), resolve),
       );
-      // The timer of a suspended app fires when the user opens it, and is awake.
+      // A suspended timer fires on resume, when the user is awake and the alert is obsolete.
       if (clock.getTime() > startedAt + DELIVERY_WINDOW_MS) throw error;
     }
   }

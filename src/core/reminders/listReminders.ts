@@ -54,12 +54,10 @@ export function listReminders({
   );
 }
 
-/** Sounds during planned sleep too, because a user who started the timer is awake. */
+/** Not suppressed during planned sleep, because a user who started the timer is awake. */
 function listFocusEvents(database: Database, from: Timestamp): ReminderEvent[] {
   const fireAt = getFocusTimerEnd(database);
-if (fireAt === null || fireAt < from) return [];
+  if (fireAt === null || fireAt < from) return [];
   // Each countdown has its own id, because a second press of one id is ignored.
   return [{ kind: "focus", key: `focus-${fireAt}`, fireAt }];
 }
-
-

@@ -11,7 +11,7 @@ export const BACKUP_FORMAT = "bukoor-backup";
 export const BACKUP_FORMAT_VERSION = 1;
 
 export const MAX_BACKUP_MEGABYTES = 50;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
+export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 export const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),

@@ -18,7 +18,7 @@ const headerSchema = z.object({
 
 /** Parses and validates a whole file. Throws `InvalidBackupError` at the first defect. */
 export function decodeBackup(text: string, currentDate: LocalDate): Backup {
-  const json = parseJson(text);
+  const json = parseBackupJson(text);
   const { data: header } = headerSchema.safeParse(json);
   if (!header) throw new InvalidBackupError("foreign");
   if (
@@ -34,7 +34,7 @@ export function decodeBackup(text: string, currentDate: LocalDate): Backup {
   return result.data;
 }
 
-function parseJson(text: string): unknown {
+function parseBackupJson(text: string): unknown {
   try {
     // trim() also removes a byte-order mark.
     return JSON.parse(text.trim());

@@ -8,7 +8,7 @@ import {
   MAX_COMMUTE_MIN,
   MAX_SHIFT_NAME_LENGTH,
 } from "../../domain/schedule/defaults";
-import { MINUTES_PER_DAY } from "../../domain/time/units";
+import { DAY_MIN } from "../../domain/time/units";
 import { EQUIPMENT_KINDS } from "../../models/gym";
 import { ACTIVITY_FACTORS, GOALS, SEXES } from "../../models/profile";
 import { SLEEP_SOURCES } from "../../models/sleep";
@@ -30,7 +30,7 @@ import {
 import { doneItemSchema, mealChoiceSchema } from "./planSchemas";
 
 /** "I just left work" is limited only by the length of a plan. */
-const MAX_OVERTIME_MIN = 3 * MINUTES_PER_DAY;
+const MAX_OVERTIME_MIN = 3 * DAY_MIN;
 
 const { heightCm, weightKg } = PROFILE_LIMITS;
 const weightSchema = z.number().min(weightKg.min).max(weightKg.max);

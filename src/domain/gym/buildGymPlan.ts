@@ -30,7 +30,7 @@ const MAX_EXERCISE_COUNT: Record<AgeGroup, number> = {
 };
 
 /** The first entry whose `maxDurationMin` covers the workout applies. */
-const PACING = [
+const TIMINGS_BY_DURATION = [
   { maxDurationMin: 25, warmUpMin: 3, maxRestSec: 45 },
   { maxDurationMin: 40, warmUpMin: 5, maxRestSec: 60 },
   { maxDurationMin: 55, warmUpMin: 5, maxRestSec: 90 },
@@ -76,7 +76,7 @@ function scheduleExercises(
   { originals, requiredCount, durationMin, swaps }: WorkoutDraft,
   trainee: Trainee,
 ): Pick<GymPlanDay, "warmUpMin" | "exercises"> {
-  const { warmUpMin, maxRestSec } = PACING.find(
+  const { warmUpMin, maxRestSec } = TIMINGS_BY_DURATION.find(
     ({ maxDurationMin }) => durationMin <= maxDurationMin,
   )!;
   const { reservedMin, maxMin } = getCardioBounds(durationMin, trainee);
@@ -95,7 +95,7 @@ function scheduleExercises(
     .slice(0, -1)
     .slice(0, MAX_EXERCISE_COUNT[trainee.ageGroup])
     .map(planExercise);
-  // Swaps follow the fitting, so that a slower replacement costs sets, never an exercise.
+  // Swaps apply after `fitExercises`, so that a slower replacement removes sets, never an exercise.
   const swapped = fitExercises(
     candidates.slice(0, requiredCount),
     candidates.slice(requiredCount),
@@ -152,7 +152,7 @@ function getCardioBounds(
   };
 }
 
-/** Balance precedes fatigue. Core comes last, because the other exercises rely on it. */
+/** Balance comes first, before fatigue. Core comes last, because the other exercises rely on it. */
 function orderExercises(
   exercises: readonly PlannedExercise[],
 ): PlannedExercise[] {

@@ -63,7 +63,7 @@ const HOLD_SEC: Record<AgeGroup, number> = {
 };
 
 /** An adult compensates for a load that cannot be increased with repetitions. */
-const UNLOADED = { repCount: 15, perSideRepCount: 12, maxRestSec: 75 };
+const UNLOADED_SCHEME = { repCount: 15, perSideRepCount: 12, maxRestSec: 75 };
 
 const LOW_EFFORT_HOLD: Prescription = {
   setCount: 2,
@@ -117,7 +117,9 @@ function getScheme(
   if (exercise.load === "heavy") return scheme;
   return {
     setCount: scheme.setCount,
-    repCount: exercise.isPerSide ? UNLOADED.perSideRepCount : UNLOADED.repCount,
-    restSec: Math.min(scheme.restSec, UNLOADED.maxRestSec),
+    repCount: exercise.isPerSide
+      ? UNLOADED_SCHEME.perSideRepCount
+      : UNLOADED_SCHEME.repCount,
+    restSec: Math.min(scheme.restSec, UNLOADED_SCHEME.maxRestSec),
   };
 }

@@ -28,8 +28,11 @@ export function chooseExercises(
       : candidates;
 
   const exercises: Exercise[] = [];
-  const addExercise = (pattern: MovementPattern, pool: Exercise[]): void => {
-    const matches = pool.filter(
+  const addExercise = (
+    pattern: MovementPattern,
+    eligibleExercises: Exercise[],
+  ): void => {
+    const matches = eligibleExercises.filter(
       (exercise) =>
         exercise.pattern === pattern && !exercises.includes(exercise),
     );

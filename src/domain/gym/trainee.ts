@@ -6,7 +6,7 @@ import { calculateAge } from "../time/localDate";
 
 export type AgeGroup = "child" | "teen" | "adult" | "senior" | "elder";
 
-/** What the generator knows about the user. */
+/** The user's attributes that `buildGymPlan` depends on. */
 export interface Trainee {
   ageGroup: AgeGroup;
   goal: Goal;

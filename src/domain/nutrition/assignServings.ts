@@ -43,7 +43,7 @@ export const MIN_PROTEIN_RATIO = 0.9;
 const PROTEIN_SHAKE_KCAL = 240;
 const SHAKE_SUBSTITUTE_SHARE = 0.1;
 
-/** The calories that the shake, or what replaces it, takes from the day. */
+/** The part of `dailyKcal` that is allocated to the shake or its substitute. */
 export function getShakeKcal(
   ageYears: number,
   { excludedTags }: MealSettings,
@@ -117,7 +117,7 @@ function suggestMeals(
   if (meetsMinimum(variedMeals)) return variedMeals;
   const denseMeals = buildDenseMeals(2);
   if (meetsMinimum(denseMeals)) return denseMeals;
-  // The last variety is given up only if that removes the shortfall.
+  // A rotation of one dish is used only if it reaches `MIN_PROTEIN_RATIO`.
   const densestMeals = buildDenseMeals(1);
   return meetsMinimum(densestMeals) ? densestMeals : denseMeals;
 }

@@ -25,7 +25,7 @@ const KCAL_TOLERANCE = 0.03;
 /** The smallest side, as a fraction of its `maxGrams`. */
 const MIN_SIDE_SCALE = 0.5;
 
-/** The order in which sides make up for a capped main dish. */
+/** The order in which sides are added once the main dish reaches `maxGrams`. */
 const SIDE_KINDS_BY_SLOT: Record<FoodSlot, SideKind[]> = {
   breakfast: ["fruit", "dairy", "nuts", "starch", "driedFruit"],
   lunch: ["salad", "starch", "dairy", "driedFruit", "fruit", "nuts"],
@@ -38,14 +38,14 @@ const SIDE_KINDS_BY_SLOT: Record<FoodSlot, SideKind[]> = {
 };
 
 /** The fast is broken with about three dates. */
-const IFTAR_OPENING: DishAmount[] = SIDE_DISHES.filter(
+const IFTAR_FIXED_SIDES: DishAmount[] = SIDE_DISHES.filter(
   (dish) => dish.id === "dates",
 ).map((dish) => ({ dish, grams: dish.typicalGrams }));
 
 /** Calculates the portions that deliver `draft.kcal`. */
 export function composeMeal(day: MenuDay, draft: MealDraft): Serving {
   const fixedSides = [
-    ...(draft.slot === "iftar" ? IFTAR_OPENING : []),
+    ...(draft.slot === "iftar" ? IFTAR_FIXED_SIDES : []),
     ...draft.proteinSides,
   ];
   const [main, ...energySides] = distributeKcal(day, draft, fixedSides);
@@ -100,10 +100,10 @@ function distributeKcal(
   ];
 }
 
-/** Scales `amounts` past their `maxGrams`, for targets that nothing else reaches. */
+/** Scales `amounts` past their `maxGrams`, when all sides together still fall below `kcal`. */
 function enlargePortions(amounts: DishAmount[], kcal: number): DishAmount[] {
   const enlarged = amounts.map((amount) => ({ ...amount }));
-  // The largest portions reach the cap first, and the others absorb their excess.
+  // The largest portions reach `MAX_DISH_GRAMS` first, which raises `scale` for the rest.
   const largestFirst = [...enlarged].sort(
     (first, second) => second.grams - first.grams,
   );

@@ -7,7 +7,7 @@ import { ADULT_AGE_YEARS } from "./targets";
 const MIN_ROTATION_LENGTH = 4;
 /** The accepted difference from the ideal protein density, as a fraction of it. */
 const DENSITY_TOLERANCE = 0.25;
-/** Main dishes aim above the day's density, because energy sides dilute it. */
+/** Above 1, because energy sides lower a meal's protein density. */
 const MAIN_DENSITY_FACTOR = 1.08;
 /** 17% of calories. A lower value would remove meat and fish from a child's menu. */
 const MIN_MAIN_DENSITY = 0.0425;

@@ -1,7 +1,7 @@
 import type { LocalTime } from "../../models/time";
 import { wrapIndex } from "../numbers";
-import { fromMinuteOfDay, toMinuteOfDay } from "../time/localTime";
-import { MINUTES_PER_DAY } from "../time/units";
+import { fromMinuteOfDay, getMinuteOfDay } from "../time/localTime";
+import { DAY_MIN } from "../time/units";
 
 export const MAX_MEAL_OFFSET_MIN = 16 * 60;
 
@@ -11,8 +11,8 @@ export function calculateMealOffset(
   mealTime: LocalTime,
 ): number | null {
   const offsetMin = wrapIndex(
-    toMinuteOfDay(mealTime) - toMinuteOfDay(wakeTime),
-    MINUTES_PER_DAY,
+    getMinuteOfDay(mealTime) - getMinuteOfDay(wakeTime),
+    DAY_MIN,
   );
   return offsetMin <= MAX_MEAL_OFFSET_MIN ? offsetMin : null;
 }
@@ -21,5 +21,5 @@ export function calculateMealTime(
   wakeTime: LocalTime,
   offsetMin: number,
 ): LocalTime {
-  return fromMinuteOfDay(toMinuteOfDay(wakeTime) + offsetMin);
+  return fromMinuteOfDay(getMinuteOfDay(wakeTime) + offsetMin);
 }

@@ -21,7 +21,7 @@ export interface Meal {
 /** `varied` rotates and uses a side once a day. `densest` maximizes protein. */
 type SideStrategy = "varied" | "densest";
 
-/** Slightly above the required 90%, which rounding must not undercut. */
+/** Above `MIN_PROTEIN_RATIO` by a margin for rounding. */
 const SUFFICIENT_PROTEIN_RATIO = 0.92;
 const MAX_SIDES_PER_MEAL = 2;
 const VARIED_OPTION_COUNT = 3;

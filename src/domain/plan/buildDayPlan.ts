@@ -96,7 +96,7 @@ function createPlanBuilder(inputs: PlanInputs): (date: LocalDate) => DayPlan {
   };
 }
 
-/** Iftar leads the items at Maghrib, so that Today counts down to it. */
+/** Iftar sorts first among the items at Maghrib, so that Today counts down to it. */
 function compareItems(first: PlanItem, second: PlanItem): number {
   return (
     first.plannedAt - second.plannedAt ||

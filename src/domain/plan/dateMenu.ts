@@ -53,10 +53,14 @@ export function buildDateMenu(context: PlanContext, day: DayOutline): DateMenu {
 
   const shakeKcal = getShakeKcal(ageYears, settings, targets.kcal);
   const shakeCount = foods.filter((food) => food.share === null).length;
-  const eaten = sumServings(listUnplannedFoods(context.inputs, date, foods));
+  const unplannedTotals = sumServings(
+    listUnplannedFoods(context.inputs, date, foods),
+  );
   const mealKcal = Math.max(
     0,
-    targets.kcal * targetFraction - shakeKcal * shakeCount - eaten.kcal,
+    targets.kcal * targetFraction -
+      shakeKcal * shakeCount -
+      unplannedTotals.kcal,
   );
   const totalShare = sumBy(foods, (food) => food.share ?? 0);
   const requests = foods.map((food) => ({
@@ -77,7 +81,7 @@ export function buildDateMenu(context: PlanContext, day: DayOutline): DateMenu {
 
   const expectedProteinG = targets.proteinG * targetFraction;
   const proteinG =
-    eaten.proteinG + sumBy(servings, (serving) => serving.proteinG);
+    unplannedTotals.proteinG + sumBy(servings, (serving) => serving.proteinG);
   return {
     foods: foods.map((food, index) => ({
       ...food,

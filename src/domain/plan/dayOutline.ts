@@ -63,7 +63,7 @@ function planSleep(context: PlanContext, day: WakingDay): PlannedSleep {
   };
 }
 
-/** A nap precedes a first night that starts after midnight, if the user can stay up for it. */
+/** A nap precedes a first night that starts after midnight, if it begins within `MAX_AWAKE_MS`. */
 function endsWithNap(day: WakingDay): boolean {
   const awakeMs = day.next.wakeAt - NAP_MS - findLastSleepEnd(day);
   return (
@@ -78,16 +78,16 @@ function planBedtime(
   earliestBedAt: Timestamp,
 ): Timestamp {
   const { wakeAt } = day.next;
-  const freeAt = delayPastWorkouts(day, earliestBedAt);
+  const minBedAt = delayPastWorkouts(day, earliestBedAt);
   const transitionBedAt =
     type === "nap" ? wakeAt - NAP_MS : findRecoveryBedtime(day);
   const preferredBedAt =
     transitionBedAt ??
     Math.min(
-      chooseDefaultBedtime(context, day, freeAt),
+      chooseDefaultBedtime(context, day, minBedAt),
       findLastSleepEnd(day) + MAX_AWAKE_MS,
     );
-  const bedAt = Math.max(freeAt, preferredBedAt);
+  const bedAt = Math.max(minBedAt, preferredBedAt);
   return wakeAt - bedAt >= MIN_TIME_IN_BED_MS ? bedAt : wakeAt;
 }
 

@@ -1,5 +1,5 @@
 import type { Timestamp } from "../../models/time";
-import { judgeBedtime, suggestBedtimes } from "../sleep/bedtime";
+import { classifyBedtime, suggestBedtimes } from "../sleep/bedtime";
 import { addDaysToDate, calculateAge, toLocalDate } from "../time/localDate";
 import { toLocalTime } from "../time/localTime";
 import { HOUR_MS, MINUTE_MS } from "../time/units";
@@ -12,28 +12,28 @@ import { getWorkoutMealGap } from "./workoutSessions";
 
 const BED_PREPARATION_MS = 15 * MINUTE_MS;
 const PREFERRED_MIN_AWAKE_MS = 8 * HOUR_MS;
-/** A sleep that ends between these times is a night's sleep, and waits for Isha. */
+/** A sleep that ends between these times is a night's sleep, which should start after Isha. */
 const NIGHT_SLEEP_WAKE_TIMES = { min: "00:30", max: "14:00" };
 
 /**
- * Returns the earliest suggestion from `freeAt` on. A later healthy one replaces
+ * Returns the earliest suggestion from `minBedAt` on. A later healthy one replaces
  * it when that keeps Isha, a delayed meal or Suhoor out of the sleep.
  */
 export function chooseDefaultBedtime(
   context: PlanContext,
   day: WakingDay,
-  freeAt: Timestamp,
+  minBedAt: Timestamp,
 ): Timestamp {
   const { wakeAt } = day.next;
   const ageYears = calculateAge(context.inputs.profile.birthDate, day.date);
   const isHealthy = (bedAt: Timestamp): boolean =>
-    judgeBedtime(bedAt, wakeAt, ageYears) === "healthy";
+    classifyBedtime(bedAt, wakeAt, ageYears) === "healthy";
   const bedtimes = suggestBedtimes(wakeAt)
     .map((suggestion) => suggestion.bedAt)
-    .filter((bedAt) => bedAt >= freeAt);
+    .filter((bedAt) => bedAt >= minBedAt);
   const healthyBedtimes = bedtimes.filter(isHealthy);
   if (healthyBedtimes.length === 0)
-    return bedtimes[0] ?? freeAt + BED_PREPARATION_MS;
+    return bedtimes[0] ?? minBedAt + BED_PREPARATION_MS;
 
   const ishaAt = findIshaBeforeSleep(context, wakeAt) ?? -Infinity;
   const lastHealthyAt = Math.max(...healthyBedtimes);
@@ -41,7 +41,7 @@ export function chooseDefaultBedtime(
     const afterIshaAt = ishaAt + BED_PREPARATION_MS;
     return isHealthy(afterIshaAt) ? afterIshaAt : lastHealthyAt;
   }
-  const reachableLimits = listPreferredLimits(context, day).filter(
+  const reachableLimits = listSoftLowerBounds(context, day).filter(
     (limitAt) => limitAt <= lastHealthyAt,
   );
   const limitAt = Math.max(...reachableLimits);
@@ -63,8 +63,8 @@ function findIshaBeforeSleep(
     : undefined;
 }
 
-/** Lists the instants before which the user would rather not go to bed. */
-function listPreferredLimits(
+/** Lists lower bounds of the bedtime. Each applies only if a healthy bedtime meets it. */
+function listSoftLowerBounds(
   context: PlanContext,
   day: WakingDay,
 ): Timestamp[] {

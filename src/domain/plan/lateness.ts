@@ -119,7 +119,7 @@ function findLateWake(
   return durationMin >= MIN_LATE_WAKE_MIN ? { plannedAt, durationMin } : null;
 }
 
-/** A meal that a workout has already delayed absorbs that much of the lateness. */
+/** A delay from `preferredAt` to `plannedAt`, such as a workout causes, counts toward `latenessMin`. */
 function delayMeal(
   { plannedAt, preferredAt = plannedAt }: ServedFood,
   latenessMin: number,

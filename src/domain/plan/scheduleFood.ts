@@ -92,12 +92,14 @@ function mergePreWorkoutMeals(
   meals: TimedFood[],
   preWorkoutMeals: TimedFood[],
 ): TimedFood[] {
-  const coincides = (food: TimedFood, others: TimedFood[]): boolean =>
+  const sharesTime = (food: TimedFood, others: TimedFood[]): boolean =>
     others.some((other) => other.plannedAt === food.plannedAt);
   return [
     ...meals.map((meal): TimedFood =>
-      coincides(meal, preWorkoutMeals) ? { ...meal, type: "preWorkout" } : meal,
+      sharesTime(meal, preWorkoutMeals)
+        ? { ...meal, type: "preWorkout" }
+        : meal,
     ),
-    ...preWorkoutMeals.filter((meal) => !coincides(meal, meals)),
+    ...preWorkoutMeals.filter((meal) => !sharesTime(meal, meals)),
   ];
 }

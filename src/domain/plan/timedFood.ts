@@ -10,6 +10,6 @@ export interface TimedFood extends Pick<
   share: number | null;
   /** Set on meals, which lateness shifts from this time. */
   preferredAt?: Timestamp;
-  /** Such food belongs to whichever plan contains its time. */
+  /** If true, it belongs to the plan that contains `plannedAt`, not to that of its date. */
   isTiedToFast?: boolean;
 }

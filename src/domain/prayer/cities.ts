@@ -56,4 +56,3 @@ export function createDeviceLocation(
   );
   return { city: CITY_RECORDS[nearestIndex].city, devicePoint };
 }
-

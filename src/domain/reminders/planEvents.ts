@@ -2,6 +2,7 @@ import type { FoodSlot, Serving } from "../../models/nutrition";
 import type { PlanInputs } from "../../models/plan";
 import type { ReminderEvent, ReminderKind } from "../../models/reminder";
 import type { Interval } from "../../models/schedule";
+import type { OpenSleep } from "../../models/sleep";
 import type { LocalDate, Timestamp } from "../../models/time";
 import { getAdjustments } from "../plan/adjustments";
 import { buildDayOutline, type DayOutline } from "../plan/dayOutline";
@@ -19,7 +20,6 @@ import {
   listDates,
 } from "../time/localDate";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time/units";
-import type { OpenSleep } from "../../models/sleep";
 
 /** Five prayers a day fill the larger OS limit, 64, within this. */
 const HORIZON_DAY_COUNT = 13;
@@ -50,13 +50,11 @@ const KIND_BY_SLOT = {
 
 const SLEEP_WITHOUT_ALARM_MS = 10 * HOUR_MS;
 
-
-
 interface EventQuery {
   from: Timestamp;
   disabledKinds: readonly ReminderKind[];
   /** The time of the stored Sleep Now alarm, which may belong to an earlier sleep. */
-sleepNowAlarmAt: Timestamp | null;
+  sleepNowAlarmAt: Timestamp | null;
 }
 
 /** Lists the plan's events that get a reminder, prayers first. Chooses no dishes. */
@@ -73,7 +71,9 @@ export function listPlanEvents(
     containsInstant(horizon, fireAt) && !disabledKinds.includes(kind);
 
   const dayEvents: ReminderEvent[] = [];
-  const sleeps = inputs.openSleep ? [resolveOpenSleep(context, inputs.openSleep, sleepNowAlarmAt)] : [];
+  const sleeps = inputs.openSleep
+    ? [resolveOpenSleep(context, inputs.openSleep, sleepNowAlarmAt)]
+    : [];
   // A night worker's plan can hold the food of the previous or the next date's fast.
   const firstDate = findPlanDate(context, from);
   for (const date of listDates(
@@ -112,8 +112,11 @@ function isNearFast(context: PlanContext, date: LocalDate): boolean {
 
 function resolveOpenSleep(
   context: PlanContext,
-  { bedAt }: OpenSleep, alarmAt: Timestamp | null): Interval {
-if (alarmAt !== null && alarmAt > bedAt) return { startsAt: bedAt, endsAt: alarmAt };
+  { bedAt }: OpenSleep,
+  alarmAt: Timestamp | null,
+): Interval {
+  if (alarmAt !== null && alarmAt > bedAt)
+    return { startsAt: bedAt, endsAt: alarmAt };
   const nextDate = addDaysToDate(findPlanDate(context, bedAt), 1);
   const next = context.roster.getWakingPeriod(nextDate);
   const hasAlarm = next.isAlarmOn && next.alarmAt === next.wakeAt;

@@ -9,7 +9,7 @@ import { HOUR_MS } from "../time/units";
 import { getWakeResult } from "../wake/wakeResult";
 import { RULES_BY_KIND } from "../wake/wakeRules";
 
-const SAME_MORNING_MS = 3 * HOUR_MS;
+const MAX_SLEEP_NOW_LEAD_MS = 3 * HOUR_MS;
 
 /** Stored history. Entries outside the summarized week are ignored. */
 export interface ReportHistory {
@@ -85,7 +85,7 @@ function isReplacedBySleepNow(
       ({ kind, dueAt }) =>
         kind === "sleepNow" &&
         dueAt < record.dueAt &&
-        record.dueAt - dueAt <= SAME_MORNING_MS,
+        record.dueAt - dueAt <= MAX_SLEEP_NOW_LEAD_MS,
     )
   );
 }

@@ -74,7 +74,7 @@ export class Roster {
     const wakeAt = Math.min(
       chosenAt > this.getEarliestWake(date)
         ? chosenAt
-        : this.getNaturalWake(date),
+        : this.getDefaultWake(date),
       nextWakeAt,
     );
     return {
@@ -99,11 +99,11 @@ export class Roster {
   }
 
   /** Returns the usual wake, delayed when the previous date's shift ends too late for it. */
-  private getNaturalWake(date: LocalDate): Timestamp {
+  private getDefaultWake(date: LocalDate): Timestamp {
     const usualWakeAt = toTimestamp(date, this.usualWakeTime);
     const previousWork = this.getWork(addDaysToDate(date, -1));
     if (!previousWork) return Math.max(usualWakeAt, this.getEarliestWake(date));
-    // A wake time that the user set yields only to the minimum of sleep.
+    // `dayOffWakeTime` is delayed only by the short recovery sleep, not by a full one.
     const sleep =
       previousWork.isNight || this.inputs.schedule.dayOffWakeTime
         ? getSleepAfterShift(previousWork)
@@ -117,7 +117,7 @@ export class Roster {
     work: WorkPeriod,
   ): Timestamp | null {
     if (!this.needsNap(date, work)) return null;
-    const wakeAt = this.getNaturalWake(date);
+    const wakeAt = this.getDefaultWake(date);
     return work.wakeAt - NAP_MS - wakeAt >= MIN_AWAKE_BEFORE_NAP_MS
       ? wakeAt
       : null;

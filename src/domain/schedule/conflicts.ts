@@ -8,8 +8,8 @@ import type {
 } from "../../models/schedule";
 import type { LocalDate } from "../../models/time";
 import { addDaysToDate } from "../time/localDate";
-import { toMinuteOfDay } from "../time/localTime";
-import { MINUTES_PER_DAY } from "../time/units";
+import { getMinuteOfDay } from "../time/localTime";
+import { DAY_MIN } from "../time/units";
 import type { Roster } from "./Roster";
 import { findShift } from "./shifts";
 import { applyRamadanHours, getEndMinute, getWakeMinute } from "./workHours";
@@ -73,10 +73,9 @@ function overlapsNextShift(
   preparationMin: number,
 ): boolean {
   return (
-    getEndMinute(hours) >
-      MINUTES_PER_DAY + toMinuteOfDay(nextHours.startTime) ||
+    getEndMinute(hours) > DAY_MIN + getMinuteOfDay(nextHours.startTime) ||
     getWakeMinute(hours, preparationMin) >=
-      MINUTES_PER_DAY + getWakeMinute(nextHours, preparationMin)
+      DAY_MIN + getWakeMinute(nextHours, preparationMin)
   );
 }
 

@@ -5,13 +5,13 @@ import { hasDayOffAlarm, hasWorkDays } from "./daysOff";
 import type { Roster } from "./Roster";
 
 /**
- * Lists the first `count` periods whose alarm rings at or after `from`, however long
+ * Lists the first `periodCount` periods whose alarm rings at or after `from`, however long
  * a leave is. There are fewer only when the pattern itself never rings.
  */
 export function listRingingPeriods(
   roster: Roster,
   from: Timestamp,
-  count: number,
+  periodCount: number,
 ): WakingPeriod[] {
   const { schedule, overrides } = roster.inputs;
   const isRinging = (period: WakingPeriod): boolean =>
@@ -21,13 +21,13 @@ export function listRingingPeriods(
     return overrideDates
       .map((date) => roster.getWakingPeriod(date))
       .filter(isRinging)
-      .slice(0, count);
+      .slice(0, periodCount);
   }
 
   const periods: WakingPeriod[] = [];
   for (
     let date = addDaysToDate(toLocalDate(from), -1);
-    periods.length < count;
+    periods.length < periodCount;
     date = addDaysToDate(date, 1)
   ) {
     const period = roster.getWakingPeriod(date);

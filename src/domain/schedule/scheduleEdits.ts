@@ -37,13 +37,13 @@ export function putOverride(
 
 /** Merges `leave` with the leaves that it overlaps. */
 export function mergeLeave(leaves: DateRange[], leave: DateRange): DateRange[] {
-  const overlaps = ({ startDate, endDate }: DateRange): boolean =>
+  const overlapsLeave = ({ startDate, endDate }: DateRange): boolean =>
     startDate <= leave.endDate && leave.startDate <= endDate;
-  const dates = [leave, ...leaves.filter(overlaps)]
+  const dates = [leave, ...leaves.filter(overlapsLeave)]
     .flatMap(({ startDate, endDate }) => [startDate, endDate])
     .sort();
   return [
-    ...leaves.filter((other) => !overlaps(other)),
+    ...leaves.filter((other) => !overlapsLeave(other)),
     { startDate: dates[0], endDate: dates[dates.length - 1] },
   ];
 }

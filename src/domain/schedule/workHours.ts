@@ -1,8 +1,8 @@
 import type { WorkHours, WorkShift } from "../../models/schedule";
 import type { LocalTime } from "../../models/time";
 import { wrapIndex } from "../numbers";
-import { fromMinuteOfDay, toMinuteOfDay } from "../time/localTime";
-import { MINUTES_PER_DAY } from "../time/units";
+import { fromMinuteOfDay, getMinuteOfDay } from "../time/localTime";
+import { DAY_MIN } from "../time/units";
 
 // A "minute" in this module counts wall-clock minutes from the midnight that
 // starts the shift's date. It is negative on the date before.
@@ -10,15 +10,15 @@ import { MINUTES_PER_DAY } from "../time/units";
 const EARLY_WAKE_OFFER_MINUTE = 10 * 60;
 const MAX_LEAD_ACROSS_MIDNIGHT_MIN = 6 * 60;
 const LATEST_NIGHT_START_TIME = "01:59";
-const NIGHT_CORE_MINUTE = 3 * 60;
+const NIGHT_END_THRESHOLD_MINUTE = 3 * 60;
 const DAYTIME_START_TIMES = { min: "04:00", max: "15:59" };
 
 export function getEndMinute({ startTime, endTime }: WorkHours): number {
-  return toMinuteOfDay(endTime) + (endTime < startTime ? MINUTES_PER_DAY : 0);
+  return getMinuteOfDay(endTime) + (endTime < startTime ? DAY_MIN : 0);
 }
 
 export function getDepartureMinute(hours: WorkHours): number {
-  return toMinuteOfDay(hours.startTime) - hours.commuteMin;
+  return getMinuteOfDay(hours.startTime) - hours.commuteMin;
 }
 
 /**
@@ -29,7 +29,7 @@ export function findMinuteBefore(
   time: LocalTime,
   limitMinute: number,
 ): number | null {
-  const leadMin = wrapIndex(limitMinute - toMinuteOfDay(time), MINUTES_PER_DAY);
+  const leadMin = wrapIndex(limitMinute - getMinuteOfDay(time), DAY_MIN);
   const isSameDate = time <= fromMinuteOfDay(limitMinute);
   return isSameDate || leadMin <= MAX_LEAD_ACROSS_MIDNIGHT_MIN
     ? limitMinute - leadMin
@@ -82,7 +82,7 @@ export function shouldOfferEarlyWake(
 export function isNightShift(hours: WorkHours): boolean {
   return (
     isAfterMidnightShift(hours) ||
-    getEndMinute(hours) > MINUTES_PER_DAY + NIGHT_CORE_MINUTE
+    getEndMinute(hours) > DAY_MIN + NIGHT_END_THRESHOLD_MINUTE
   );
 }
 
@@ -90,7 +90,7 @@ export function isNightShift(hours: WorkHours): boolean {
 export function isAfterMidnightShift(hours: WorkHours): boolean {
   return (
     hours.startTime <= LATEST_NIGHT_START_TIME &&
-    getEndMinute(hours) > NIGHT_CORE_MINUTE
+    getEndMinute(hours) > NIGHT_END_THRESHOLD_MINUTE
   );
 }
 

@@ -15,7 +15,7 @@ import {
   getWeekday,
 } from "../time/localDate";
 import { fromMinuteOfDay, toTimestamp } from "../time/localTime";
-import { MINUTE_MS, MINUTES_PER_DAY } from "../time/units";
+import { DAY_MIN, MINUTE_MS } from "../time/units";
 import { findShift } from "./shifts";
 import {
   applyRamadanHours,
@@ -97,7 +97,7 @@ function resolveShift(
 
 function resolveMinute(date: LocalDate, minute: number): Timestamp {
   return toTimestamp(
-    addDaysToDate(date, Math.floor(minute / MINUTES_PER_DAY)),
+    addDaysToDate(date, Math.floor(minute / DAY_MIN)),
     fromMinuteOfDay(minute),
   );
 }

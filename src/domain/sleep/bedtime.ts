@@ -34,7 +34,7 @@ function getHealthySleepHours(ageYears: number): {
   return ageYears < ADULT_AGE_YEARS ? { min: 8, max: 10 } : { min: 7, max: 9 };
 }
 
-export function judgeBedtime(
+export function classifyBedtime(
   bedAt: Timestamp,
   wakeAt: Timestamp,
   ageYears: number,

@@ -14,14 +14,14 @@ export function getSleepMinutes({ bedAt, wakeAt }: SleepInterval): number {
   return (wakeAt - bedAt) / MINUTE_MS;
 }
 
-/** Returns the last instant up to `limit` at which the clock showed `time`. */
+/** Returns the last instant up to `latestAt` at which the clock showed `time`. */
 export function findLastOccurrence(
   time: LocalTime,
-  limit: Timestamp,
+  latestAt: Timestamp,
 ): Timestamp {
-  const date = toLocalDate(limit);
+  const date = toLocalDate(latestAt);
   const sameDateTime = toTimestamp(date, time);
-  return sameDateTime <= limit
+  return sameDateTime <= latestAt
     ? sameDateTime
     : toTimestamp(addDaysToDate(date, -1), time);
 }

@@ -9,7 +9,7 @@ export function grantsPremium(
   now: Timestamp,
 ): boolean {
   if (!subscription?.isActive) return false;
-  // While a store retries a failed payment, it confirms an entitlement whose expiresAt is past.
+  // While a store retries a failed payment, it confirms an entitlement whose `expiresAt` is past.
   const confirmedUntil = Math.max(
     subscription.expiresAt,
     subscription.lastCheckedAt,

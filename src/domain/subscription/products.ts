@@ -17,7 +17,9 @@ export const MONTH_COUNT_BY_PLAN: Record<SubscriptionPlan, number> = {
   monthly: 1,
 };
 
-export function findPlan(productId: string): SubscriptionPlan | undefined {
+export function findSubscriptionPlan(
+  productId: string,
+): SubscriptionPlan | undefined {
   return SUBSCRIPTION_PLANS.find(
     (plan) => PRODUCT_ID_BY_PLAN[plan] === productId,
   );

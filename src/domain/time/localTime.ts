@@ -1,15 +1,15 @@
 import type { LocalDate, LocalTime, Timestamp } from "../../models/time";
 import { wrapIndex } from "../numbers";
 import { createDate } from "./localDate";
-import { MINUTE_MS, MINUTES_PER_DAY } from "./units";
+import { DAY_MIN, MINUTE_MS } from "./units";
 
-export function toMinuteOfDay(time: LocalTime): number {
+export function getMinuteOfDay(time: LocalTime): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
 /** Wraps a `minuteOfDay` outside 0–1439 around midnight. */
 export function fromMinuteOfDay(minuteOfDay: number): LocalTime {
-  const wrapped = wrapIndex(minuteOfDay, MINUTES_PER_DAY);
+  const wrapped = wrapIndex(minuteOfDay, DAY_MIN);
   const hours = String(Math.floor(wrapped / 60)).padStart(2, "0");
   const minutes = String(wrapped % 60).padStart(2, "0");
   return `${hours}:${minutes}`;
@@ -20,7 +20,7 @@ export function floorToMinute(timestamp: Timestamp): Timestamp {
 }
 
 export function toLocalTime(timestamp: Timestamp): LocalTime {
-  return fromMinuteOfDay(getMinuteOfDay(new Date(timestamp)));
+  return fromMinuteOfDay(readMinuteOfDay(new Date(timestamp)));
 }
 
 /**
@@ -29,21 +29,21 @@ export function toLocalTime(timestamp: Timestamp): LocalTime {
  * instant at which the clock jumps.
  */
 export function toTimestamp(date: LocalDate, time: LocalTime): Timestamp {
-  const minuteOfDay = toMinuteOfDay(time);
+  const minuteOfDay = getMinuteOfDay(time);
   const resolved = createDate(date, minuteOfDay);
-  const isSkipped = getMinuteOfDay(resolved) !== minuteOfDay;
+  const isSkipped = readMinuteOfDay(resolved) !== minuteOfDay;
   return isSkipped
     ? findPreviousOffsetChange(resolved.getTime())
     : resolved.getTime();
 }
 
-function getMinuteOfDay(date: Date): number {
+function readMinuteOfDay(date: Date): number {
   return date.getHours() * 60 + date.getMinutes();
 }
 
 function findPreviousOffsetChange(timestamp: Timestamp): Timestamp {
   const offset = new Date(timestamp).getTimezoneOffset();
-  for (let minutes = 0; minutes < MINUTES_PER_DAY; minutes++) {
+  for (let minutes = 0; minutes < DAY_MIN; minutes++) {
     const candidate = timestamp - minutes * MINUTE_MS;
     if (new Date(candidate - MINUTE_MS).getTimezoneOffset() !== offset) {
       return candidate;

@@ -17,7 +17,7 @@ import {
 import { logError } from "../../core/logError";
 import {
   type Backup,
-  MAX_BACKUP_BYTES,
+  MAX_BACKUP_BYTE_COUNT,
 } from "../../core/transfer/backupFormat";
 import { applyBackup, buildBackup } from "../../core/transfer/backupStorage";
 import { decodeBackup } from "../../core/transfer/decodeBackup";
@@ -57,7 +57,9 @@ export const saveExportAtom = atom(null, async (get, set, backup: Backup) => {
 
 /** Resolves to null if the user cancels. Changes nothing. */
 export const pickBackupAtom = atom(null, async (get) => {
-  const text = await get(servicesAtom).documents.pickTextFile(MAX_BACKUP_BYTES);
+  const text = await get(servicesAtom).documents.pickTextFile(
+    MAX_BACKUP_BYTE_COUNT,
+  );
   return text === null ? null : decodeBackup(text, get(currentDateAtom));
 });
 

@@ -29,7 +29,7 @@ export class ScheduleText {
     this.currentDate = currentDate;
   }
 
-  /** An unnamed shift goes by its hours. Null is a day off. */
+  /** Falls back to the hours if `shift.name` is null. A null `shift` is a day off. */
   getShiftTitle(shift: WorkShift | null): string {
     if (!shift) return this.t("schedule.dayOff");
     return shift.name ?? this.formatHours(shift);

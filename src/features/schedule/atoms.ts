@@ -1,6 +1,10 @@
 import { atom } from "jotai";
 
-import { currentDateAtom, currentMinuteAtom, utcOffsetAtom } from "../../atoms/clock";
+import {
+  currentDateAtom,
+  currentMinuteAtom,
+  utcOffsetAtom,
+} from "../../atoms/clock";
 import { createQueryAtom } from "../../atoms/database";
 import { formatterAtom, i18nAtom } from "../../atoms/i18n";
 import { noticeAtom } from "../../atoms/notice";

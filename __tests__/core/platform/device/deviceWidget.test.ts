@@ -10,11 +10,11 @@ const androidWidget = { getWidgetInfo: jest.fn(), drawWidgetById: jest.fn() };
 const widgetRefresh = { scheduleRefresh: jest.fn(), cancelRefresh: jest.fn() };
 NativeModules.AndroidWidget = androidWidget;
 jest.replaceProperty(Platform, "OS", "android");
-const getModule = TurboModuleRegistry.get;
+const getOriginalModule = TurboModuleRegistry.get;
 jest
   .spyOn(TurboModuleRegistry, "get")
   .mockImplementation((name) =>
-    name === "NativeWidgetRefresh" ? widgetRefresh : getModule(name),
+    name === "NativeWidgetRefresh" ? widgetRefresh : getOriginalModule(name),
   );
 const registerHeadlessTask = jest
   .spyOn(AppRegistry, "registerHeadlessTask")

@@ -72,8 +72,15 @@ export function removeLateness(
   }
 }
 
-export function getMealChoice(database: Database, date: LocalDate, itemId: string): MealChoice | null {
-  const row = database.selectRow<ItemRow>("SELECT * FROM meal_choices WHERE date = ? AND itemId = ?", [date, itemId]);
+export function getMealChoice(
+  database: Database,
+  date: LocalDate,
+  itemId: string,
+): MealChoice | null {
+  const row = database.selectRow<ItemRow>(
+    "SELECT * FROM meal_choices WHERE date = ? AND itemId = ?",
+    [date, itemId],
+  );
   return row && JSON.parse(row.json);
 }
 

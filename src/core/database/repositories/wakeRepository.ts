@@ -19,7 +19,10 @@ export function listExtraAlarms(database: Database): ExtraAlarm[] {
   return database.selectRows("SELECT kind, ringAt FROM extra_alarms");
 }
 
-export function findExtraAlarm(database: Database, kind: ExtraAlarm["kind"]): ExtraAlarm | undefined {
+export function findExtraAlarm(
+  database: Database,
+  kind: ExtraAlarm["kind"],
+): ExtraAlarm | undefined {
   return listExtraAlarms(database).find((alarm) => alarm.kind === kind);
 }
 

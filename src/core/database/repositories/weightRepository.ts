@@ -25,11 +25,11 @@ export function deleteWeight(database: Database, date: LocalDate): void {
 /** Newest first. */
 export function listLatestWeights(
   database: Database,
-  limit: number,
+  maxCount: number,
 ): WeightEntry[] {
   return database.selectRows(
     "SELECT * FROM weight_entries ORDER BY date DESC LIMIT ?",
-    [limit],
+    [maxCount],
   );
 }
 
@@ -62,12 +62,12 @@ export function findAdjacentWeight(
   date: LocalDate,
   ignoredDate: LocalDate | null,
 ): WeightEntry | null {
-  const selection = "SELECT * FROM weight_entries WHERE date IS NOT ?";
+  const baseQuery = "SELECT * FROM weight_entries WHERE date IS NOT ?";
   return (
     database.selectRow(
-      `${selection} AND date <= ? ORDER BY date DESC LIMIT 1`,
+      `${baseQuery} AND date <= ? ORDER BY date DESC LIMIT 1`,
       [ignoredDate, date],
-    ) ?? database.selectRow(`${selection} ORDER BY date LIMIT 1`, [ignoredDate])
+    ) ?? database.selectRow(`${baseQuery} ORDER BY date LIMIT 1`, [ignoredDate])
   );
 }
 

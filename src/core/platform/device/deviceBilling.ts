@@ -2,7 +2,7 @@ import { Platform } from "react-native";
 
 import {
   estimateExpiry,
-  findPlan,
+  findSubscriptionPlan,
   PRODUCT_ID_BY_PLAN,
 } from "../../../domain/subscription/products";
 import { type Entitlement, SUBSCRIPTION_PLANS } from "../../../models/premium";
@@ -55,7 +55,7 @@ async function getEntitlement(): Promise<Entitlement | null> {
   let latestEntitlement: Entitlement | null = null;
   for (const purchase of await NativeStoreBilling.queryPurchases()) {
     const { productId, purchasedAt } = purchase;
-    const plan = findPlan(productId);
+    const plan = findSubscriptionPlan(productId);
     if (!plan || purchase.isPending) continue;
     if (!purchase.isAcknowledged) {
       // A failure must not withhold what was paid for. The next check retries.

@@ -7,7 +7,7 @@ import {
 import NativeWidgetRefresh from "../native/NativeWidgetRefresh";
 import type { WidgetService } from "../WidgetService";
 
-const WIDGET_NAMES = ["PlanWidgetSmall", "PlanWidgetWide"];
+const PROVIDER_NAMES = ["PlanWidgetSmall", "PlanWidgetWide"];
 
 export const deviceWidget: WidgetService = {
   hasWidgets,
@@ -15,7 +15,7 @@ export const deviceWidget: WidgetService = {
     if (refreshAt === null) NativeWidgetRefresh?.cancelRefresh();
     else NativeWidgetRefresh?.scheduleRefresh(refreshAt);
     await Promise.all(
-      WIDGET_NAMES.map((widgetName) =>
+      PROVIDER_NAMES.map((widgetName) =>
         requestWidgetUpdate({ widgetName, renderWidget }),
       ),
     );
@@ -32,7 +32,7 @@ export const deviceWidget: WidgetService = {
 async function hasWidgets(): Promise<boolean> {
   if (!NativeWidgetRefresh) return false;
   const widgets = await Promise.all(
-    WIDGET_NAMES.map((name) => getWidgetInfo(name)),
+    PROVIDER_NAMES.map((name) => getWidgetInfo(name)),
   );
   return widgets.flat().length > 0;
 }

@@ -2,6 +2,7 @@ import { useCallback } from "react";
 
 import { useTableQuery } from "../../../atoms/database";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
+import type { Database } from "../../../core/database/Database";
 import {
   listDoneExerciseIds,
   setExerciseDone,
@@ -10,7 +11,6 @@ import { setItemDone } from "../../../core/database/repositories/planRepository"
 import type { WorkoutOccurrence } from "../../../domain/gym/occurrence";
 import type { GymPlanDay } from "../../../models/gym";
 import type { LocalDate } from "../../../models/time";
-import type { Database } from "../../../core/database/Database";
 
 interface ExerciseProgress {
   /** The done exercises among those of the day. */
@@ -25,7 +25,13 @@ export function useExerciseProgress(
   { planDate, item }: WorkoutOccurrence,
 ): ExerciseProgress {
   const writeDatabase = useWriteDatabase();
-  const storedIds = useTableQuery("done_exercises", useCallback((database: Database) => listDoneExerciseIds(database, date), [date]));
+  const storedIds = useTableQuery(
+    "done_exercises",
+    useCallback(
+      (database: Database) => listDoneExerciseIds(database, date),
+      [date],
+    ),
+  );
   const exerciseIds = day.exercises.map(({ exercise }) => exercise.id);
 
   return {

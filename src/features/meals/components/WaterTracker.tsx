@@ -2,6 +2,7 @@ import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useTableQuery } from "../../../atoms/database";
 import { useFormatter } from "../../../atoms/i18n";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
 import { AppText } from "../../../components/AppText";
@@ -22,7 +23,6 @@ import {
 import type { LocalDate } from "../../../models/time";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
 import { TargetBar } from "./TargetBar";
-import { useTableQuery } from "../../../atoms/database";
 
 const GLASS_ML = 250;
 

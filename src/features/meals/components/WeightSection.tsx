@@ -4,6 +4,7 @@ import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useTableQuery } from "../../../atoms/database";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
 import { SectionHeader } from "../../../components/SectionHeader";
@@ -14,7 +15,6 @@ import { CardSegment } from "./CardSegment";
 import { WeightRow } from "./WeightRow";
 import type { WeightSummary } from "./WeightSummaryRow";
 import { WeightTrendCard } from "./WeightTrendCard";
-import { useTableQuery } from "../../../atoms/database";
 
 const PAGE_SIZE = 40;
 

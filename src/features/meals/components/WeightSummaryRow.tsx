@@ -4,6 +4,7 @@ import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { currentDateAtom } from "../../../atoms/clock";
+import { useTableQuery } from "../../../atoms/database";
 import { useFormatter } from "../../../atoms/i18n";
 import { mealSettingsAtom } from "../../../atoms/nutrition";
 import { ListRow } from "../../../components/ListRow";
@@ -13,7 +14,6 @@ import { isWeighInReminderOn } from "../../../domain/nutrition/weighIn";
 import { getWeekday } from "../../../domain/time/localDate";
 import { dietAtom } from "../atoms";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
-import { useTableQuery } from "../../../atoms/database";
 
 export interface WeightSummary {
   weightKg: number;

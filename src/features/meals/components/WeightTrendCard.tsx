@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { currentDateAtom } from "../../../atoms/clock";
+import { useTableQuery } from "../../../atoms/database";
 import { useFormatter } from "../../../atoms/i18n";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
@@ -17,7 +18,6 @@ import { addDaysToDate } from "../../../domain/time/localDate";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
 import { WeightChart } from "./WeightChart";
 import type { WeightSummary } from "./WeightSummaryRow";
-import { useTableQuery } from "../../../atoms/database";
 
 const PERIODS = ["month", "quarter", "year"] as const;
 type Period = (typeof PERIODS)[number];

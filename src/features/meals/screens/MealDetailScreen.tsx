@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { currentDateAtom } from "../../../atoms/clock";
 import { useFormatter } from "../../../atoms/i18n";
+import { useFoodItem } from "../../../atoms/plan";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
 import { AppButton } from "../../../components/AppButton";
 import { Row } from "../../../components/Row";
@@ -15,7 +16,6 @@ import { toLocalDate } from "../../../domain/time/localDate";
 import type { RouteProps } from "../../../models/routes";
 import { MissingMealScreen } from "../components/MissingMealScreen";
 import { ServingDetails } from "../components/ServingDetails";
-import { useFoodItem } from "../../../atoms/plan";
 
 export function MealDetailScreen({
   navigation,

@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useFoodItem } from "../../../atoms/plan";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
 import { AppButton } from "../../../components/AppButton";
 import { Screen } from "../../../components/Screen";
@@ -14,7 +15,6 @@ import { dietAtom } from "../atoms";
 import { DishList } from "../components/DishList";
 import { MissingMealScreen } from "../components/MissingMealScreen";
 import { useMealChoice } from "../hooks/useMealChoice";
-import { useFoodItem } from "../../../atoms/plan";
 
 export function MealSwapScreen({
   navigation,

@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { currentDateAtom } from "../../../atoms/clock";
+import { useTableQuery } from "../../../atoms/database";
 import { profileAtom } from "../../../atoms/profile";
 import { AppText } from "../../../components/AppText";
 import { Callout } from "../../../components/Callout";
@@ -27,7 +28,6 @@ import type { Profile } from "../../../models/profile";
 import type { RouteProps } from "../../../models/routes";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
 import { useWeightWriter } from "../hooks/useWeightWriter";
-import { useTableQuery } from "../../../atoms/database";
 
 const MAX_INPUT_LENGTH = 10;
 

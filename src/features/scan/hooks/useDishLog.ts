@@ -2,7 +2,11 @@ import { useTranslation } from "react-i18next";
 
 import { useFoodItem } from "../../../atoms/plan";
 import { useWriteDatabase } from "../../../atoms/writeDatabase";
-import { saveMealChoice, setItemDone, getMealChoice } from "../../../core/database/repositories/planRepository";
+import {
+  getMealChoice,
+  saveMealChoice,
+  setItemDone,
+} from "../../../core/database/repositories/planRepository";
 import { getPlanItemTitle } from "../../../core/i18n/planItemText";
 import type { MealChoice } from "../../../models/nutrition";
 import type { FoodItem } from "../../../models/plan";

@@ -9,7 +9,7 @@ import { SkyCard } from "../../../components/Sky";
 import { SkyText } from "../../../components/SkyText";
 import { skyColors } from "../../../components/theme/tokens";
 import { useIsCompact } from "../../../components/useIsCompact";
-import { toMinuteOfDay } from "../../../domain/time/localTime";
+import { getMinuteOfDay } from "../../../domain/time/localTime";
 import type { LocalTime } from "../../../models/time";
 
 interface NightDialProps {
@@ -22,7 +22,7 @@ export function NightDial({ bedTime, sleepMin }: NightDialProps): ReactNode {
   const { t } = useTranslation();
   const { formatDuration, formatShortDuration } = useFormatter();
   const isCompact = useIsCompact();
-  const startMinuteOfDay = toMinuteOfDay(bedTime);
+  const startMinuteOfDay = getMinuteOfDay(bedTime);
   return (
     <SkyCard phase="night" aria-live="polite" style={styles.card}>
       <DayDial

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { profileAtom } from "../../../atoms/profile";
 import { Tag } from "../../../components/Tag";
-import { judgeBedtime } from "../../../domain/sleep/bedtime";
+import { classifyBedtime } from "../../../domain/sleep/bedtime";
 import { calculateAge, toLocalDate } from "../../../domain/time/localDate";
 import type { SleepInterval } from "../../../models/sleep";
 
@@ -18,7 +18,7 @@ export function VerdictTag({ bedAt, wakeAt }: SleepInterval): ReactNode {
   const { t } = useTranslation();
   const profile = useAtomValue(profileAtom);
   if (!profile) return null;
-  const verdict = judgeBedtime(
+  const verdict = classifyBedtime(
     bedAt,
     wakeAt,
     calculateAge(profile.birthDate, toLocalDate(wakeAt)),

@@ -13,7 +13,7 @@ import { SkyHeadline } from "../../../components/SkyHeadline";
 import { SkyText } from "../../../components/SkyText";
 import { useHasLargeText } from "../../../components/useHasLargeText";
 import { useIsCompact } from "../../../components/useIsCompact";
-import { toLocalTime, toMinuteOfDay } from "../../../domain/time/localTime";
+import { getMinuteOfDay, toLocalTime } from "../../../domain/time/localTime";
 import { MINUTE_MS } from "../../../domain/time/units";
 import type { DayPlan, PlanItem } from "../../../models/plan";
 import { useItemText } from "../hooks/useItemText";
@@ -55,7 +55,7 @@ export function NextItemCard({ plan }: { plan: DayPlan }): ReactNode {
         </View>
         <DayDial
           segments={listDialSegments(plan)}
-          markerMinuteOfDay={toMinuteOfDay(toLocalTime(now))}
+          markerMinuteOfDay={getMinuteOfDay(toLocalTime(now))}
           size={isCompact ? 92 : 108}
           summary={t("today.dial", {
             time: formatTime(now),
@@ -91,7 +91,7 @@ function listDialSegments({ items }: DayPlan): DialSegment[] {
   );
   return [...intervals, ...meals].map((item) => ({
     category: getPlanItemStyle(item).category,
-    startMinuteOfDay: toMinuteOfDay(toLocalTime(item.plannedAt)),
+    startMinuteOfDay: getMinuteOfDay(toLocalTime(item.plannedAt)),
     durationMin:
       "endsAt" in item ? (item.endsAt - item.plannedAt) / MINUTE_MS : 0,
   }));

@@ -18,7 +18,7 @@ import { Touchable } from "../../../components/Touchable";
 import { toLocalDate } from "../../../domain/time/localDate";
 import { HOUR_MS } from "../../../domain/time/units";
 import type { DayPlan } from "../../../models/plan";
-import { comingAlarmsAtom } from "../atoms";
+import { upcomingAlarmsAtom } from "../atoms";
 import { ReadinessRow } from "./ReadinessRow";
 
 const SAME_NIGHT_MS = 12 * HOUR_MS;
@@ -54,7 +54,7 @@ function NextAlarmSummary(): ReactNode {
   const navigation = useNavigation();
   const currentDate = useAtomValue(currentDateAtom);
   const { fontScale } = useWindowDimensions();
-  const [alarm, followingAlarm] = useAtomValue(comingAlarmsAtom);
+  const [alarm, followingAlarm] = useAtomValue(upcomingAlarmsAtom);
 
   function describeAlarm({ kind, dueAt }: typeof alarm): string {
     const name =

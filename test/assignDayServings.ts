@@ -33,7 +33,7 @@ interface DaySetup {
 }
 
 /** Calls `assignServings` as the planner does, without a schedule. */
-export function serveDay({
+export function assignDayServings({
   date = "2027-01-11",
   profile = SAMPLE_PROFILE,
   excludedTags = [],
