@@ -5,10 +5,10 @@ import initSqlJs from "sql.js";
 
 import { Database } from "../../src/core/database/Database";
 import type { AlarmMode } from "../../src/models/alarm";
-import { FakeSqlite } from "../FakeSqlite";
 import { DAY_MS } from "./faults";
 import { Oracle } from "./oracle/Oracle";
 import { PROCESS_ENDED_MESSAGE } from "./phone/AppProcess";
+import { CachingSqlite } from "./phone/CachingSqlite";
 import { APP_READY_DELAY_MS, SimulatedPhone } from "./phone/SimulatedPhone";
 import { SystemSettings } from "./phone/SystemSettings";
 import { Random } from "./Random";
@@ -58,13 +58,13 @@ export async function simulatePhone(
   host: SimulationHost,
 ): Promise<PhoneResult> {
   const databaseFile = new (await initSqlJs()).Database();
-  // Avoids Emscripten's file system, which takes a fifth of the run time.
+  // Avoids most calls to Emscripten's slow file system.
   databaseFile.run(
     "PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY",
   );
   const context = createContext(run, host);
   const { random, recorder } = context;
-  const database = new Database(new FakeSqlite(databaseFile));
+  const database = new Database(new CachingSqlite(databaseFile));
   seedRandomUser(database, context);
 
   const platform = PLATFORMS[run.phoneIndex % PLATFORMS.length];

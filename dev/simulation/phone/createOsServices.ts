@@ -6,18 +6,18 @@ import { setAlarmMode } from "../../alarms/setAlarmMode";
 import { FakeAlarms } from "../../FakeAlarms";
 import { FakeKeyValueStore } from "../../FakeKeyValueStore";
 import { FakeNetwork } from "../../FakeNetwork";
-import { FakeSqlite } from "../../FakeSqlite";
 import { FakeStorage, type StoredState } from "../../FakeStorage";
 import { FakeSystem } from "../../FakeSystem";
 import type { SimulationContext } from "../SimulationContext";
 import { AudibleNotifications } from "./AudibleNotifications";
+import { CachingSqlite } from "./CachingSqlite";
 
 /** The stand-ins that outlive the app's processes. */
 export interface OsServices {
   alarms: FakeAlarms;
   notifications: AudibleNotifications;
   keyValueStore: FakeKeyValueStore;
-  sqlite: FakeSqlite;
+  sqlite: CachingSqlite;
   system: FakeSystem;
 }
 
@@ -67,7 +67,7 @@ export function createOsServices(
       clock: createSystemClock(getNotificationDelayMs),
     }),
     keyValueStore: new FakeKeyValueStore(storage, "keyValueStore"),
-    sqlite: new FakeSqlite(databaseFile),
+    sqlite: new CachingSqlite(databaseFile),
     system: environment.system,
   };
   setAlarmMode(os, mode);
