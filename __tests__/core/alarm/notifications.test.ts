@@ -188,24 +188,32 @@ describe("a notification chain", () => {
     );
   });
 
-  test("for an instant is scheduled again in a new time zone", async () => {
-    const ringAt = parseTime("2027-01-11T04:00");
-    const phone = await launchAlarmPhone({
-      mode,
-      seed: (database) => addExtraAlarm(database, { kind: "sleepNow", ringAt }),
-    });
-    const scheduleNotification = jest.spyOn(
-      phone.services.notifications,
-      "scheduleNotification",
-    );
+  test.each([
+    ["current", "Europe/London"],
+    ["stale", "Asia/Riyadh"],
+  ])(
+    "for an instant is scheduled again in a new time zone, with a %s runtime offset",
+    async (_name, runtimeZone) => {
+      const ringAt = parseTime("2027-01-11T04:00");
+      const phone = await launchAlarmPhone({
+        mode,
+        seed: (database) =>
+          addExtraAlarm(database, { kind: "sleepNow", ringAt }),
+      });
+      const scheduleNotification = jest.spyOn(
+        phone.services.notifications,
+        "scheduleNotification",
+      );
 
-    setTimeZone("Europe/London");
-    await phone.openApp();
+      setTimeZone(runtimeZone);
+      phone.services.system.state.update({ utcOffsetMinutes: 0 });
+      await phone.openApp();
 
-    expect(scheduleNotification).toHaveBeenCalledWith(
-      expect.objectContaining({ fireAt: ringAt }),
-    );
-  });
+      expect(scheduleNotification).toHaveBeenCalledWith(
+        expect.objectContaining({ fireAt: ringAt }),
+      );
+    },
+  );
 });
 
 describe("an iPhone with AlarmKit", () => {
@@ -295,6 +303,24 @@ describe("an iPhone with AlarmKit", () => {
     expect(phone.buddyDeadlines[0].deadlineAt).toBe(
       parseTime("2027-01-12T07:35"),
     );
+  });
+
+  test("the check's button reloads a runtime whose UTC offset is stale", async () => {
+    const phone = await launchAlarmPhone({ mode });
+    await phone.advanceTo("2027-01-11T07:30");
+    await phone.dispatchActions("correctAnswer", "awakePressed");
+    phone.killProcess();
+    await phone.advanceTo("2027-01-11T07:33:30");
+    const { notifications, system } = phone.services;
+    const reloadApp = jest.spyOn(system, "reloadApp");
+    system.state.update({ utcOffsetMinutes: 0 });
+
+    await notifications.pressNotification(
+      notifications.state.get().shown[0].id,
+      "awake",
+    );
+
+    expect(reloadApp).toHaveBeenCalledTimes(1);
   });
 
   test("falls back to notifications, with the banner, when it is denied", async () => {

@@ -99,6 +99,8 @@ export class NotificationWriter {
     const expectedIds = new Set(expected.map(({ id }) => id));
     const obsoleteIds = [...pendingIds].filter((id) => !expectedIds.has(id));
     let freeCount = maxCount - pendingIds.size;
+    // Differs from the offset in `Date` while Hermes has a stale time zone.
+    const systemOffsetMin = this.services.system.getUtcOffsetMinutes();
     const previousJsonById = this.jsonById;
     this.jsonById = new Map();
 
@@ -106,7 +108,7 @@ export class NotificationWriter {
       const { id } = notification;
       // iOS stores a trigger as a local time, so a new UTC offset moves it.
       const offsetMin = new Date(notification.fireAt).getTimezoneOffset();
-      const json = JSON.stringify([notification, offsetMin]);
+      const json = JSON.stringify([notification, offsetMin, systemOffsetMin]);
       const isPending = pendingIds.has(id);
       if (!isPending && freeCount-- <= 0)
         await this.cancel(obsoleteIds.splice(-1));

@@ -47,8 +47,9 @@ export async function startAlarmEngine(
     engine.syncAlarms();
   });
   notifications.onPress(async ({ data: { checkedWakeId } }) => {
-    if (checkedWakeId)
-      await engine.dispatchAction(checkedWakeId, { type: "checkPressed" });
+    if (!checkedWakeId) return;
+    await engine.dispatchAction(checkedWakeId, { type: "checkPressed" });
+    await reloadIfOffsetIsStale(services);
   });
   handleSystemEvent();
 }
