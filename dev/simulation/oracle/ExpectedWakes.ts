@@ -20,7 +20,7 @@ const HORIZON_MS = 3 * MAX_TIME_CHANGE_MS;
 const PLANNED_WAKE_COUNT = 7;
 
 export interface ExpectedWake extends Wake {
-  /** It exists only because of a time change that the app has not run since. */
+  /** A time change has added it, or an edit has removed it, and the app has not run since. */
   isOptional: boolean;
 }
 
@@ -72,7 +72,18 @@ export class ExpectedWakes {
     const { now } = this.context.timeline;
     if (this.hasTimeChanged || now >= this.reloadAt) this.reloadWakes();
     const dueCount = this.upcoming.filter(({ dueAt }) => dueAt <= now).length;
-    return this.upcoming.splice(0, dueCount);
+    const dueWakes = this.upcoming.splice(0, dueCount);
+    if (!this.hasUnregisteredEdit) return dueWakes;
+    return dueWakes.map((wake) => ({
+      ...wake,
+      isOptional: wake.isOptional || !this.isStillPlanned(wake),
+    }));
+  }
+
+  private isStillPlanned({ id, dueAt }: Wake): boolean {
+    return this.context.zones
+      .runInSystemZone(() => this.listWakes(dueAt))
+      .some((wake) => wake.id === id);
   }
 
   private reloadWakes(): void {

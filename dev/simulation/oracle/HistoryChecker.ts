@@ -4,7 +4,8 @@ import {
   listRecentWakeRecords,
 } from "../../../src/core/database/repositories/wakeRepository";
 import type { Timestamp } from "../../../src/models/time";
-import type { Recorder } from "../Recorder";
+import { APP_READY_DELAY_MS } from "../phone/SimulatedPhone";
+import type { SimulationContext } from "../SimulationContext";
 import type { ObservedWake } from "./ObservedWake";
 
 const NO_ROW_LIMIT = -1;
@@ -13,21 +14,34 @@ const NO_ROW_LIMIT = -1;
 export class HistoryChecker {
   /** Ended wakes, until the app has run with a writable database. */
   readonly uncheckedWakes = new Set<ObservedWake>();
-  private readonly recorder: Recorder;
+  private readonly context: SimulationContext;
   private readonly database: Database;
   private readonly loggedMissTimes = new Map<ObservedWake, Timestamp | null>();
+  private writableSinceMs = 0;
+  private hasRunWhileWritable = false;
 
-  constructor(recorder: Recorder, database: Database) {
-    this.recorder = recorder;
+  constructor(context: SimulationContext, database: Database) {
+    this.context = context;
     this.database = database;
   }
 
+  trackWritability(isWritable: boolean, hasRunCompleted: boolean): void {
+    const { elapsedMs } = this.context.timeline;
+    this.writableSinceMs = isWritable
+      ? Math.min(this.writableSinceMs, elapsedMs)
+      : Infinity;
+    if (!isWritable || hasRunCompleted)
+      this.hasRunWhileWritable =
+        elapsedMs - this.writableSinceMs >= APP_READY_DELAY_MS;
+  }
+
   checkEndedWakes(): void {
+    if (!this.hasRunWhileWritable) return;
     for (const observed of this.uncheckedWakes) {
       const { wake, confirmation, isTimingExact, missedAt } = observed;
       if (!isTimingExact && confirmation !== "none") continue;
       const loggedAt = findWakeRecord(this.database, wake.id)?.missedAt;
-      this.recorder.assertInvariant(
+      this.context.recorder.assertInvariant(
         missedAt === null ? "noFalseMiss" : "missIsLoggedOnce",
         isTimingExact ? loggedAt === missedAt : typeof loggedAt === "number",
         `missedAt of ${wake.id} is ${loggedAt}, expected ${missedAt}`,
@@ -46,7 +60,7 @@ export class HistoryChecker {
       const observed = observedById.get(wakeId);
       const expectedAt = observed ? this.loggedMissTimes.get(observed) : null;
       if (expectedAt !== undefined && missedAt !== expectedAt)
-        this.recorder.reportViolation(
+        this.context.recorder.reportViolation(
           "missIsLoggedOnce",
           `missedAt of ${wakeId} is finally ${missedAt}, expected ${expectedAt}`,
         );

@@ -29,6 +29,8 @@ export class ObservedWake {
   checkAt: Timestamp | null = null;
   missedAt: Timestamp | null = null;
   backupAt = -Infinity;
+  /** The end of an earlier occurrence, if a time change has made it due again. */
+  previousExpiresAt = -Infinity;
   /** The latest time at which the next loud ring may start. */
   ringDeadline: Timestamp | null = null;
   /** The earliest time at which it may start. */
@@ -36,7 +38,7 @@ export class ObservedWake {
   /** An OS limit or another wake's ring was in effect at the last check. */
   isRingSuspended = false;
   challengeStepCount = 0;
-  /** Why iOS cannot ring it until the app next runs. */
+  /** Why the OS cannot ring it until the app next runs. */
   pendingLimit: OsLimit | null = null;
   /** The limit that has silenced it, if any. */
   appliedLimit: OsLimit | null = null;

@@ -1,16 +1,13 @@
 import type { Database } from "../../../src/core/database/Database";
 import type { Timestamp } from "../../../src/models/time";
 import type { Wake } from "../../../src/models/wake";
-import {
-  APP_READY_DELAY_MS,
-  type SimulatedPhone,
-} from "../phone/SimulatedPhone";
+import type { SimulatedPhone } from "../phone/SimulatedPhone";
 import { findNextSoundChange, listSounds, type Sound } from "../phone/sounds";
 import type { SystemSettings } from "../phone/SystemSettings";
 import type { SimulationContext } from "../SimulationContext";
 import { type ExpectedWake, ExpectedWakes } from "./ExpectedWakes";
 import { HistoryChecker } from "./HistoryChecker";
-import { COUNTDOWN_MS, ObservedWake } from "./ObservedWake";
+import { ObservedWake } from "./ObservedWake";
 import { type OsLimit, OsLimits } from "./OsLimits";
 import { ScreenChecker } from "./ScreenChecker";
 import { SoundChecker } from "./SoundChecker";
@@ -44,7 +41,7 @@ export class Oracle {
     this.limits = new OsLimits(context, phone, settings);
     this.soundChecker = new SoundChecker(context, phone, this.limits);
     this.screenChecker = new ScreenChecker(context.recorder, phone, settings);
-    this.historyChecker = new HistoryChecker(context.recorder, database);
+    this.historyChecker = new HistoryChecker(context, database);
     phone.completedRuns.subscribe(() => (this.hasRunCompleted = true));
     phone.commits.subscribe((tables) => {
       if ([...tables].some((table) => table !== "wake_records"))
@@ -85,6 +82,10 @@ export class Oracle {
       if (observed.confirmation === "acknowledged" || now >= observed.expiresAt)
         this.endWake(observed);
     }
+    this.historyChecker.trackWritability(
+      !this.phone.os.sqlite.failsWrites,
+      this.hasRunCompleted,
+    );
     if (this.hasRunCompleted || this.phone.isAppReady)
       this.handleCompletedRun();
 
@@ -115,6 +116,9 @@ export class Oracle {
       ({ wakeId, level }) =>
         level !== "chime" && activeWakes.some(({ wake }) => wake.id === wakeId),
     );
+    const isChimeBlocked =
+      this.phone.platform !== "android" &&
+      this.settings.deniedPermissions.has("notifications");
     return activeWakes.map((observed) => {
       if (observed.isOptional || observed.confirmation !== "none")
         return observed.expiresAt;
@@ -123,33 +127,12 @@ export class Oracle {
         rings,
         phoneLimit,
       );
-      this.checkChime(observed);
+      this.soundChecker.checkChime(
+        observed,
+        this.sounds.length > 0 || isChimeBlocked,
+      );
       return Math.min(deadline, observed.expiresAt);
     });
-  }
-
-  private checkChime(observed: ObservedWake): void {
-    const { recorder, timeline } = this.context;
-    const { checkAt, wake } = observed;
-    if (checkAt === null || timeline.now < checkAt || !observed.isTimingExact)
-      return;
-    if (timeline.now < checkAt + COUNTDOWN_MS) {
-      // Another wake's sound takes precedence, and on iOS the chime is a notification.
-      observed.hasCheckSounded ||=
-        this.sounds.length > 0 ||
-        (this.phone.platform !== "android" &&
-          this.settings.deniedPermissions.has("notifications"));
-      return;
-    }
-    observed.checkAt = null;
-    const hasProcessDied =
-      this.phone.lastDeathAt >= checkAt - APP_READY_DELAY_MS;
-    if (observed.appliedLimit === null && !hasProcessDied)
-      recorder.assertInvariant(
-        "checkSounds",
-        observed.hasCheckSounded,
-        `The check of ${wake.id} made no sound`,
-      );
   }
 
   private checkBuddyAlert(wakeId: string): void {
@@ -178,6 +161,11 @@ export class Oracle {
     observed.isOptional =
       wake.isOptional ||
       (previous?.isDue === true && (previous.hasRung || previous.isOptional));
+    if (previous?.isDue)
+      observed.previousExpiresAt = Math.max(
+        previous.expiresAt,
+        previous.previousExpiresAt,
+      );
     observed.markDue(wake, timeline.now);
     if (previous?.isDue || wake.dueAt < timeline.now)
       observed.recordTimeChange();
@@ -193,6 +181,10 @@ export class Oracle {
 
   private endWake(observed: ObservedWake): void {
     this.activeWakes.delete(observed);
+    const isRecurrence =
+      this.screenChecker.unreportedWake?.wake.id === observed.wake.id;
+    if (isRecurrence && observed.confirmation !== "none")
+      this.screenChecker.unreportedWake = null;
     if (observed.isOptional) return;
     // The app cannot log a wake that it never had the chance to register.
     if (observed.pendingLimit !== "listEnded")
@@ -208,15 +200,34 @@ export class Oracle {
     this.expected.handleCompletedRun();
     this.limits.handleCompletedRun();
     for (const observed of this.activeWakes) {
+      // The app does not start a wake that was not in its list when it became due.
+      observed.isOptional ||= observed.pendingLimit === "listEnded";
       observed.pendingLimit = null;
       observed.hasAppRun = true;
     }
-    const { uncheckedWakes } = this.historyChecker;
-    for (const observed of uncheckedWakes)
-      if (this.expected.upcoming.some(({ id }) => id === observed.wake.id))
-        uncheckedWakes.delete(observed);
-    if (!this.phone.os.sqlite.failsWrites)
-      this.historyChecker.checkEndedWakes();
+    const { historyChecker, screenChecker } = this;
+    for (const observed of historyChecker.uncheckedWakes)
+      if (this.isTimeoutUndone(observed))
+        historyChecker.uncheckedWakes.delete(observed);
+    if (
+      screenChecker.unreportedWake &&
+      this.isTimeoutUndone(screenChecker.unreportedWake)
+    )
+      screenChecker.unreportedWake = null;
+    historyChecker.checkEndedWakes();
+  }
+
+  /** A time change has put the end of its 60 minutes in the future again. */
+  private isTimeoutUndone({
+    wake,
+    confirmation,
+    expiresAt,
+  }: ObservedWake): boolean {
+    return (
+      confirmation === "none" &&
+      (this.context.timeline.now < expiresAt ||
+        this.expected.upcoming.some(({ id }) => id === wake.id))
+    );
   }
 
   private prepareForTimeChange(cause: OsLimit): void {
@@ -229,7 +240,14 @@ export class Oracle {
     for (const observed of this.activeWakes) {
       observed.recordTimeChange();
       observed.isRingSuspended = true;
-      if (this.phone.platform === "android") continue;
+      if (this.phone.platform === "android") {
+        // A wake that the OS has prevented so far still follows the wall clock.
+        observed.isOptional ||=
+          cause === "timeZoneChanged" &&
+          !observed.hasRung &&
+          observed.appliedLimit !== null;
+        continue;
+      }
       observed.pendingLimit ??= cause;
       // iOS reports no delivery, so the app will place the wake by the new time.
       if (!observed.hasAppRun) {

@@ -6,7 +6,7 @@ import type { Permission, SystemSettings } from "../phone/SystemSettings";
 import type { SimulationContext } from "../SimulationContext";
 import type { ObservedWake } from "./ObservedWake";
 
-/** Every accepted reason for silence. The last four apply only to iOS. */
+/** Every accepted reason for silence. The time changes and the stop intent apply only to iOS. */
 export type OsLimit =
   | "phoneOff"
   | "forceStopped"
@@ -21,8 +21,8 @@ const ANDROID_SOUND_PERMISSIONS: Permission[] = [
   "battery",
   "doNotDisturb",
 ];
-/** How many wakes an iPhone must ring without running the app. */
-const GUARANTEED_WAKE_COUNT = { alarmKit: 14, notifications: 7 };
+/** How many wakes the OS must hold after each run of the app. */
+const GUARANTEED_WAKE_COUNT = { android: 30, alarmKit: 14, notifications: 7 };
 /** A time zone change can move a wake past Suhoor and Fajr. */
 const MAX_REORDERED_WAKE_COUNT = 2;
 
@@ -99,8 +99,16 @@ export class OsLimits {
   }
 
   handleDueWake(observed: ObservedWake): void {
-    if (this.phone.platform === "android") return;
     observed.isFirstSinceRun = ++this.dueCountSinceRun === 1;
+    if (this.phone.platform === "android") {
+      // Android must refill its list by itself, unless the OS prevents that.
+      if (
+        this.dueCountSinceRun > GUARANTEED_WAKE_COUNT.android &&
+        this.readPhoneLimit()
+      )
+        observed.pendingLimit = "listEnded";
+      return;
+    }
     const guaranteedCount =
       GUARANTEED_WAKE_COUNT[this.usesAlarmKit ? "alarmKit" : "notifications"];
     if (this.dueCountSinceRun === guaranteedCount + 1)

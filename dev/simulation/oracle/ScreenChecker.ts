@@ -48,7 +48,7 @@ export class ScreenChecker {
     if (status.readiness === "ready" || status.readiness === "mayBeQuiet")
       this.checkReadiness(status, upcomingWakes[0]);
     this.checkPermissionWarnings(status);
-    this.checkUnrungWakeNotice(state, upcomingWakes);
+    this.checkUnrungWakeNotice(state);
   }
 
   private checkReadiness(
@@ -87,15 +87,10 @@ export class ScreenChecker {
     }
   }
 
-  private checkUnrungWakeNotice(
-    { timedOutWake }: AlarmState,
-    upcomingWakes: Wake[],
-  ): void {
+  private checkUnrungWakeNotice({ timedOutWake }: AlarmState): void {
     if (!this.unreportedWake) return;
     const { wake, pendingLimit, hasSeenTimeChange } = this.unreportedWake;
     this.unreportedWake = null;
-    // After the clock was corrected, a skipped wake is upcoming again.
-    if (upcomingWakes.some(({ id }) => id === wake.id)) return;
     // The app knows no wake past the end of its list, and a time change moves `dueAt`.
     const minDueAt =
       pendingLimit === "listEnded" || hasSeenTimeChange

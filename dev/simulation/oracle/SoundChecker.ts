@@ -1,9 +1,12 @@
 import { MINUTE_MS, SECOND_MS } from "../../../src/domain/time/units";
 import type { Timestamp } from "../../../src/models/time";
-import type { SimulatedPhone } from "../phone/SimulatedPhone";
+import {
+  APP_READY_DELAY_MS,
+  type SimulatedPhone,
+} from "../phone/SimulatedPhone";
 import { findNextRingTime, type Sound } from "../phone/sounds";
 import type { SimulationContext } from "../SimulationContext";
-import type { ObservedWake } from "./ObservedWake";
+import { COUNTDOWN_MS, type ObservedWake } from "./ObservedWake";
 import type { OsLimit, OsLimits } from "./OsLimits";
 
 /** Covers the start of a process. */
@@ -80,6 +83,27 @@ export class SoundChecker {
     return deadline;
   }
 
+  /** `isSatisfied` if anything sounds, since a ring takes precedence, or if iOS blocks the notification. */
+  checkChime(observed: ObservedWake, isSatisfied: boolean): void {
+    const { recorder, timeline } = this.context;
+    const { checkAt, wake } = observed;
+    if (checkAt === null || timeline.now < checkAt || !observed.isTimingExact)
+      return;
+    if (timeline.now < checkAt + COUNTDOWN_MS) {
+      observed.hasCheckSounded ||= isSatisfied;
+      return;
+    }
+    observed.checkAt = null;
+    const hasProcessDied =
+      this.phone.lastDeathAt >= checkAt - APP_READY_DELAY_MS;
+    if (observed.appliedLimit === null && !hasProcessDied)
+      recorder.assertInvariant(
+        "checkSounds",
+        observed.hasCheckSounded,
+        `The check of ${wake.id} made no sound`,
+      );
+  }
+
   checkSoundIsAllowed(sound: Sound, observed: ObservedWake | undefined): void {
     const { recorder, timeline } = this.context;
     const description = `A ${sound.level} ${sound.source} sound of ${sound.wakeId}`;
@@ -93,7 +117,8 @@ export class SoundChecker {
     const isPlanned =
       observed !== undefined &&
       observed.isDue &&
-      timeline.now < observed.expiresAt + TOLERANCE_MS;
+      timeline.now <
+        Math.max(observed.expiresAt, observed.previousExpiresAt) + TOLERANCE_MS;
     const extraRingCause = isPlanned
       ? null
       : this.findExtraRingCause(sound, observed);
