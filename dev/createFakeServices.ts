@@ -45,6 +45,7 @@ export interface FakeDevice {
   sqlite: FakeSqlite;
   /** The clock's time until it is first moved. */
   initialTime: Timestamp;
+  getRandom?: AppServices["getRandom"];
 }
 
 /** Builds the services of one app process. Call it again to simulate a restart. */
@@ -52,6 +53,7 @@ export function createFakeServices({
   backend,
   sqlite,
   initialTime,
+  getRandom = Math.random,
 }: FakeDevice): FakeServices {
   const storage = new FakeStorage(backend);
   const clock = new FakeClock(storage, initialTime);
@@ -64,7 +66,7 @@ export function createFakeServices({
   };
   return {
     ...environment,
-    getRandom: Math.random,
+    getRandom,
     sqlite,
     keyValueStore: new FakeKeyValueStore(storage, "keyValueStore"),
     alarms: new FakeAlarms(environment),

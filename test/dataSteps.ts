@@ -18,7 +18,3 @@ export function expectFailure(title: string) {
     within(screen.getByTestId("data-failure")).getByText(title),
   ).toBeOnTheScreen();
 }
-
-export function silenceWarnings() {
-  jest.spyOn(console, "warn").mockImplementation(() => {});
-}

@@ -56,6 +56,10 @@ export async function pressTestId(testId: string) {
   await flushUpdates();
 }
 
+export async function pressTestIds(...testIds: string[]) {
+  for (const testId of testIds) await pressTestId(testId);
+}
+
 export async function pressText(text: string | RegExp) {
   fireEvent.press(screen.getByText(text));
   await flushUpdates();
@@ -76,6 +80,13 @@ export async function pickTime(time: string) {
   const [hour, minute] = time.split(":").map(Number);
   await selectPickerValue("hour-picker", hour);
   await selectPickerValue("minute-picker", minute);
+  await pressTestId("picker-done");
+}
+
+/** Selects and confirms a date in the open `DatePickerSheet`. January is `month` 1. */
+export async function pickDate(month: number, day: number) {
+  await selectPickerValue("month-picker", month - 1);
+  await selectPickerValue("day-picker", day);
   await pressTestId("picker-done");
 }
 

@@ -1,5 +1,7 @@
 import { createDefaultPrayerSettings } from "../dev/createDefaultPrayerSettings";
+import { RIYADH } from "../dev/FakeLocation";
 import { OFFICE_SCHEDULE, SAMPLE_PROFILE } from "../dev/sampleData/sampleUser";
+import { SAMPLE_WORKOUT } from "../dev/sampleData/seedGym";
 import { MEAL_SETTINGS } from "../src/core/database/repositories/mealSettings";
 import { createEmptyAdjustments } from "../src/domain/plan/adjustments";
 import { DEFAULT_PRAYER_SETTINGS } from "../src/domain/prayer/defaults";
@@ -17,10 +19,7 @@ import type {
 import type { DateOverride, WorkHours } from "../src/models/schedule";
 import { type Weekday, WEEKDAYS } from "../src/models/time";
 
-export const RIYADH_PRAYER_SETTINGS = createDefaultPrayerSettings({
-  latitude: 24.71,
-  longitude: 46.68,
-});
+export const RIYADH_PRAYER_SETTINGS = createDefaultPrayerSettings(RIYADH);
 
 /** The office worker, with default settings and no location. */
 export function createPlanInputs(
@@ -81,14 +80,7 @@ export function createMondayWorkout(
   startTime: string,
   changes: Partial<Workout> = {},
 ): Workout {
-  return {
-    id: 1,
-    weekday: 1,
-    startTime,
-    durationMin: 60,
-    fastingStartTime: null,
-    ...changes,
-  };
+  return { ...SAMPLE_WORKOUT, startTime, ...changes };
 }
 
 export function createAdjustments(

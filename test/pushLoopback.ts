@@ -1,7 +1,3 @@
-import { once } from "node:events";
-import type { IncomingHttpHeaders, Server } from "node:http";
-import type { AddressInfo } from "node:net";
-
 import type { FakeServices } from "../dev/createFakeServices";
 import { createPushServer } from "../dev/pushEndpoint/createPushServer";
 import { HttpPushService } from "../src/core/buddy/HttpPushService";
@@ -11,15 +7,13 @@ import type {
   NativeListenerConfig,
   Spec,
 } from "../src/core/platform/native/NativeBuddyPush";
+import {
+  addLoopbackCleanup,
+  listenOnLoopback,
+  type RecordedRequest,
+} from "./loopback";
 
 export const APNS_TOKEN = "ab".repeat(32);
-
-const cleanups: (() => unknown)[] = [];
-
-/** Stops every listener and server. Pass it to `afterEach`. */
-export async function closeLoopback() {
-  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
-}
 
 /** Follows the doc comments of NativeBuddyPush.ts, without its delays and retries. */
 class FakeNativePush implements Spec {
@@ -86,24 +80,10 @@ class FakeNativePush implements Spec {
   }
 }
 
-/** Serves on a free loopback port until `closeLoopback`, and returns the URL. */
-export async function listenOnLoopback(server: Server) {
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  cleanups.push(() => {
-    server.close();
-    server.closeAllConnections();
-  });
-  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-}
-
 /** Starts the stand-in endpoint, and records each request as it arrives. */
 export async function startPushEndpoint(getTime: () => number) {
   const { server, registry } = createPushServer(getTime);
-  const requests: {
-    line: string;
-    headers: IncomingHttpHeaders;
-    body: string;
-  }[] = [];
+  const requests: RecordedRequest[] = [];
   server.on("request", (request) => {
     const record = {
       line: `${request.method} ${request.url}`,
@@ -122,7 +102,7 @@ export function createHttpPush(
   endpointUrl: string | null,
 ) {
   const nativePush = new FakeNativePush();
-  cleanups.push(() => nativePush.stopListening());
+  addLoopbackCleanup(() => nativePush.stopListening());
   return {
     push: new HttpPushService({ ...services, endpointUrl, nativePush }),
     nativePush,

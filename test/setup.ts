@@ -7,3 +7,8 @@ jest.mock(
 
 setTimeZone(DEFAULT_TIME_ZONE);
 afterEach(() => setTimeZone(DEFAULT_TIME_ZONE));
+
+afterEach(() => {
+  for (const method of [console.warn, console.error])
+    if (jest.isMockFunction(method)) method.mockRestore();
+});

@@ -1,11 +1,7 @@
-import {
-  createServer,
-  type IncomingHttpHeaders,
-  type ServerResponse,
-} from "node:http";
+import { createServer, type ServerResponse } from "node:http";
 import { text } from "node:stream/consumers";
 
-import { listenOnLoopback } from "./pushLoopback";
+import { listenOnLoopback, type RecordedRequest } from "./loopback";
 
 /** Builds a chat completion. An object is serialized as the message's content. */
 export function formatCompletion(content: object | string | null) {
@@ -26,11 +22,7 @@ export function formatCompletion(content: object | string | null) {
 export async function startVisionEndpoint(
   handleRequest: (response: ServerResponse) => void,
 ) {
-  const requests: {
-    line: string;
-    headers: IncomingHttpHeaders;
-    body: string;
-  }[] = [];
+  const requests: RecordedRequest[] = [];
   const server = createServer(async (request, response) => {
     requests.push({
       line: `${request.method} ${request.url}`,

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { launchApp, openTab, pressText } from "../../test/launchApp";
+import { silenceErrors, silenceWarnings } from "../../test/silenceConsole";
 
 test("a tab opens its screen", async () => {
   await launchApp();
@@ -12,12 +13,8 @@ test("a tab opens its screen", async () => {
 
 describe("when the database cannot be opened", () => {
   // React logs each error that a boundary catches.
-  beforeEach(() => jest.spyOn(console, "error").mockImplementation());
-  beforeEach(() => jest.spyOn(console, "warn").mockImplementation());
-  afterEach(() => {
-    console.error.mockRestore();
-    console.warn.mockRestore();
-  });
+  beforeEach(() => silenceErrors());
+  beforeEach(() => silenceWarnings());
 
   const storeNewerVersion = (_database, { sqlite }) =>
     sqlite.file.run("PRAGMA user_version = 999");

@@ -6,13 +6,11 @@ import {
   launchApp,
   openRoute,
   openTab,
-  pressTestId,
-} from "../../test/launchApp";
-import {
-  launchOnRoute,
   pickDate,
+  pressTestId,
   pressTestIds,
-} from "../../test/scheduleScreens";
+} from "../../test/launchApp";
+import { launchOnRoute } from "../../test/scheduleScreens";
 
 /** Returns the `direction` style of `element` or of its nearest ancestor that has one. */
 function findDirection(element) {

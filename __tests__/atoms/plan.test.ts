@@ -1,16 +1,11 @@
-import { createFakeServices } from "../../dev/createFakeServices";
-import { prepareDevice } from "../../dev/prepareDevice";
-import { getAppStore } from "../../src/app/getAppStore";
 import { databaseAtom } from "../../src/atoms/database";
 import { currentPlanAtom } from "../../src/atoms/plan";
 import { setItemDone } from "../../src/core/database/repositories/planRepository";
 import { updateSettings } from "../../src/core/database/repositories/settingsRepository";
-import { createTestDevice } from "../../test/createTestDevice";
+import { startHeadlessApp } from "../../test/startHeadlessApp";
 
 async function startStore() {
-  const services = createFakeServices(await createTestDevice());
-  await prepareDevice(services, {});
-  const store = await getAppStore(services);
+  const { store } = await startHeadlessApp();
   return {
     database: store.get(databaseAtom),
     getPlan: () => store.get(currentPlanAtom)!,

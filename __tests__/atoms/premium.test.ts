@@ -8,6 +8,7 @@ import {
   subscriptionAtom,
 } from "../../src/atoms/premium";
 import { launchApp } from "../../test/launchApp";
+import { silenceWarnings } from "../../test/silenceConsole";
 import { parseTime } from "../../test/time";
 
 // With no profile, no alarm rings while the clock advances by a year.
@@ -16,8 +17,6 @@ const SUBSCRIBER = {
   user: "noProfile",
   seed: seedPremium,
 } as const;
-
-afterEach(() => jest.mocked(console.warn).mockRestore?.());
 
 test("a subscription bought on another phone is found at launch", async () => {
   const { store } = await launchApp({
@@ -55,7 +54,7 @@ test("a subscription that the store has ended gets no grace", async () => {
 test.each(["failure", "hang"] as const)(
   "the store outcome %s keeps the cached subscription",
   async (outcome) => {
-    jest.spyOn(console, "warn").mockImplementation();
+    silenceWarnings();
     const app = await launchApp(SUBSCRIBER);
     const cachedSubscription = app.store.get(subscriptionAtom);
     app.services.billing.setOutcome(outcome);

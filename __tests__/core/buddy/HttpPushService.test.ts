@@ -8,13 +8,13 @@ import buddyTexts from "../../../src/core/i18n/locales/en/buddy.json";
 import type { PushMessage } from "../../../src/core/platform/PushService";
 import { MINUTE_MS, SECOND_MS } from "../../../src/domain/time/units";
 import { createTestDevice } from "../../../test/createTestDevice";
+import { closeLoopback, listenOnLoopback } from "../../../test/loopback";
 import {
   APNS_TOKEN,
-  closeLoopback,
   createHttpPush,
-  listenOnLoopback,
   startPushEndpoint,
 } from "../../../test/pushLoopback";
+import { silenceWarnings } from "../../../test/silenceConsole";
 import { parseTime } from "../../../test/time";
 
 const CODE = "048291";
@@ -210,7 +210,7 @@ describe("unpair", () => {
   });
 
   test("discards a token that the keychain cannot decrypt", async () => {
-    jest.spyOn(console, "warn").mockImplementation();
+    silenceWarnings();
     const { push, services } = (await createPairedPhones()).owner;
     jest
       .spyOn(services.secureStore, "getItem")

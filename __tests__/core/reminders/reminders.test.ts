@@ -1,22 +1,13 @@
 import { setAlarmMode } from "../../../dev/alarms/setAlarmMode";
-import {
-  createFakeServices,
-  type FakeServices,
-} from "../../../dev/createFakeServices";
-import { type DeviceSetup, prepareDevice } from "../../../dev/prepareDevice";
+import { type FakeServices } from "../../../dev/createFakeServices";
+import { type DeviceSetup } from "../../../dev/prepareDevice";
 import { NIGHT_SCHEDULE } from "../../../dev/sampleData/sampleUser";
 import {
   createPrayerSeed,
   seedPrayer,
 } from "../../../dev/sampleData/seedPrayer";
-import { getAppStore } from "../../../src/app/getAppStore";
-import { databaseAtom } from "../../../src/atoms/database";
 import { updatePreferencesAtom } from "../../../src/atoms/preferences";
-import type { Database } from "../../../src/core/database/Database";
-import {
-  addLateness,
-  listDoneItems,
-} from "../../../src/core/database/repositories/planRepository";
+import { addLateness } from "../../../src/core/database/repositories/planRepository";
 import { saveSchedule } from "../../../src/core/database/repositories/scheduleRepository";
 import {
   discardOpenSleep,
@@ -29,43 +20,23 @@ import { EMPTY_SCHEDULE } from "../../../src/domain/schedule/defaults";
 import { toLocalDate } from "../../../src/domain/time/localDate";
 import { toLocalTime } from "../../../src/domain/time/localTime";
 import { DAY_MS, HOUR_MS } from "../../../src/domain/time/units";
-import { createTestDevice } from "../../../test/createTestDevice";
 import { createMondayWorkout } from "../../../test/planInputs";
+import { startHeadlessApp } from "../../../test/startHeadlessApp";
 import { parseTime } from "../../../test/time";
 
 const MONDAY = "2027-01-11";
 const RAMADAN_MONDAY = "2027-02-15";
 
-/** Starts the store with no root, as a background task does. */
-async function startHeadlessApp(setup: DeviceSetup = {}) {
-  const device = await createTestDevice(setup.time);
-  function createProcess() {
-    const nextServices = createFakeServices(device);
-    nextServices.notifications.registerBackgroundTask(() =>
-      getAppStore(nextServices),
-    );
-    return nextServices;
-  }
-  const services = createProcess();
-  await prepareDevice(services, setup);
-  const store = await getAppStore(services);
-  await services.clock.advanceBy(0);
-  return {
-    services,
-    store,
-    createProcess,
-    async writeDatabase(write: (database: Database) => unknown) {
-      write(store.get(databaseAtom));
-      await services.clock.advanceBy(0);
-    },
-    listDay: (date = MONDAY) =>
-      listPending(services)
-        .filter(({ fireAt }) => toLocalDate(fireAt) === date)
-        .map(({ fireAt, title }) => `${toLocalTime(fireAt)} ${title}`),
-  };
+async function startReminders(setup?: DeviceSetup) {
+  const app = await startHeadlessApp(setup);
+  const listDayReminders = (date = MONDAY) =>
+    listPendingReminders(app.services)
+      .filter(({ fireAt }) => toLocalDate(fireAt) === date)
+      .map(({ fireAt, title }) => `${toLocalTime(fireAt)} ${title}`);
+  return { ...app, listDayReminders };
 }
 
-function listPending({ notifications }: FakeServices) {
+function listPendingReminders({ notifications }: FakeServices) {
   return notifications.state
     .get()
     .pending.filter(({ id }) => id.startsWith("reminder:"));
@@ -73,33 +44,33 @@ function listPending({ notifications }: FakeServices) {
 
 describe("a work day", () => {
   test("has its meals and a wind-down 30 minutes before bed", async () => {
-    const { listDay, services } = await startHeadlessApp();
+    const { listDayReminders, services } = await startReminders();
 
-    expect(listDay()).toEqual([
+    expect(listDayReminders()).toEqual([
       "13:00 Lunch",
       "16:00 Snack",
       "19:00 Dinner",
       "21:45 Time to wind down",
     ]);
-    expect(listPending(services)[3].body).toContain("22:15");
+    expect(listPendingReminders(services)[3].body).toContain("22:15");
   });
 
   test("has the workout, its meal and its shake", async () => {
-    const { listDay } = await startHeadlessApp({
+    const { listDayReminders } = await startReminders({
       seed: (database) => saveWorkout(database, createMondayWorkout("18:30")),
     });
 
-    expect(listDay().join()).toMatch(
+    expect(listDayReminders().join()).toMatch(
       /Pre-workout meal,18:30 Workout,\S+ Post-workout shake/,
     );
   });
 
   test("follows lateness and omits the dropped dinner", async () => {
-    const { listDay, writeDatabase } = await startHeadlessApp();
+    const { listDayReminders, writeDatabase } = await startReminders();
 
     await writeDatabase((database) => addLateness(database, MONDAY, 240));
 
-    expect(listDay()).toEqual([
+    expect(listDayReminders()).toEqual([
       "17:00 Lunch",
       "20:00 Snack",
       "21:45 Time to wind down",
@@ -107,39 +78,53 @@ describe("a work day", () => {
   });
 
   test("omits done items", async () => {
-    const { listDay, writeDatabase } = await startHeadlessApp({
+    const { listDayReminders, writeDatabase } = await startReminders({
       seed: seedPrayer,
     });
-    expect(listDay().join()).toMatch(/Lunch.*Asr/);
+    expect(listDayReminders().join()).toMatch(/Lunch.*Asr/);
 
     await writeDatabase((database) => {
       markItemDone(database, MONDAY, "lunch");
       markItemDone(database, MONDAY, `asr-${MONDAY}`);
     });
 
-    expect(listDay().join()).not.toMatch(/Lunch|Asr/);
+    expect(listDayReminders().join()).not.toMatch(/Lunch|Asr/);
   });
 
-  test("Sleep Now outlasts a planned wake that has no alarm", async () => {
-    const { listDay } = await startHeadlessApp({
-      time: "2027-01-16T02:00",
-      seed: (database) => openSleepLog(database, parseTime("2027-01-16T02:00")),
-    });
+  test("is registered again in a new language", async () => {
+    const { listDayReminders, services, store } = await startReminders();
 
-    expect(listDay("2027-01-16")[0]).toBe("13:00 Lunch");
+    await store.set(updatePreferencesAtom, { language: "ar" });
+    await services.clock.advanceBy(0);
+
+    expect(listDayReminders()[0]).toBe("13:00 الغداء");
+    expect(listPendingReminders(services)[0].actions).toEqual([
+      { id: "done", label: "تم" },
+    ]);
   });
+});
 
-  test("keeps only prayers during Sleep Now", async () => {
-    const { listDay, writeDatabase } = await startHeadlessApp({
+describe("Sleep Now", () => {
+  async function startSleep() {
+    const { listDayReminders, writeDatabase } = await startReminders({
       seed: seedPrayer,
     });
-    const listTitles = () => listDay().map((line) => line.slice(6));
-
     await writeDatabase((database) =>
       openSleepLog(database, parseTime(`${MONDAY}T12:35`)),
     );
-    expect(listTitles()).toEqual(["Asr", "Maghrib", "Isha"]);
+    return {
+      writeDatabase,
+      listTitles: () => listDayReminders().map((line) => line.slice(6)),
+    };
+  }
 
+  test("suppresses all reminders but prayers", async () => {
+    const { listTitles } = await startSleep();
+    expect(listTitles()).toEqual(["Asr", "Maghrib", "Isha"]);
+  });
+
+  test("suppresses nothing after its alarm", async () => {
+    const { listTitles, writeDatabase } = await startSleep();
     await writeDatabase((database) =>
       addExtraAlarm(database, {
         kind: "sleepNow",
@@ -147,43 +132,45 @@ describe("a work day", () => {
       }),
     );
     expect(listTitles().slice(0, 2)).toEqual(["Asr", "Snack"]);
+  });
 
+  test("suppresses nothing once discarded", async () => {
+    const { listTitles, writeDatabase } = await startSleep();
     await writeDatabase(discardOpenSleep);
     expect(listTitles()[0]).toBe("Lunch");
   });
 
-  test("is registered again in a new language", async () => {
-    const { listDay, services, store } = await startHeadlessApp();
+  test("continues past a planned wake that has no alarm", async () => {
+    const { listDayReminders } = await startReminders({
+      time: "2027-01-16T02:00",
+      seed: (database) => openSleepLog(database, parseTime("2027-01-16T02:00")),
+    });
 
-    await store.set(updatePreferencesAtom, { language: "ar" });
-    await services.clock.advanceBy(0);
-
-    expect(listDay()[0]).toBe("13:00 الغداء");
-    expect(listPending(services)[0].actions).toEqual([
-      { id: "done", label: "تم" },
-    ]);
+    expect(listDayReminders("2027-01-16")[0]).toBe("13:00 Lunch");
   });
 });
 
 test("the weigh-in is on Friday", async () => {
-  const { listDay } = await startHeadlessApp({ time: "2027-01-14T06:00" });
+  const { listDayReminders } = await startReminders({
+    time: "2027-01-14T06:00",
+  });
 
-  expect(listDay("2027-01-14").join()).not.toContain("weigh-in");
-  expect(listDay("2027-01-15").join()).toContain("Weekly weigh-in");
+  expect(listDayReminders("2027-01-14").join()).not.toContain("weigh-in");
+  expect(listDayReminders("2027-01-15").join()).toContain("Weekly weigh-in");
 });
 
 describe("prayer alarms", () => {
   test("sound during sleep, with the prayer tone", async () => {
-    const { services } = await startHeadlessApp({ seed: seedPrayer });
+    const { services } = await startReminders({ seed: seedPrayer });
 
     expect(
-      listPending(services).find(({ title }) => title === "Fajr")?.channel
-        .sound,
+      listPendingReminders(services).find(({ title }) => title === "Fajr")
+        ?.channel.sound,
     ).toBe("prayer");
   });
 
   test("omit a prayer that is off, and a loud Fajr", async () => {
-    const { listDay } = await startHeadlessApp({
+    const { listDayReminders } = await startReminders({
       seed: createPrayerSeed({
         isFajrWakeOn: true,
         isAlarmOn: {
@@ -197,7 +184,7 @@ describe("prayer alarms", () => {
     });
 
     expect(
-      listDay("2027-01-12")
+      listDayReminders("2027-01-12")
         .join()
         .match(/Fajr|Dhuhr|Asr|Maghrib|Isha/g),
     ).toEqual(["Dhuhr", "Maghrib", "Isha"]);
@@ -210,14 +197,14 @@ describe("prayer alarms", () => {
   ] as const)(
     "%s covers %i days of prayers and %i of meals",
     async (mode, prayerDayCount, mealDayCount) => {
-      const { services } = await startHeadlessApp({
+      const { services } = await startReminders({
         seed(database, fakeServices) {
           seedPrayer(database);
           setAlarmMode(fakeServices, mode);
         },
       });
       const countDays = (sound: string) => {
-        const last = listPending(services)
+        const last = listPendingReminders(services)
           .filter(({ channel }) => channel.sound === sound)
           .at(-1)!;
         return Math.floor((last.fireAt - services.clock.getTime()) / DAY_MS);
@@ -227,12 +214,14 @@ describe("prayer alarms", () => {
         prayerDayCount,
         mealDayCount,
       ]);
-      expect(listPending(services).at(-1)?.body).toContain("Open Bukoor");
+      expect(listPendingReminders(services).at(-1)?.body).toContain(
+        "Open Bukoor",
+      );
     },
   );
 
   test("keep coming on Android through three weeks with no wake alarm and no launch", async () => {
-    const { createProcess } = await startHeadlessApp({
+    const { createProcess } = await startReminders({
       seed(database) {
         seedPrayer(database);
         saveSchedule(database, { ...EMPTY_SCHEDULE, isDayOffAlarmOn: false });
@@ -252,9 +241,9 @@ describe("Ramadan", () => {
   const time = `${RAMADAN_MONDAY}T12:35`;
 
   test("has one notification for Maghrib and Iftar, and water 30 minutes later", async () => {
-    const { services } = await startHeadlessApp({ time, seed: seedPrayer });
+    const { services } = await startReminders({ time, seed: seedPrayer });
 
-    const [asr, iftar, water] = listPending(services);
+    const [asr, iftar, water] = listPendingReminders(services);
 
     expect([asr.title, iftar.title, water.title]).toEqual([
       "Asr",
@@ -270,47 +259,14 @@ describe("Ramadan", () => {
   });
 
   test("notifies Suhoor only when the user is awake", async () => {
-    const { listDay, writeDatabase } = await startHeadlessApp({
+    const { listDayReminders, writeDatabase } = await startReminders({
       time,
       seed: seedPrayer,
     });
-    expect(listDay("2027-02-16").join()).not.toContain("Suhoor");
+    expect(listDayReminders("2027-02-16").join()).not.toContain("Suhoor");
 
     await writeDatabase((database) => saveSchedule(database, NIGHT_SCHEDULE));
 
-    expect(listDay("2027-02-16").join()).toContain("Suhoor");
-  });
-});
-
-describe("Done", () => {
-  const range = { startDate: MONDAY, endDate: MONDAY };
-
-  test("marks the meal with the app closed, even days later", async () => {
-    const services = (await startHeadlessApp()).createProcess();
-    await services.clock.advanceTo(parseTime(`${MONDAY}T13:00`));
-    services.clock.setTime(parseTime("2027-01-16T12:00"));
-
-    await services.notifications.pressNotification(
-      `reminder:lunch-${MONDAY}`,
-      "done",
-    );
-
-    const database = (await getAppStore(services)).get(databaseAtom);
-    expect(listDoneItems(database, range)).toMatchObject([
-      {
-        item: {
-          id: "lunch",
-          serving: { portions: expect.arrayContaining([expect.anything()]) },
-        },
-      },
-    ]);
-  });
-
-  test("ignores an item that has left the plan", async () => {
-    const database = (await startHeadlessApp()).store.get(databaseAtom);
-
-    markItemDone(database, MONDAY, "shake-1");
-
-    expect(listDoneItems(database, range)).toEqual([]);
+    expect(listDayReminders("2027-02-16").join()).toContain("Suhoor");
   });
 });

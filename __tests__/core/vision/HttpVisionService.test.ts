@@ -5,7 +5,7 @@ import { FakeClock } from "../../../dev/FakeClock";
 import { FakeStorage } from "../../../dev/FakeStorage";
 import { HttpVisionService } from "../../../src/core/vision/HttpVisionService";
 import { EQUIPMENT_KINDS } from "../../../src/models/gym";
-import { closeLoopback } from "../../../test/pushLoopback";
+import { closeLoopback } from "../../../test/loopback";
 import {
   formatCompletion,
   startVisionEndpoint,

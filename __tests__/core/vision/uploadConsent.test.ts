@@ -4,10 +4,9 @@ import {
   hasUploadConsent,
   saveUploadConsent,
 } from "../../../src/core/vision/uploadConsent";
+import { silenceWarnings } from "../../../test/silenceConsole";
 
 const createStore = () => new FakeKeyValueStore(new FakeStorage(), "flags");
-
-afterEach(() => jest.restoreAllMocks());
 
 test("clearing the store withdraws the consent", async () => {
   const store = createStore();
@@ -20,7 +19,7 @@ test("clearing the store withdraws the consent", async () => {
 test.each(["getItem", "setItem"] as const)(
   "a failing %s is logged and counts as no consent",
   async (method) => {
-    const warn = jest.spyOn(console, "warn").mockImplementation();
+    const warn = silenceWarnings();
     const store = createStore();
     jest.spyOn(store, method).mockRejectedValue(new Error("I/O error"));
     await saveUploadConsent(store);

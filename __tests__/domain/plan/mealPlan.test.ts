@@ -1,55 +1,22 @@
-import { SAMPLE_PROFILE } from "../../../dev/sampleData/sampleUser";
 import { MEAL_SETTINGS } from "../../../src/core/database/repositories/mealSettings";
 import { sumServings } from "../../../src/domain/nutrition/servingTotals";
+import { buildDayPlans } from "../../../src/domain/plan/buildDayPlan";
+import type { DayPlan } from "../../../src/models/plan";
 import {
-  buildDayPlan,
-  buildDayPlans,
-} from "../../../src/domain/plan/buildDayPlan";
-import type {
-  DayAdjustments,
-  DayPlan,
-  PlanInputs,
-} from "../../../src/models/plan";
+  buildMondayPlan,
+  createLateness,
+  formatFood,
+  MONDAY,
+} from "../../../test/mondayPlan";
 import {
-  createAdjustments,
   createMondayToWednesdaySchedule,
   createMondayWorkout,
   createPlanInputs,
   createWeeklySchedule,
   formatItems,
   listFoodItems,
-  toLocalDateTime,
 } from "../../../test/planInputs";
 import { parseTime } from "../../../test/time";
-
-const MONDAY = "2027-01-11";
-
-function buildMonday(
-  changes: Partial<PlanInputs> = {},
-  adjustments: Partial<DayAdjustments> = {},
-) {
-  return buildDayPlan(
-    createPlanInputs({
-      ...changes,
-      adjustmentsByDate: createAdjustments(MONDAY, adjustments),
-    }),
-    MONDAY,
-  );
-}
-
-function formatFood(plan: DayPlan) {
-  return formatItems(listFoodItems(plan)).join(", ");
-}
-
-function createLateness(...durationsMin: number[]): Partial<DayAdjustments> {
-  return {
-    latenessEntries: durationsMin.map((durationMin, id) => ({
-      id,
-      reason: "reported",
-      durationMin,
-    })),
-  };
-}
 
 function calculateKcalRatio(plan: DayPlan) {
   return sumServings(listFoodItems(plan)).kcal / plan.targets.kcal;
@@ -57,7 +24,7 @@ function calculateKcalRatio(plan: DayPlan) {
 
 describe("meal times", () => {
   it("follow the wake, with shares of 25, 35, 10 and 30%", () => {
-    const plan = buildMonday();
+    const plan = buildMondayPlan();
     expect(formatFood(plan)).toBe(
       "08:00 breakfast, 13:00 lunch, 16:00 snack, 19:00 dinner",
     );
@@ -77,7 +44,7 @@ describe("meal times", () => {
     };
     expect(
       formatFood(
-        buildMonday({
+        buildMondayPlan({
           mealSettings: { ...MEAL_SETTINGS.defaults, offsetMinBySlot },
         }),
       ),
@@ -89,7 +56,7 @@ describe("meal times", () => {
     ["16:00", "08:00 breakfast, 11:30 lunch, 14:00 dinner"],
     ["13:00", "08:00 breakfast, 11:00 lunch"],
   ])("still deliver the target before a bedtime of %s", (bedtime, expected) => {
-    const plan = buildMonday(
+    const plan = buildMondayPlan(
       { schedule: createWeeklySchedule({}) },
       { bedAt: parseTime(`${MONDAY}T${bedtime}`) },
     );
@@ -115,7 +82,9 @@ describe("meal times", () => {
   it("include snacks through the night of a 23-hour shift", () => {
     expect(
       formatFood(
-        buildMonday({ schedule: createWeeklySchedule({ 1: "08:00-07:00" }) }),
+        buildMondayPlan({
+          schedule: createWeeklySchedule({ 1: "08:00-07:00" }),
+        }),
       ),
     ).toMatch(/18:00 dinner, 22:00 snack, 02:00 snack, 06:00 snack$/);
   });
@@ -149,14 +118,18 @@ describe("a workout", () => {
       "22:15 bed",
     ],
   ])("at %s gives %s and %s", (startTime, expectedFood, expectedBed) => {
-    const plan = buildMonday({ workouts: [createMondayWorkout(startTime)] });
+    const plan = buildMondayPlan({
+      workouts: [createMondayWorkout(startTime)],
+    });
     expect(formatFood(plan)).toBe(expectedFood);
     expect(formatItems(plan.items)).toContain(expectedBed);
     expect(calculateKcalRatio(plan)).toBeCloseTo(1, 1);
   });
 
   it("makes dinner the pre-workout meal when no healthy bedtime is late enough", () => {
-    const { items } = buildMonday({ workouts: [createMondayWorkout("20:15")] });
+    const { items } = buildMondayPlan({
+      workouts: [createMondayWorkout("20:15")],
+    });
     expect(items.filter((item) => item.type === "preWorkout")).toMatchObject([
       { id: "dinner" },
     ]);
@@ -167,16 +140,16 @@ describe("a workout", () => {
     ["18:31", true],
   ])("at %s leaves the rest after work: %s", (startTime, expected) => {
     expect(
-      buildMonday({ workouts: [createMondayWorkout(startTime)] }).items.some(
-        (item) => item.type === "rest",
-      ),
+      buildMondayPlan({
+        workouts: [createMondayWorkout(startTime)],
+      }).items.some((item) => item.type === "rest"),
     ).toBe(expected);
   });
 
   it("keeps the times of its food when the user is late", () => {
     expect(
       formatFood(
-        buildMonday(
+        buildMondayPlan(
           { workouts: [createMondayWorkout("18:00")] },
           createLateness(60),
         ),
@@ -184,95 +157,6 @@ describe("a workout", () => {
     ).toBe(
       "09:00 breakfast, 14:00 lunch, 16:30 preWorkout, 19:15 shake, 20:00 dinner",
     );
-  });
-});
-
-describe("lateness", () => {
-  function createDoneItems(id: string) {
-    return buildMonday()
-      .items.filter((item) => item.id === id)
-      .map((item) => ({ ...item, isDone: true }));
-  }
-
-  it("adds up and shifts the meals that are not done", () => {
-    const plan = buildMonday(
-      {},
-      { ...createLateness(25, 15), doneItems: createDoneItems("breakfast") },
-    );
-    expect(formatFood(plan)).toBe(
-      "08:00 breakfast, 13:40 lunch, 16:40 snack, 19:40 dinner",
-    );
-    expect(listFoodItems(plan).map((item) => item.shiftedMin)).toEqual([
-      0, 40, 40, 40,
-    ]);
-  });
-
-  it("allows a meal exactly 2 h before bed", () => {
-    expect(formatFood(buildMonday({}, createLateness(75)))).toMatch(
-      /20:15 dinner$/,
-    );
-  });
-
-  it("drops a meal within 2 h of bed, with its calories", () => {
-    const { kcal } = listFoodItems(buildMonday())[3].serving;
-    expect(buildMonday({}, createLateness(76)).droppedMeals).toEqual([
-      { id: "dinner", slot: "dinner", reason: "nearBedtime", kcal },
-    ]);
-  });
-
-  it.each([
-    [30, []],
-    [31, [{ slot: "snack", reason: "nearMeal" }]],
-  ])(
-    "of %i min, toward a done meal 3 h later, drops %j",
-    (durationMin, expected) => {
-      const plan = buildMonday(
-        {},
-        {
-          ...createLateness(durationMin),
-          doneItems: createDoneItems("dinner"),
-        },
-      );
-      expect(plan.droppedMeals).toMatchObject(expected);
-    },
-  );
-
-  it("lasts one plan", () => {
-    const inputs = createPlanInputs({
-      adjustmentsByDate: createAdjustments(MONDAY, createLateness(40)),
-    });
-    expect(formatFood(buildDayPlan(inputs, "2027-01-12"))).toMatch(
-      /^08:00 breakfast/,
-    );
-  });
-
-  it.each([
-    ["07:44", "08:00"],
-    ["07:45", "08:15"],
-  ])("from a wake at %s puts breakfast at %s", (wakeTime, expected) => {
-    expect(
-      formatFood(
-        buildMonday({}, { wokeAt: parseTime(`${MONDAY}T${wakeTime}`) }),
-      ),
-    ).toContain(`${expected} breakfast`);
-  });
-
-  it("from the nap before a night shift moves only the later meals", () => {
-    const plan = buildMonday(
-      { schedule: createMondayToWednesdaySchedule("19:00-07:00") },
-      { wokeAt: parseTime(`${MONDAY}T17:50`) },
-    );
-    expect(formatFood(plan)).toMatch(
-      /^08:00 breakfast, 13:00 lunch, 18:20 breakfast/,
-    );
-  });
-
-  it("from leaving work late also moves the rest", () => {
-    const plan = buildMonday(
-      {},
-      { latenessEntries: [{ id: 1, reason: "leftWork", durationMin: 45 }] },
-    );
-    expect(formatItems(plan.items)).toContain("18:15 rest");
   });
 });
 
@@ -290,35 +174,9 @@ describe("the protein shortfall", () => {
       snack: choice,
       dinner: choice,
     };
-    expect(buildMonday().proteinShortfallG).toBe(0);
-    expect(buildMonday({}, { mealChoiceByItemId }).proteinShortfallG).toBe(100);
+    expect(buildMondayPlan().proteinShortfallG).toBe(0);
+    expect(buildMondayPlan({}, { mealChoiceByItemId }).proteinShortfallG).toBe(
+      100,
+    );
   });
-});
-
-describe("the weigh-in", () => {
-  it.each([
-    ["1996", {}, ["2027-01-15T07:30"]],
-    [
-      "1996",
-      { weighInWeekday: 2 as const, weighInTime: "06:00" },
-      ["2027-01-12T06:00"],
-    ],
-    ["1996", { isWeighInOn: false }, []],
-    ["2012", {}, []],
-    ["2012", { isWeighInOn: true }, ["2027-01-15T07:30"]],
-  ])(
-    "for someone born in %s with %j is at %j",
-    (birthYear, settings, expected) => {
-      const inputs = createPlanInputs({
-        profile: { ...SAMPLE_PROFILE, birthDate: `${birthYear}-01-01` },
-        mealSettings: { ...MEAL_SETTINGS.defaults, ...settings },
-      });
-      const weighIns = buildDayPlans(inputs, MONDAY, 7).flatMap(({ items }) =>
-        items.filter((item) => item.type === "weighIn"),
-      );
-      expect(weighIns.map((item) => toLocalDateTime(item.plannedAt))).toEqual(
-        expected,
-      );
-    },
-  );
 });

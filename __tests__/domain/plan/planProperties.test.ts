@@ -248,15 +248,25 @@ describe("any schedule, in any time zone", () => {
     );
   });
 
-  it("omits and duplicates nothing between plans", () => {
-    assertForPlans(weeks, (plans, { prayerSettings }) => {
+  it("starts each plan at the end of the previous one", () => {
+    assertForPlans(weeks, (plans) => {
       expect(plans.slice(1).map((plan) => plan.startsAt)).toEqual(
         plans.slice(0, -1).map((plan) => plan.endsAt),
       );
-      for (const { items, startsAt, endsAt } of plans) {
+      for (const { startsAt, endsAt } of plans)
         expect(endsAt).toBeGreaterThanOrEqual(startsAt);
+    });
+  });
+
+  it("gives the items of a plan unique ids", () => {
+    assertForPlans(weeks, (plans) => {
+      for (const { items } of plans)
         expect(new Set(items.map((item) => item.id)).size).toBe(items.length);
-      }
+    });
+  });
+
+  it("includes each prayer in exactly one plan", () => {
+    assertForPlans(weeks, (plans, { prayerSettings }) => {
       const expectedTimes = listSurroundingDates(plans)
         .map((date) => calculatePrayerDay(prayerSettings, date)!.times)
         .flatMap((times) => PRAYER_NAMES.map((name) => times[name]))

@@ -1,7 +1,6 @@
 import fc from "fast-check";
 
 import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
-import { RIYADH } from "../../../dev/FakeLocation";
 import { MAX_PRAYER_OFFSET_MIN } from "../../../src/domain/prayer/defaults";
 import { findNextPrayer } from "../../../src/domain/prayer/nextPrayer";
 import { calculatePrayerDay } from "../../../src/domain/prayer/prayerTimes";
@@ -17,9 +16,9 @@ import {
   PRAYER_METHODS,
   PRAYER_TIME_NAMES,
 } from "../../../src/models/prayer";
+import { RIYADH_PRAYER_SETTINGS } from "../../../test/planInputs";
 import { parseTime, setTimeZone } from "../../../test/time";
 
-const RIYADH_SETTINGS = createDefaultPrayerSettings(RIYADH);
 const TROMSO_SETTINGS = createDefaultPrayerSettings({
   latitude: 69.6489,
   longitude: 18.95508,
@@ -27,7 +26,9 @@ const TROMSO_SETTINGS = createDefaultPrayerSettings({
 
 function getRiyadhTime(name, date, changes = {}) {
   return toLocalTime(
-    calculatePrayerDay({ ...RIYADH_SETTINGS, ...changes }, date).times[name],
+    calculatePrayerDay({ ...RIYADH_PRAYER_SETTINGS, ...changes }, date).times[
+      name
+    ],
   );
 }
 
@@ -46,7 +47,7 @@ function findInvalidTimes(times) {
 test.each([{ isEnabled: false }, { location: null }])(
   "there are no times with %j",
   (changes) => {
-    const settings = { ...RIYADH_SETTINGS, ...changes };
+    const settings = { ...RIYADH_PRAYER_SETTINGS, ...changes };
 
     expect(calculatePrayerDay(settings, "2027-01-11")).toBeNull();
     expect(findNextPrayer(settings, parseTime("2027-01-11T12:35"))).toBeNull();
@@ -70,7 +71,7 @@ describe("in Ramadan", () => {
     "%s on %s has %i minutes from Maghrib to Isha",
     (method, date, expectedMin) => {
       const { times } = calculatePrayerDay(
-        { ...RIYADH_SETTINGS, method },
+        { ...RIYADH_PRAYER_SETTINGS, method },
         date,
       );
 
@@ -86,10 +87,10 @@ describe("in Ramadan", () => {
 });
 
 test("an offset moves only its own prayer", () => {
-  const offsetsMin = { ...RIYADH_SETTINGS.offsetsMin, maghrib: 3 };
+  const offsetsMin = { ...RIYADH_PRAYER_SETTINGS.offsetsMin, maghrib: 3 };
 
   expect(
-    listTimes({ ...RIYADH_SETTINGS, offsetsMin }, "2027-01-11").map(
+    listTimes({ ...RIYADH_PRAYER_SETTINGS, offsetsMin }, "2027-01-11").map(
       toLocalTime,
     ),
   ).toEqual(["05:17", "06:39", "12:01", "15:03", "17:26", "18:53"]);
@@ -179,9 +180,9 @@ test("times are ordered whole minutes for any point, method and offsets", () => 
     }),
     fc.nat(3650),
     (devicePoint, changes, dayCount) => {
-      const location = { ...RIYADH_SETTINGS.location, devicePoint };
+      const location = { ...RIYADH_PRAYER_SETTINGS.location, devicePoint };
       const times = listTimes(
-        { ...RIYADH_SETTINGS, ...changes, location },
+        { ...RIYADH_PRAYER_SETTINGS, ...changes, location },
         addDaysToDate("2027-01-01", dayCount),
       );
       expect(findInvalidTimes(times)).toEqual([]);
@@ -198,7 +199,9 @@ describe("the next prayer", () => {
     ["2027-01-11T15:04", "maghrib", "2027-01-11"],
     ["2027-01-11T22:00", "fajr", "2027-01-12"],
   ])("at %s is %s of %s", (now, name, date) => {
-    expect(findNextPrayer(RIYADH_SETTINGS, parseTime(now))).toMatchObject({
+    expect(
+      findNextPrayer(RIYADH_PRAYER_SETTINGS, parseTime(now)),
+    ).toMatchObject({
       name,
       date,
     });

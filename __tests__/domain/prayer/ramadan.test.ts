@@ -1,7 +1,5 @@
 import fc from "fast-check";
 
-import { createDefaultPrayerSettings } from "../../../dev/createDefaultPrayerSettings";
-import { RIYADH } from "../../../dev/FakeLocation";
 import { findRamadan, getHijriDate } from "../../../src/domain/prayer/hijri";
 import {
   isFastingDate,
@@ -13,9 +11,8 @@ import {
   listRamadanDays,
 } from "../../../src/domain/prayer/ramadanStatus";
 import { addDaysToDate, listDates } from "../../../src/domain/time/localDate";
+import { RIYADH_PRAYER_SETTINGS } from "../../../test/planInputs";
 import { parseTime } from "../../../test/time";
-
-const SETTINGS = createDefaultPrayerSettings(RIYADH);
 
 describe("the calendar", () => {
   test.each([
@@ -32,12 +29,9 @@ describe("the calendar", () => {
       addDaysToDate(endDate, 1),
     ];
 
-    expect(boundaryDates.map((date) => isRamadanDate(SETTINGS, date))).toEqual([
-      false,
-      true,
-      true,
-      false,
-    ]);
+    expect(
+      boundaryDates.map((date) => isRamadanDate(RIYADH_PRAYER_SETTINGS, date)),
+    ).toEqual([false, true, true, false]);
     expect(findRamadan(addDaysToDate(startDate, -300), 0)).toEqual({
       startDate,
       endDate,
@@ -73,7 +67,9 @@ describe("the calendar", () => {
   );
 
   test.each(["2077-11-01", "2099-01-01"])("has no Ramadan after %s", (date) => {
-    expect(getRamadanStatus(SETTINGS, parseTime(`${date}T12:00`))).toBeNull();
+    expect(
+      getRamadanStatus(RIYADH_PRAYER_SETTINGS, parseTime(`${date}T12:00`)),
+    ).toBeNull();
   });
 });
 
@@ -90,7 +86,11 @@ test.each([
   "fasting on 8 February 2027 for %s",
   (_user, changes, birthDate, expected) => {
     expect(
-      isFastingDate({ ...SETTINGS, ...changes }, birthDate, "2027-02-08"),
+      isFastingDate(
+        { ...RIYADH_PRAYER_SETTINGS, ...changes },
+        birthDate,
+        "2027-02-08",
+      ),
     ).toBe(expected);
   },
 );
@@ -116,7 +116,11 @@ test("each date follows the last fasting choice that covers it", () => {
     );
     expect(
       dates.map((date) =>
-        isFastingDate({ ...SETTINGS, notFastingRanges }, null, date),
+        isFastingDate(
+          { ...RIYADH_PRAYER_SETTINGS, notFastingRanges },
+          null,
+          date,
+        ),
       ),
     ).toEqual(expected);
   });
@@ -137,7 +141,9 @@ test.each([
 ])(
   "at %s the phase is %s and the next fast is on %s",
   (now, phase, nextFastDate) => {
-    expect(getRamadanStatus(SETTINGS, parseTime(now))).toMatchObject({
+    expect(
+      getRamadanStatus(RIYADH_PRAYER_SETTINGS, parseTime(now)),
+    ).toMatchObject({
       phase,
       nextFastDate,
     });
@@ -146,6 +152,8 @@ test.each([
 
 test("the list of days ends before Eid", () => {
   expect(
-    listRamadanDays(SETTINGS, null, "2027-03-07").map(({ date }) => date),
+    listRamadanDays(RIYADH_PRAYER_SETTINGS, null, "2027-03-07").map(
+      ({ date }) => date,
+    ),
   ).toEqual(["2027-03-07", "2027-03-08"]);
 });

@@ -15,6 +15,7 @@ import {
   openRoute,
   pressTestId,
 } from "../../../test/launchApp";
+import { silenceErrors } from "../../../test/silenceConsole";
 import { launchRingingApp, solveProblem } from "../../../test/wakeSteps";
 
 async function reachBarcodeStep(configure = (_barcode) => {}) {
@@ -90,7 +91,7 @@ test.each(["denied", "missing"])(
 );
 
 test("a crash of the camera library gives the math fallback, not the plain stop", async () => {
-  const logError = jest.spyOn(console, "error").mockImplementation();
+  const logError = silenceErrors();
   await reachBarcodeStep((barcode) => {
     barcode.getScanner = () => {
       throw new Error("Simulated crash");

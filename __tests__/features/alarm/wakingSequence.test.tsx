@@ -14,6 +14,7 @@ import {
   pressTestId,
   pressText,
 } from "../../../test/launchApp";
+import { silenceErrors, silenceWarnings } from "../../../test/silenceConsole";
 import { parseTime } from "../../../test/time";
 import {
   enterAnswer,
@@ -22,14 +23,9 @@ import {
   solveProblem,
 } from "../../../test/wakeSteps";
 
-afterEach(() => {
-  console.error.mockRestore?.();
-  console.warn.mockRestore?.();
-});
-
 function silenceConsole() {
-  jest.spyOn(console, "error").mockImplementation();
-  jest.spyOn(console, "warn").mockImplementation();
+  silenceErrors();
+  silenceWarnings();
 }
 
 async function stopAlarm() {

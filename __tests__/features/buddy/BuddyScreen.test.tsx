@@ -19,6 +19,7 @@ import {
   openTab,
   pressTestId,
 } from "../../../test/launchApp";
+import { silenceWarnings } from "../../../test/silenceConsole";
 
 const PAIRED_OWNER: DeviceSetup = { seed: seedPairedSubscriber };
 const PAIRED_BUDDY: DeviceSetup = {
@@ -43,8 +44,6 @@ async function confirmUnpair() {
   await pressTestId("confirm-button");
 }
 
-afterEach(() => jest.mocked(console.warn).mockRestore?.());
-
 test("a build without an endpoint says that the feature is unavailable", async () => {
   await launchBuddyScreen({
     seed: (_database, { push }) => push.state.update({ isConfigured: false }),
@@ -53,7 +52,7 @@ test("a build without an endpoint says that the feature is unavailable", async (
 });
 
 test("an unreadable pairing can be discarded", async () => {
-  jest.spyOn(console, "warn").mockImplementation();
+  silenceWarnings();
   await launchBuddyScreen({
     seed: (_database, { secureStore }) =>
       secureStore.setItem("buddy.pairing", "{"),
@@ -136,7 +135,7 @@ describe("inviting", () => {
   });
 
   test("shows no code that the keychain could not store", async () => {
-    jest.spyOn(console, "warn").mockImplementation();
+    silenceWarnings();
     const { services } = await launchBuddyScreen({ seed: seedPremium });
     services.secureStore.state.update({ failsWrites: true });
     await pressTestId("create-code");

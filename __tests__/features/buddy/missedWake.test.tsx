@@ -17,6 +17,7 @@ import {
   listFriendNotifications,
 } from "../../../test/buddySteps";
 import { launchApp, openRoute, pressTestId } from "../../../test/launchApp";
+import { silenceErrors, silenceWarnings } from "../../../test/silenceConsole";
 import { parseTime } from "../../../test/time";
 import { launchRingingApp, solveProblem } from "../../../test/wakeSteps";
 
@@ -47,8 +48,6 @@ async function completeWake(advanceBy: (durationMs: number) => Promise<void>) {
   await advanceBy(3 * MINUTE_MS);
   await pressTestId("check-button");
 }
-
-afterEach(() => jest.mocked(console.warn).mockRestore?.());
 
 test("acceptance 12: a paired buddy gets a “didn't wake up” push within 1 min of a miss", async () => {
   const { services, advanceTo } = await launchApp({
@@ -112,8 +111,8 @@ test("a renewal that the app has not seen yet still alerts", async () => {
 test.each(["failsWrites", "failsOpen"] as const)(
   "a database that %s does not stop the alert",
   async (fault) => {
-    jest.spyOn(console, "warn").mockImplementation();
-    const consoleError = jest.spyOn(console, "error").mockImplementation();
+    silenceWarnings();
+    const consoleError = silenceErrors();
     const app = await launchRingingApp(PAIRED_OWNER);
     app.services.sqlite[fault] = true;
     const { services, advanceTo } = await app.relaunch();

@@ -6,11 +6,8 @@ import { listRecentAlerts } from "../../../src/core/database/repositories/buddyA
 import { SECOND_MS } from "../../../src/domain/time/units";
 import { getShownCode, submitCode } from "../../../test/buddySteps";
 import { launchApp, openRoute, pressTestId } from "../../../test/launchApp";
-import {
-  closeLoopback,
-  createHttpPush,
-  startPushEndpoint,
-} from "../../../test/pushLoopback";
+import { closeLoopback } from "../../../test/loopback";
+import { createHttpPush, startPushEndpoint } from "../../../test/pushLoopback";
 import { parseTime } from "../../../test/time";
 
 const MISS_TIME = "2027-01-11T07:35";

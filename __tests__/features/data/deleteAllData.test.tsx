@@ -12,12 +12,9 @@ import { saveUploadConsent } from "../../../src/core/vision/uploadConsent";
 import { HOUR_MS } from "../../../src/domain/time/units";
 import { INITIAL_ALARM_STATE } from "../../../src/domain/wake/reduceAlarmState";
 import { dumpTables, seedEveryTable } from "../../../test/backups";
-import {
-  expectFailure,
-  pressAndSettle,
-  silenceWarnings,
-} from "../../../test/dataSteps";
+import { expectFailure, pressAndSettle } from "../../../test/dataSteps";
 import { launchApp, openRoute, pressTestId } from "../../../test/launchApp";
+import { silenceWarnings } from "../../../test/silenceConsole";
 
 async function openDeleteSheet(setup: DeviceSetup = {}) {
   const app = await launchApp({

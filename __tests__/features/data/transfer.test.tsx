@@ -21,12 +21,9 @@ import {
   exportText,
   seedEveryTable,
 } from "../../../test/backups";
-import {
-  expectFailure,
-  pressAndSettle,
-  silenceWarnings,
-} from "../../../test/dataSteps";
+import { expectFailure, pressAndSettle } from "../../../test/dataSteps";
 import { launchApp, openRoute, pressTestId } from "../../../test/launchApp";
+import { silenceWarnings } from "../../../test/silenceConsole";
 import { parseTime } from "../../../test/time";
 import { launchRingingApp, solveProblem } from "../../../test/wakeSteps";
 

@@ -16,6 +16,7 @@ import {
   openTab,
   pickTime,
   pressTestId,
+  pressTestIds,
   pressText,
 } from "../../../test/launchApp";
 
@@ -33,10 +34,6 @@ function launchWithWorkout(changes = {}, setup = {}) {
       setup.seed?.(database);
     },
   });
-}
-
-async function pressTestIds(...testIds) {
-  for (const testId of testIds) await pressTestId(testId);
 }
 
 const listToggleIds = () =>

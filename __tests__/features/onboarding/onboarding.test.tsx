@@ -10,6 +10,7 @@ import {
   pressTestId,
   pressText,
 } from "../../../test/launchApp";
+import { silenceWarnings } from "../../../test/silenceConsole";
 
 const VALID_BODY = {
   "birth-day": "1",
@@ -269,7 +270,7 @@ describe("permissions step", () => {
 
   test("a failed save keeps the step open and says so", async () => {
     const { services } = await openWorkStep();
-    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    silenceWarnings();
     services.sqlite.failsWrites = true;
 
     await finishOnboarding("location");

@@ -15,6 +15,7 @@ import {
   pressTestId,
   pressText,
 } from "../../../test/launchApp";
+import { silenceWarnings } from "../../../test/silenceConsole";
 
 async function openPicker() {
   const app = await launchApp();
@@ -63,7 +64,7 @@ describe("the city picker", () => {
     const { services } = await openPicker();
     services.location.requestPermission = () =>
       Promise.reject(new Error("No activity"));
-    const warn = jest.spyOn(console, "warn").mockImplementation();
+    const warn = silenceWarnings();
 
     await pressText("Use my location");
     warn.mockRestore();

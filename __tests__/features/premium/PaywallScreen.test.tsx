@@ -11,6 +11,7 @@ import {
   openRoute,
   pressTestId,
 } from "../../../test/launchApp";
+import { silenceWarnings } from "../../../test/silenceConsole";
 
 async function launchPaywall(seed?: DeviceSetup["seed"]) {
   const app = await launchApp({ user: "noProfile", seed });
@@ -23,12 +24,6 @@ function listFeatureIds() {
     .getAllByTestId(/^paywall-feature-/)
     .map(({ props }) => props.testID.split("-").at(-1));
 }
-
-function silenceWarnings() {
-  jest.spyOn(console, "warn").mockImplementation();
-}
-
-afterEach(() => jest.mocked(console.warn).mockRestore?.());
 
 describe("the offer", () => {
   test("shows the store's prices, with yearly selected", async () => {

@@ -6,7 +6,7 @@ import { seedNurseSchedule } from "../../../dev/sampleData/seedSchedule";
 import { saveProfile } from "../../../src/core/database/repositories/profileRepository";
 import { HttpVisionService } from "../../../src/core/vision/HttpVisionService";
 import { openRoute, pressTestId } from "../../../test/launchApp";
-import { closeLoopback } from "../../../test/pushLoopback";
+import { closeLoopback } from "../../../test/loopback";
 import { launchSubscriberApp, runFirstScan } from "../../../test/scanSteps";
 import {
   formatCompletion,

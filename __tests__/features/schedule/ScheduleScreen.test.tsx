@@ -6,14 +6,15 @@ import {
   listDateOverrides,
   saveSchedule,
 } from "../../../src/core/database/repositories/scheduleRepository";
-import { launchApp, openTab, pickTime } from "../../../test/launchApp";
-import { createWeeklySchedule } from "../../../test/planInputs";
 import {
-  expectText,
-  launchOnRoute,
+  launchApp,
+  openTab,
   pickDate,
+  pickTime,
   pressTestIds,
-} from "../../../test/scheduleScreens";
+} from "../../../test/launchApp";
+import { createWeeklySchedule } from "../../../test/planInputs";
+import { expectText, launchOnRoute } from "../../../test/scheduleScreens";
 
 describe("the Schedule screen", () => {
   it("opens from a card that shows today and tomorrow", async () => {

@@ -4,12 +4,13 @@ import { seedNurseSchedule } from "../../../dev/sampleData/seedSchedule";
 import { saveSchedule } from "../../../src/core/database/repositories/scheduleRepository";
 import { EMPTY_SCHEDULE } from "../../../src/domain/schedule/defaults";
 import { MINUTE_MS } from "../../../src/domain/time/units";
-import { launchApp, openRoute, pickTime } from "../../../test/launchApp";
 import {
-  expectText,
-  launchOnRoute,
+  launchApp,
+  openRoute,
+  pickTime,
   pressTestIds,
-} from "../../../test/scheduleScreens";
+} from "../../../test/launchApp";
+import { expectText, launchOnRoute } from "../../../test/scheduleScreens";
 import { setTimeZone } from "../../../test/time";
 import { solveProblem } from "../../../test/wakeSteps";
 

@@ -2,11 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { OFFICE_SCHEDULE } from "../../../dev/sampleData/sampleUser";
 import { saveSchedule } from "../../../src/core/database/repositories/scheduleRepository";
-import {
-  expectText,
-  launchOnRoute,
-  pressTestIds,
-} from "../../../test/scheduleScreens";
+import { pressTestIds } from "../../../test/launchApp";
+import { expectText, launchOnRoute } from "../../../test/scheduleScreens";
 
 test("the commute cannot exceed 240 minutes", async () => {
   await launchOnRoute("Schedule", {

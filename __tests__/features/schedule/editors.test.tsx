@@ -7,14 +7,14 @@ import {
   saveSchedule,
 } from "../../../src/core/database/repositories/scheduleRepository";
 import { EMPTY_SCHEDULE } from "../../../src/domain/schedule/defaults";
-import { enterText, pickTime } from "../../../test/launchApp";
-import { createOverride } from "../../../test/planInputs";
 import {
-  expectText,
-  launchOnRoute,
+  enterText,
   pickDate,
+  pickTime,
   pressTestIds,
-} from "../../../test/scheduleScreens";
+} from "../../../test/launchApp";
+import { createOverride } from "../../../test/planInputs";
+import { expectText, launchOnRoute } from "../../../test/scheduleScreens";
 
 async function setTime(testId: string, time: string) {
   await pressTestIds(testId);

@@ -14,6 +14,7 @@ import { saveSchedule } from "../../../src/core/database/repositories/scheduleRe
 import { addWater } from "../../../src/core/database/repositories/waterRepository";
 import { EMPTY_SCHEDULE } from "../../../src/domain/schedule/defaults";
 import { createTestDevice } from "../../../test/createTestDevice";
+import { silenceWarnings } from "../../../test/silenceConsole";
 import { parseTime } from "../../../test/time";
 
 const SMALL_BOUNDS = { width: 110, height: 110 };
@@ -111,22 +112,23 @@ test("is translated and mirrored in Arabic, with 12-hour times", async () => {
   ]);
 });
 
-test("refreshes when an item passes, and at midnight", async () => {
+test.each([
+  ["when an item passes", "2027-01-11T13:00", "Snack | 16:00"],
+  ["at midnight", "2027-01-12T00:00", "Today | 07:30 | Wake up | 07:30 | Fajr"],
+])("refreshes %s", async (_name, time, expectedText) => {
   const { readTexts, services } = await startWidget();
-
-  await services.clock.advanceTo(parseTime("2027-01-11T13:00"));
-  expect(await readTexts()).toContain("Snack | 16:00");
-
-  await services.clock.advanceTo(parseTime("2027-01-12T00:00"));
-  expect(await readTexts()).toContain("Today | 07:30 | Wake up | 07:30 | Fajr");
+  await services.clock.advanceTo(parseTime(time));
+  expect(await readTexts()).toContain(expectedText);
 });
 
-test("follows the plan", async () => {
+test("follows a meal that lateness moves", async () => {
   const { readTexts, database } = await startWidget({ seed: undefined });
-
   addLateness(database, "2027-01-11", 30);
   expect(await readTexts()).toContain("Lunch | 13:30");
+});
 
+test("reports that the last alarm was turned off", async () => {
+  const { readTexts, database } = await startWidget({ seed: undefined });
   saveSchedule(database, { ...EMPTY_SCHEDULE, isDayOffAlarmOn: false });
   expect(await readTexts()).toContain("No alarm is set");
 });
@@ -149,7 +151,7 @@ test("replaces the alarm with a warning once the OS no longer holds it", async (
 });
 
 test("reports an unreadable database", async () => {
-  jest.spyOn(console, "warn").mockImplementation();
+  silenceWarnings();
   const { readTexts } = await startWidget({
     seed: (_database, { sqlite }) =>
       jest.spyOn(sqlite, "openConnection").mockImplementation(() => {

@@ -1,6 +1,7 @@
 import { NativeModules, Platform } from "react-native";
 
 import type { BillingService } from "../../../../src/core/platform/BillingService";
+import { silenceWarnings } from "../../../../test/silenceConsole";
 import { parseTime } from "../../../../test/time";
 
 const MONTHLY_ID = "app.bukoor.premium.monthly";
@@ -100,7 +101,7 @@ describe("getEntitlement", () => {
   });
 
   test("grants a purchase whose acknowledgement fails, and retries at the next check", async () => {
-    jest.spyOn(console, "warn").mockImplementation();
+    silenceWarnings();
     nativeBilling.acknowledgePurchase.mockRejectedValue(
       new Error("STORE_ERROR"),
     );

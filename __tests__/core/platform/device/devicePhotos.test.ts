@@ -5,6 +5,7 @@ import { VisionCamera } from "react-native-vision-camera";
 
 import type { PhotoService } from "../../../../src/core/platform/PhotoService";
 import { createExifSegment, createJpeg } from "../../../../test/jpegFixtures";
+import { silenceWarnings } from "../../../../test/silenceConsole";
 
 jest.mock("react-native-image-picker", () => ({
   launchCamera: jest.fn(),
@@ -31,7 +32,6 @@ const devicePhotos: PhotoService =
 const EXPECTED_PHOTO = {
   dataUrl: `data:image/jpeg;base64,${createJpeg().toString("base64")}`,
 };
-const warn = jest.spyOn(console, "warn").mockImplementation();
 
 /** Stubs the picker and the decoder, and returns the log of pixel operations. */
 function stubSelection({
@@ -70,6 +70,7 @@ function stubSelection({
 
 beforeEach(() => {
   jest.clearAllMocks();
+  silenceWarnings();
   Platform.OS = "android";
   deleteTemporaryPhotos.mockResolvedValue(undefined);
   jest.mocked(VisionCamera.requestCameraPermission).mockResolvedValue(true);
@@ -174,5 +175,5 @@ test("a failed deletion is logged and keeps the photo", async () => {
   stubSelection();
   deleteTemporaryPhotos.mockRejectedValue(new Error("DELETE_FAILED"));
   expect((await devicePhotos.pickPhotos("camera", 1)).photos).toHaveLength(1);
-  expect(warn).toHaveBeenCalledTimes(1);
+  expect(console.warn).toHaveBeenCalledTimes(1);
 });

@@ -1,3 +1,5 @@
+import { silenceWarnings } from "../../../../test/silenceConsole";
+
 /** Runs react-native-sound's real JavaScript over a stubbed native module. */
 function loadAdapter(platform: string) {
   jest.resetModules();
@@ -64,14 +66,13 @@ test("a sound that is stopped while it loads never plays", () => {
 });
 
 test("an unreadable sound falls back to the beep, which the same function stops", () => {
-  const warn = jest.spyOn(console, "warn").mockImplementation();
+  silenceWarnings();
   const { deviceSound, native, finishLoading } = loadAdapter("ios");
   const stopSound = deviceSound.loopSound("bells", 100);
 
   finishLoading({ message: "resource not found" });
   finishLoading();
   stopSound();
-  warn.mockRestore();
 
   expect(native.prepare.mock.lastCall[0]).toBe("/bundle/beep.wav");
   expect(native.play).toHaveBeenCalledTimes(1);
