@@ -58,6 +58,5 @@ export function listReminders({
 function listFocusEvents(database: Database, from: Timestamp): ReminderEvent[] {
   const fireAt = getFocusTimerEnd(database);
   if (fireAt === null || fireAt < from) return [];
-  // Each countdown has its own id, because a second press of one id is ignored.
   return [{ kind: "focus", key: `focus-${fireAt}`, fireAt }];
 }

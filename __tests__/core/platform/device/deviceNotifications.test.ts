@@ -1,3 +1,5 @@
+import { parseTime } from "../../../../test/time";
+
 const NOTIFICATION = {
   id: "check",
   fireAt: Date.UTC(2100, 0, 1),
@@ -177,6 +179,22 @@ test("delivers each press once, to a listener that is added while the app starts
     { notificationId: "lunch", actionId: null, data: { itemId: "lunch" } },
     { notificationId: "dinner", actionId: "done", data: {} },
   ]);
+});
+
+test("delivers a press on a reminder that was pressed before it was rescheduled", async () => {
+  const { adapter, emitEvent } = loadAdapter("ios");
+  const listener = jest.fn();
+  adapter.registerBackgroundTask(async () => adapter.onPress(listener));
+  const getTime = jest.spyOn(Date, "now");
+
+  for (const time of ["2027-01-11T13:00", "2027-01-11T13:05"]) {
+    getTime.mockReturnValue(parseTime(time));
+    emitEvent({ type: 1, detail: { notification: { id: "lunch" } } });
+    await flushPromises();
+  }
+  getTime.mockRestore();
+
+  expect(listener).toHaveBeenCalledTimes(2);
 });
 
 test("a reminder's delivery is reported after its trigger is removed", async () => {

@@ -5,16 +5,24 @@ import notifee, {
 } from "@notifee/react-native";
 import { Linking } from "react-native";
 
+import { SECOND_MS } from "../../../domain/time/units";
 import type { NotificationPress } from "../../../models/notification";
 import { AsyncEmitter } from "../../AsyncEmitter";
 import { logError } from "../../logError";
 import type { NotificationService } from "../NotificationService";
+import { deviceClock } from "./deviceClock";
 
 /** Notifee's id for a tap on the body, which opens the app. */
 export const BODY_ACTION_ID = "default";
 
 /** Opened by a tap on the buddy alert, which Android posts without Notifee. */
 const BUDDY_URL = "bukoor://buddy";
+
+/**
+ * A press that launches the app can arrive both as an event and as the initial
+ * notification. After this window, a repeated id is a rescheduled notification.
+ */
+const DUPLICATE_PRESS_WINDOW_MS = 30 * SECOND_MS;
 
 const presses = new AsyncEmitter<NotificationPress>();
 const deliveries = new AsyncEmitter();
@@ -32,13 +40,17 @@ export const notificationEvents: Pick<
 };
 
 function watchNotifee(startApp: () => Promise<unknown>): void {
-  let lastPressedId: string | null = null;
+  let lastPress = { notificationId: "", pressedAt: -Infinity };
 
   async function handlePress(detail: EventDetail): Promise<void> {
     const press = toPress(detail);
-    // A press that launches the app can arrive both as an event and as the initial notification.
-    if (press.notificationId === lastPressedId) return;
-    lastPressedId = press.notificationId;
+    const { notificationId } = press;
+    const pressedAt = deviceClock.getTime();
+    const isDuplicate =
+      notificationId === lastPress.notificationId &&
+      Math.abs(pressedAt - lastPress.pressedAt) < DUPLICATE_PRESS_WINDOW_MS;
+    if (isDuplicate) return;
+    lastPress = { notificationId, pressedAt };
     await startApp();
     await presses.emit(press);
   }
