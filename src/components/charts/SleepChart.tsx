@@ -3,15 +3,15 @@ import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../atoms/i18n";
 import { SLEEP_TARGET_MIN, type SleepWeek } from "../../domain/sleep/sleepWeek";
-import { getWeekday } from "../../domain/time/localDate";
 import { useAppTheme } from "../theme/themes";
 import { darkCategories } from "../theme/tokens";
+import { useChartSummary } from "./useChartSummary";
 import { WeekBarChart } from "./WeekBarChart";
 
 export function SleepChart({ days }: Pick<SleepWeek, "days">): ReactNode {
   const { t } = useTranslation();
   const { categories } = useAppTheme();
-  const { formatDuration, formatWeekday } = useFormatter();
+  const { formatDuration } = useFormatter();
 
   const bars = days.map(({ date, sleepMin }) => {
     const hours = sleepMin === null ? null : Number((sleepMin / 60).toFixed(1));
@@ -23,12 +23,9 @@ export function SleepChart({ days }: Pick<SleepWeek, "days">): ReactNode {
       color: (isShort ? darkCategories.wake : categories.sleep).foreground,
     };
   });
-  const summary = days
-    .map(
-      ({ date, sleepMin }) =>
-        `${formatWeekday(getWeekday(date))} ${sleepMin === null ? t("sleep.week.notLogged") : formatDuration(sleepMin)}`,
-    )
-    .join(t("common.listSeparator"));
+  const summary = useChartSummary(days, ({ sleepMin }) =>
+    sleepMin === null ? t("sleep.week.notLogged") : formatDuration(sleepMin),
+  );
 
   return (
     <WeekBarChart bars={bars} goal={SLEEP_TARGET_MIN / 60} summary={summary} />

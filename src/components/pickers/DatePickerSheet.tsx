@@ -4,7 +4,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormatter } from "../../atoms/i18n";
-import { toLocalDate, toNoonDate } from "../../domain/time/localDate";
+import {
+  containsDate,
+  toLocalDate,
+  toNoonDate,
+} from "../../domain/time/localDate";
 import type { DateRange, LocalDate } from "../../models/time";
 import { AppButton } from "../AppButton";
 import { AppText } from "../AppText";
@@ -33,7 +37,7 @@ export function DatePickerSheet({
   const { formatDate, formatDateWithYear, formatMonth } = useFormatter();
   const [date, setDate] = useState(initialDate);
   const noon = toNoonDate(date);
-  const isAllowed = date >= startDate && date <= endDate;
+  const isAllowed = containsDate({ startDate, endDate }, date);
 
   function changeField(field: "date" | "month" | "year", value: number): void {
     setDate(toLocalDate(setDateFields(noon, { [field]: value })));

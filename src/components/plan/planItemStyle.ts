@@ -35,7 +35,7 @@ const STYLE_BY_TYPE: Record<
 };
 
 export function getPlanItemStyle(item: PlanItem): PlanItemStyle {
-  return "slot" in item
+  return "serving" in item
     ? { icon: ICON_BY_SLOT[item.slot], category: "meal" }
     : STYLE_BY_TYPE[item.type];
 }

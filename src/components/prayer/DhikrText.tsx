@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { languageAtom } from "../../atoms/preferences";
+import { isolateLeftToRight } from "../../core/i18n/Formatter";
 import { BASMALA, shapeVerse } from "../../domain/prayer/adhkar";
 import type { Dhikr, QuranPassage } from "../../models/prayer";
 import { AppButton } from "../AppButton";
@@ -26,7 +27,7 @@ export function DhikrText({ dhikr }: { dhikr: Dhikr }): ReactNode {
   if (dhikr.kind === "quran") {
     const verseRanges = dhikr.passages.map(formatVerseRange).join(", ");
     references.unshift(
-      `${t("prayer.adhkar.quran")} \u2066${verseRanges}\u2069`,
+      `${t("prayer.adhkar.quran")} ${isolateLeftToRight(verseRanges)}`,
     );
   }
 

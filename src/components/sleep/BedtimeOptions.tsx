@@ -11,7 +11,7 @@ import { Icon } from "../Icon";
 import { Fill, Row } from "../Row";
 import { useAppTheme } from "../theme/themes";
 import { radius, skyColors, spacing } from "../theme/tokens";
-import { findComingNap } from "./findComingNap";
+import { findUpcomingNap } from "./findUpcomingNap";
 import { TimeOption } from "./TimeOption";
 import { useSaveBedtime } from "./useSaveBedtime";
 
@@ -30,7 +30,7 @@ export function BedtimeOptions({
   const now = useAtomValue(currentMinuteAtom);
   const saveBedtime = useSaveBedtime(plan);
   const { sleep } = plan;
-  const nap = findComingNap(plan, now);
+  const nap = findUpcomingNap(plan, now);
   const options = sleep.suggestions.map((suggestion) => ({
     ...suggestion,
     isAvailable: suggestion.isPossible && suggestion.bedAt >= now,

@@ -123,6 +123,17 @@ export class Formatter {
     });
 }
 
+/** "2:05". The minutes are not padded. */
+export function formatCountdown(secondCount: number): string {
+  const seconds = String(secondCount % 60).padStart(2, "0");
+  return `${Math.floor(secondCount / 60)}:${seconds}`;
+}
+
+/** Wraps `text` in a Unicode isolate, so that Arabic does not reorder its numbers and signs. */
+export function isolateLeftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}
+
 function splitDuration(durationMin: number): {
   hours: number;
   minutes: number;

@@ -16,7 +16,7 @@ export function getPrayerTitle(
 }
 
 export function getPlanItemTitle(item: PlanItem, t: TFunction): string {
-  if ("slot" in item) return t(`plan.slots.${item.slot}`);
+  if ("serving" in item) return t(`plan.slots.${item.slot}`);
   if (item.type === "prayer")
     return getPrayerTitle(item.prayerName, item.plannedAt, t);
   return t(`plan.items.${item.type}`);

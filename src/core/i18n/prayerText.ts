@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import { calculateDistanceKm } from "../../domain/prayer/distance";
 import type { PrayerLocation } from "../../models/prayer";
 import type { Language } from "../../models/preferences";
+import { isolateLeftToRight } from "./Formatter";
 
 const MAX_IN_CITY_DISTANCE_KM = 25;
 const MAX_NEAR_CITY_DISTANCE_KM = 150;
@@ -25,5 +26,5 @@ export function formatLocation(
 /** "+3", "0" or "−3", isolated so that the sign stays on the left in Arabic. */
 export function formatOffset(offset: number): string {
   const sign = ["−", "", "+"][Math.sign(offset) + 1];
-  return `\u2066${sign}${Math.abs(offset)}\u2069`;
+  return isolateLeftToRight(`${sign}${Math.abs(offset)}`);
 }

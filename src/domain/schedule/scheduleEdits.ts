@@ -55,6 +55,16 @@ export function putShift(schedule: Schedule, shift: WorkShift): Schedule {
   };
 }
 
+/** Adds or removes `toggledWeekday`. The result is in the order of `WEEKDAYS`. */
+export function toggleWeekday(
+  weekdays: Weekday[],
+  toggledWeekday: Weekday,
+): Weekday[] {
+  return WEEKDAYS.filter(
+    (weekday) => weekdays.includes(weekday) !== (weekday === toggledWeekday),
+  );
+}
+
 /** Empty for a rotation. */
 export function listShiftWeekdays(
   { pattern }: Schedule,

@@ -6,7 +6,7 @@ import { LeftToRight } from "../../../components/LeftToRight";
 import { SkyText } from "../../../components/SkyText";
 import { radius, skyColors, spacing } from "../../../components/theme/tokens";
 import { useIsMotionReduced } from "../../../components/useIsMotionReduced";
-import { useIsShort } from "../hooks/useIsShort";
+import { useIsShortWindow } from "../hooks/useIsShortWindow";
 
 const SHAKE_DURATION_MS = 360;
 const SHAKE_KEYFRAMES = {
@@ -26,7 +26,7 @@ export function AnswerField({
 }: AnswerFieldProps): ReactNode {
   const [progress] = useState(() => new Animated.Value(0));
   const isMotionReduced = useIsMotionReduced();
-  const height = useIsShort() ? 50 : 60;
+  const height = useIsShortWindow() ? 50 : 60;
 
   useEffect(() => {
     if (rejectionCount === 0 || isMotionReduced) return;

@@ -16,7 +16,7 @@ import {
   getEffectiveLevel,
   MAX_ANSWER_LENGTH,
 } from "../../../domain/wake/arithmetic";
-import { useIsShort } from "../hooks/useIsShort";
+import { useIsShortWindow } from "../hooks/useIsShortWindow";
 import { AnswerField } from "./AnswerField";
 import { ExpressionText } from "./ExpressionText";
 import { Keypad } from "./Keypad";
@@ -43,7 +43,7 @@ export function ArithmeticChallenge({
   const { t } = useTranslation();
   const { getRandom } = useServices();
   const store = useStore();
-  const isShort = useIsShort();
+  const isShort = useIsShortWindow();
   const [answerAtom] = useState(() => atom(""));
   const [attempt, setAttempt] = useState(() => ({
     problem: createNextProblem(initialWrongAnswerCount),

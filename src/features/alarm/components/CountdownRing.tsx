@@ -9,7 +9,7 @@ import { useSecondsUntil } from "../../../components/useSecondsUntil";
 import { SECOND_MS } from "../../../domain/time/units";
 import { getNextDeadline } from "../../../domain/wake/wakeDeadlines";
 import type { WakeState } from "../../../models/wake";
-import { useIsShort } from "../hooks/useIsShort";
+import { useIsShortWindow } from "../hooks/useIsShortWindow";
 
 /** Counts down the current phase of `state`. */
 export function CountdownRing({ state }: { state: WakeState }): ReactNode {
@@ -20,7 +20,7 @@ export function CountdownRing({ state }: { state: WakeState }): ReactNode {
     <View style={styles.container} accessible role="timer">
       <ProgressRing
         progress={(secondCount * SECOND_MS) / (deadline - state.phaseStartedAt)}
-        size={useIsShort() ? 216 : 248}
+        size={useIsShortWindow() ? 216 : 248}
         strokeWidth={12}
         color={skyColors.accent}
         trackColor={skyColors.surface}

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from "react";
 
 import { AppText } from "../../../components/AppText";
+import { isolateLeftToRight } from "../../../core/i18n/Formatter";
 
 interface ExpressionTextProps extends Omit<
   ComponentProps<typeof AppText>,
@@ -15,6 +16,8 @@ export function ExpressionText({
   ...textProps
 }: ExpressionTextProps): ReactNode {
   return (
-    <AppText isCentered {...textProps}>{`\u2066${expression}\u2069`}</AppText>
+    <AppText isCentered {...textProps}>
+      {isolateLeftToRight(expression)}
+    </AppText>
   );
 }

@@ -11,7 +11,7 @@ import {
   skyColors,
 } from "../../../components/theme/tokens";
 import { Touchable } from "../../../components/Touchable";
-import { useIsShort } from "../hooks/useIsShort";
+import { useIsShortWindow } from "../hooks/useIsShortWindow";
 
 const DIGIT_ROWS = ["123", "456", "789"];
 
@@ -27,7 +27,7 @@ export function Keypad({
   onSubmit,
 }: KeypadProps): ReactNode {
   const { t } = useTranslation();
-  const [height, gap] = useIsShort() ? [MIN_TOUCH_SIZE, 6] : [64, 10];
+  const [height, gap] = useIsShortWindow() ? [MIN_TOUCH_SIZE, 6] : [64, 10];
   const keyStyle = [styles.key, { height }];
   const rowStyle = [styles.row, { gap }];
 

@@ -7,7 +7,7 @@ import { getSkyPhase } from "../../../components/Sky";
 import { SkyScreen } from "../../../components/SkyScreen";
 import { SkyText } from "../../../components/SkyText";
 import { spacing } from "../../../components/theme/tokens";
-import { useIsShort } from "../hooks/useIsShort";
+import { useIsShortWindow } from "../hooks/useIsShortWindow";
 import { StepCaption } from "./StepCaption";
 
 interface StepScreenProps {
@@ -31,7 +31,7 @@ export function StepScreen({
   testID,
 }: StepScreenProps): ReactNode {
   const phase = getSkyPhase(useAtomValue(currentMinuteAtom));
-  const isShort = useIsShort();
+  const isShort = useIsShortWindow();
   return (
     <SkyScreen
       phase={phase}

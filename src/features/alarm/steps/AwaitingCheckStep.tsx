@@ -7,6 +7,7 @@ import { AppButton } from "../../../components/AppButton";
 import { ErrorBoundary } from "../../../components/ErrorBoundary";
 import { AdhkarReader } from "../../../components/prayer/AdhkarReader";
 import { useSecondsUntil } from "../../../components/useSecondsUntil";
+import { formatCountdown } from "../../../core/i18n/Formatter";
 import { getCheckTime } from "../../../domain/wake/wakeDeadlines";
 import type { WakeState } from "../../../models/wake";
 import { StepCaption } from "../components/StepCaption";
@@ -61,8 +62,7 @@ function WakingAdhkar(): ReactNode {
 function CheckCountdown({ state }: { state: WakeState }): ReactNode {
   const { t } = useTranslation();
   const secondCount = useSecondsUntil(getCheckTime(state));
-  const seconds = String(secondCount % 60).padStart(2, "0");
   return t("alarm.awaitingCheck.message", {
-    countdown: `${Math.floor(secondCount / 60)}:${seconds}`,
+    countdown: formatCountdown(secondCount),
   });
 }

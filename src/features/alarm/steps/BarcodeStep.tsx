@@ -24,7 +24,7 @@ export function BarcodeStep({ state, camera }: BarcodeStepProps): ReactNode {
   const { clock } = useServices();
   const dispatch = useWakeDispatch(state.wake.id);
   const lastBarcode = useAtomValue(lastBarcodeAtom);
-  const [isRefused, setIsRefused] = useState(false);
+  const [isRejected, setIsRejected] = useState(false);
   const [offersMath, setOffersMath] = useState(false);
 
   useEffect(() => {
@@ -43,7 +43,7 @@ export function BarcodeStep({ state, camera }: BarcodeStepProps): ReactNode {
   function handleScan(code: string): void {
     if (isBarcodeAccepted(code, lastBarcode))
       dispatch({ type: "barcodeScanned", code });
-    else setIsRefused(true);
+    else setIsRejected(true);
   }
 
   return (
@@ -54,10 +54,10 @@ export function BarcodeStep({ state, camera }: BarcodeStepProps): ReactNode {
       footer={
         <>
           <StepCaption
-            variant={isRefused ? "titleMedium" : "bodyMedium"}
+            variant={isRejected ? "titleMedium" : "bodyMedium"}
             aria-live="polite"
           >
-            {t(isRefused ? "alarm.barcode.refused" : "alarm.barcode.hint")}
+            {t(isRejected ? "alarm.barcode.refused" : "alarm.barcode.hint")}
           </StepCaption>
           {offersMath && (
             <AppButton

@@ -11,13 +11,13 @@ import { TimeText } from "../../../components/TimeText";
 import type { WakeState } from "../../../models/wake";
 import { ArithmeticChallenge } from "../components/ArithmeticChallenge";
 import { StepIndicator } from "../components/StepIndicator";
-import { useIsShort } from "../hooks/useIsShort";
+import { useIsShortWindow } from "../hooks/useIsShortWindow";
 
 export function MathStep({ state }: { state: WakeState }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const currentMinute = useAtomValue(currentMinuteAtom);
-  const isShort = useIsShort();
+  const isShort = useIsShortWindow();
   const { wake, backupCount, fallbackProblemCount } = state;
   const dispatch = useWakeDispatch(wake.id);
 

@@ -7,6 +7,7 @@ import { SkyCard } from "../../../components/Sky";
 import { SkyText } from "../../../components/SkyText";
 import { radius, skyColors, spacing } from "../../../components/theme/tokens";
 import { useSecondsUntil } from "../../../components/useSecondsUntil";
+import { formatCountdown } from "../../../core/i18n/Formatter";
 import type { PendingPairing } from "../../../models/buddy";
 
 export function CodeCard({
@@ -45,8 +46,7 @@ function Countdown({
   expiresAt,
 }: Pick<PendingPairing, "expiresAt">): ReactNode {
   const { t } = useTranslation();
-  const seconds = useSecondsUntil(expiresAt);
-  const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+  const time = formatCountdown(useSecondsUntil(expiresAt));
   return (
     <SkyText isMuted isCentered>
       {t("buddy.pending.expiresIn", { time })}

@@ -12,6 +12,7 @@ import Svg, { Circle } from "react-native-svg";
 import { AppText } from "../../../components/AppText";
 import { useAppTheme } from "../../../components/theme/themes";
 import { useSecondsUntil } from "../../../components/useSecondsUntil";
+import { formatCountdown } from "../../../core/i18n/Formatter";
 import {
   getCountdownEnd,
   getRemainingMs,
@@ -128,7 +129,6 @@ function Digits({
     [progress, remainingSec, totalSec],
   );
 
-  const parts = [Math.floor(remainingSec / 60), remainingSec % 60];
   return (
     <AppText
       variant="displayMedium"
@@ -136,7 +136,7 @@ function Digits({
       role="timer"
       testID="countdown"
     >
-      {parts.map((part) => String(part).padStart(2, "0")).join(":")}
+      {formatCountdown(remainingSec).padStart("mm:ss".length, "0")}
     </AppText>
   );
 }

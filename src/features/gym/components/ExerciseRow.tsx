@@ -9,6 +9,7 @@ import { DoneToggle } from "../../../components/DoneToggle";
 import { ListRow } from "../../../components/ListRow";
 import { Fill, Row } from "../../../components/Row";
 import { spacing } from "../../../components/theme/tokens";
+import { isolateLeftToRight } from "../../../core/i18n/Formatter";
 import type { PlannedExercise } from "../../../models/gym";
 import { describeExercise, formatAmount } from "../gymText";
 
@@ -48,7 +49,7 @@ export function ExerciseRow({
               <AppText variant="titleMedium" maxFontSizeMultiplier={1.4}>
                 {unit === "minutes"
                   ? formatAmount(planned, t)
-                  : `\u2066${setCount} × ${amount}\u2069`}
+                  : isolateLeftToRight(`${setCount} × ${amount}`)}
               </AppText>
               {caption !== "" && (
                 <AppText

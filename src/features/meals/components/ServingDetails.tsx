@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { languageAtom } from "../../../atoms/preferences";
+import { sumBy } from "../../../domain/numbers";
 import { findDish } from "../../../domain/nutrition/menu";
 import type { Serving } from "../../../models/nutrition";
 import { useServingTitle } from "../hooks/useServingTitle";
@@ -30,7 +31,7 @@ export function ServingDetails({ serving }: { serving: Serving }): ReactNode {
             ? sideNames.join(" ")
             : t("meals.detail.restaurant")
         }
-        grams={serving.portions.reduce((sum, { grams }) => sum + grams, 0)}
+        grams={sumBy(serving.portions, ({ grams }) => grams)}
         kcal={serving.kcal}
         proteinG={serving.proteinG}
       />

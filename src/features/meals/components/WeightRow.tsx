@@ -8,6 +8,7 @@ import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
 import { ListRow } from "../../../components/ListRow";
 import { Row } from "../../../components/Row";
+import { isolateLeftToRight } from "../../../core/i18n/Formatter";
 import { calculateWeightChange } from "../../../domain/nutrition/weighIn";
 import type { WeightEntry } from "../../../models/nutrition";
 import { useUnitFormatter } from "../hooks/useUnitFormatter";
@@ -38,9 +39,9 @@ export function WeightRow({ entry, previousEntry }: WeightRowProps): ReactNode {
       trailing={
         <Row gap="sm">
           {changeKg !== 0 && (
-            <AppText
-              isMuted
-            >{`\u2066${sign}${formatNumber(Math.abs(changeKg), 1)}\u2069`}</AppText>
+            <AppText isMuted>
+              {isolateLeftToRight(sign + formatNumber(Math.abs(changeKg), 1))}
+            </AppText>
           )}
           <Icon name="chevron-right" />
         </Row>

@@ -10,7 +10,8 @@ import { Row } from "../../../components/Row";
 import { WorkHoursFields } from "../../../components/schedule/WorkHoursFields";
 import { WeekdayToggles } from "../../../components/WeekdayToggles";
 import { findScheduleConflict } from "../../../domain/schedule/conflicts";
-import { type Weekday, WEEKDAYS } from "../../../models/time";
+import { toggleWeekday } from "../../../domain/schedule/scheduleEdits";
+import { WEEKDAYS } from "../../../models/time";
 import { DailyHoursList } from "../components/DailyHoursList";
 import { StepScreen } from "../components/StepScreen";
 import { WakePreview } from "../components/WakePreview";
@@ -30,14 +31,6 @@ export function WorkStep(): ReactNode {
 
   function changeWorkWeek(changes: Partial<WorkWeek>): void {
     updateDraft({ workWeek: { ...workWeek, ...changes } });
-  }
-
-  function toggleWeekday(toggled: Weekday): void {
-    const isSelected = (weekday: Weekday): boolean =>
-      weekday === toggled
-        ? !weekdays.includes(weekday)
-        : weekdays.includes(weekday);
-    changeWorkWeek({ weekdays: WEEKDAYS.filter(isSelected) });
   }
 
   return (
@@ -65,7 +58,12 @@ export function WorkStep(): ReactNode {
       }
       testID="work-screen"
     >
-      <WeekdayToggles selectedWeekdays={weekdays} onToggle={toggleWeekday} />
+      <WeekdayToggles
+        selectedWeekdays={weekdays}
+        onToggle={(weekday) =>
+          changeWorkWeek({ weekdays: toggleWeekday(weekdays, weekday) })
+        }
+      />
       {!hasWorkDays && (
         <Row>
           <TimeField

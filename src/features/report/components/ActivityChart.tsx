@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
+import { useChartSummary } from "../../../components/charts/useChartSummary";
 import { WeekBarChart } from "../../../components/charts/WeekBarChart";
 import type { DaySummary } from "../../../domain/report/summarizeWeek";
-import { useChartSummary } from "../hooks/useChartSummary";
 
-const CHART_HEIGHT = 64;
+const PLOT_HEIGHT = 64;
 
 interface ActivityChartProps {
   days: DaySummary[];
@@ -26,5 +26,5 @@ export function ActivityChart({
     label: String(value),
     color,
   }));
-  return <WeekBarChart bars={bars} summary={summary} height={CHART_HEIGHT} />;
+  return <WeekBarChart bars={bars} summary={summary} height={PLOT_HEIGHT} />;
 }

@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { useFormatter } from "../../../atoms/i18n";
 import { AppText } from "../../../components/AppText";
+import { useChartSummary } from "../../../components/charts/useChartSummary";
 import { Icon, type IconName } from "../../../components/Icon";
 import { radius, spacing } from "../../../components/theme/tokens";
 import type { DaySummary } from "../../../domain/report/summarizeWeek";
 import { getWeekday } from "../../../domain/time/localDate";
-import { useChartSummary } from "../hooks/useChartSummary";
 
 export interface DayMark {
   icon: IconName;

@@ -12,9 +12,8 @@ import { spacing } from "../../../components/theme/tokens";
 import { PLANNING_MONTH_COUNT } from "../../../domain/schedule/defaults";
 import { isOnLeave } from "../../../domain/schedule/workPeriod";
 import {
-  countDaysBetween,
   getWeekday,
-  listDates,
+  listRangeDates,
   toNoonDate,
 } from "../../../domain/time/localDate";
 import { getMonthRange } from "../../../domain/time/month";
@@ -22,8 +21,8 @@ import type { LocalDate } from "../../../models/time";
 import { rosterAtom, scheduleTextAtom } from "../atoms";
 import { LEAVE_ICON } from "../shiftStyle";
 import { DateSheet } from "./DateSheet";
-import { DayCell } from "./DayCell";
 import { DayGrid } from "./DayGrid";
+import { ShiftCell } from "./ShiftCell";
 
 export function MonthCalendar(): ReactNode {
   const { t } = useTranslation();
@@ -33,10 +32,7 @@ export function MonthCalendar(): ReactNode {
   const [openDate, setOpenDate] = useState<LocalDate | null>(null);
   const { startDate, endDate } = getMonthRange(currentDate, monthOffset);
   const month = toNoonDate(startDate);
-  const cells = listDates(
-    startDate,
-    countDaysBetween(startDate, endDate) + 1,
-  ).map((date) => (
+  const cells = listRangeDates({ startDate, endDate }).map((date) => (
     <CalendarDay
       key={date}
       date={date}
@@ -119,7 +115,7 @@ function CalendarDay({
     isChanged && t("schedule.calendar.changed"),
   ];
   return (
-    <DayCell
+    <ShiftCell
       dayNumber={dayNumber}
       shift={work?.shift ?? null}
       shifts={schedule.shifts}

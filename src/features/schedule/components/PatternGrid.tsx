@@ -14,8 +14,8 @@ import { findShift } from "../../../domain/schedule/shifts";
 import type { Schedule } from "../../../models/schedule";
 import { scheduleTextAtom } from "../atoms";
 import { getShiftStyle } from "../shiftStyle";
-import { DayCell } from "./DayCell";
 import { DayGrid } from "./DayGrid";
+import { ShiftCell } from "./ShiftCell";
 
 interface PatternGridProps {
   schedule: Schedule;
@@ -43,7 +43,7 @@ export function PatternGrid({
   const cells = pattern.shiftIds.map((shiftId, dayIndex) => {
     const shift = findShift(shifts, shiftId);
     return (
-      <DayCell
+      <ShiftCell
         key={dayIndex}
         dayNumber={isWeekly ? undefined : dayIndex + 1}
         shift={shift}

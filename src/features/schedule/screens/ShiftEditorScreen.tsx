@@ -14,6 +14,7 @@ import {
   putShift,
   removeShift,
   setShiftWeekdays,
+  toggleWeekday,
 } from "../../../domain/schedule/scheduleEdits";
 import { createDefaultShift, findShift } from "../../../domain/schedule/shifts";
 import {
@@ -22,7 +23,6 @@ import {
 } from "../../../domain/schedule/workHours";
 import { fromMinuteOfDay } from "../../../domain/time/localTime";
 import type { RouteProps } from "../../../models/routes";
-import { type Weekday, WEEKDAYS } from "../../../models/time";
 import { editScheduleAtom, rosterAtom } from "../atoms";
 import { RamadanHoursFields } from "../components/RamadanHoursFields";
 import { ScheduleWarning } from "../components/ScheduleWarning";
@@ -68,15 +68,6 @@ export function ShiftEditorScreen({
       }),
   };
 
-  function toggleWeekday(toggledWeekday: Weekday): void {
-    setWeekdays(
-      WEEKDAYS.filter(
-        (weekday) =>
-          weekdays.includes(weekday) !== (weekday === toggledWeekday),
-      ),
-    );
-  }
-
   return (
     <EditorScreen
       title={t(
@@ -92,7 +83,10 @@ export function ShiftEditorScreen({
       testID="shift-editor-screen"
     >
       {showsWeekdays && (
-        <WeekdayToggles selectedWeekdays={weekdays} onToggle={toggleWeekday} />
+        <WeekdayToggles
+          selectedWeekdays={weekdays}
+          onToggle={(weekday) => setWeekdays(toggleWeekday(weekdays, weekday))}
+        />
       )}
       {shift.startTime !== shift.endTime && (
         <ScheduleWarning schedule={draft} />

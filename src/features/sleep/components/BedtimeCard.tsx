@@ -10,7 +10,7 @@ import { Fill, Row } from "../../../components/Row";
 import { SkyCard } from "../../../components/Sky";
 import { SkyText } from "../../../components/SkyText";
 import { BedtimeOptions } from "../../../components/sleep/BedtimeOptions";
-import { findComingNap } from "../../../components/sleep/findComingNap";
+import { findUpcomingNap } from "../../../components/sleep/findUpcomingNap";
 import { skyColors } from "../../../components/theme/tokens";
 import { TimeText } from "../../../components/TimeText";
 import { toLocalDate } from "../../../domain/time/localDate";
@@ -21,7 +21,7 @@ export function BedtimeCard({ plan }: { plan: DayPlan }): ReactNode {
   const { formatRelativeDate } = useFormatter();
   const currentDate = useAtomValue(currentDateAtom);
   const now = useAtomValue(currentMinuteAtom);
-  const wakeAt = findComingNap(plan, now)?.endsAt ?? plan.sleep.wakeAt;
+  const wakeAt = findUpcomingNap(plan, now)?.endsAt ?? plan.sleep.wakeAt;
   return (
     <SkyCard phase="night" style={styles.card}>
       <Row>

@@ -10,7 +10,7 @@ import { Touchable } from "../../../components/Touchable";
 import type { WorkShift } from "../../../models/schedule";
 import { getShiftStyle } from "../shiftStyle";
 
-interface DayCellProps {
+interface ShiftCellProps {
   dayNumber?: number;
   shift: WorkShift | null;
   /** Every shift, which decides this one's colour. */
@@ -26,7 +26,7 @@ interface DayCellProps {
 }
 
 /** Shows a shift by its colour, icon and start time. */
-export function DayCell({
+export function ShiftCell({
   dayNumber,
   shift,
   shifts,
@@ -35,7 +35,7 @@ export function DayCell({
   isToday,
   isChanged,
   ...touchableProps
-}: DayCellProps): ReactNode {
+}: ShiftCellProps): ReactNode {
   const { colors, categories } = useAppTheme();
   const { splitTime } = useFormatter();
   const { category, icon: shiftIcon } = getShiftStyle(shifts, shift);

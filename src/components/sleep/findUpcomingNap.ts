@@ -2,7 +2,7 @@ import type { DayPlan, IntervalItem } from "../../models/plan";
 import type { Timestamp } from "../../models/time";
 
 /** Returns the nap of `plan` that has not ended by `now`. */
-export function findComingNap(
+export function findUpcomingNap(
   plan: DayPlan,
   now: Timestamp,
 ): IntervalItem | undefined {
