@@ -33,4 +33,9 @@ export default [
     seed: (_database, { sqlite }) =>
       sqlite.file.run("PRAGMA user_version = 999"),
   },
+  {
+    name: "app-crash",
+    seed: (database) =>
+      database.upsertRow("settings", { name: "schedule", json: "{" }),
+  },
 ] satisfies Scene[];
