@@ -311,6 +311,7 @@ describe("an iPhone with AlarmKit", () => {
     await phone.dispatchActions("correctAnswer", "awakePressed");
     phone.killProcess();
     await phone.advanceTo("2027-01-11T07:33:30");
+    await phone.openApp();
     const { notifications, system } = phone.services;
     const reloadApp = jest.spyOn(system, "reloadApp");
     system.state.update({ utcOffsetMinutes: 0 });
