@@ -1,8 +1,6 @@
 import { screen, waitFor, within } from "@testing-library/react-native";
 
-import { flushUpdates, pressTestId } from "./launchApp";
-
-const NAVIGATION_DELAY_MS = 60;
+import { pressTestId, waitForTabTransition } from "./launchApp";
 
 /** Presses a button of the data screen and waits until its operation has ended. */
 export async function pressAndSettle(testId: string) {
@@ -10,7 +8,7 @@ export async function pressAndSettle(testId: string) {
   await waitFor(() =>
     expect(screen.queryAllByRole("button", { busy: true }).length).toBe(0),
   );
-  await flushUpdates(NAVIGATION_DELAY_MS);
+  await waitForTabTransition();
 }
 
 export function expectFailure(title: string) {

@@ -13,7 +13,7 @@ import { navigationRef } from "../src/navigation/navigationRef";
 import { createTestDevice } from "./createTestDevice";
 import { parseTime } from "./time";
 
-const TAB_TRANSITION_MS = 60;
+const TAB_TRANSITION_DELAYS_MS = [20, 40];
 
 /** Renders the real app on a simulated phone, with real SQLite. */
 export async function launchApp(setup: DeviceSetup = {}) {
@@ -26,7 +26,7 @@ export async function launchApp(setup: DeviceSetup = {}) {
 async function startProcess(device: FakeDevice, services: FakeServices) {
   render(<App services={services} />);
   await flushUpdates();
-  await flushUpdates(TAB_TRANSITION_MS);
+  await waitForTabTransition();
   const store = await getAppStore(services);
   return {
     services,
@@ -49,6 +49,14 @@ async function startProcess(device: FakeDevice, services: FakeServices) {
 /** Lets pending promises settle and renders their results. */
 export function flushUpdates(delayMs = 0) {
   return act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
+}
+
+/**
+ * The tab view chains a 16 ms and a 32 ms timer. Each is awaited separately,
+ * because under load the second can start after a single longer delay has ended.
+ */
+export async function waitForTabTransition() {
+  for (const delayMs of TAB_TRANSITION_DELAYS_MS) await flushUpdates(delayMs);
 }
 
 export async function pressTestId(testId: string) {
@@ -98,7 +106,7 @@ export async function openTab(
     nativeEvent: { layout: { width: 400, height: 80 } },
   });
   fireEvent.press(screen.getByTestId(`tab-${name}`));
-  await flushUpdates(TAB_TRANSITION_MS);
+  await waitForTabTransition();
 }
 
 export async function openRoute(name: string, params?: object) {

@@ -1,6 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
-import { launchApp, openTab, pressText } from "../../test/launchApp";
+import {
+  launchApp,
+  openTab,
+  pressText,
+  waitForTabTransition,
+} from "../../test/launchApp";
 import { silenceErrors, silenceWarnings } from "../../test/silenceConsole";
 
 test("a tab opens its screen", async () => {
@@ -41,6 +46,7 @@ describe("when the database cannot be opened", () => {
     services.sqlite.failsOpen = false;
 
     await pressText("Try again");
+    await waitForTabTransition();
 
     expect(screen.getByTestId("today-screen")).toBeOnTheScreen();
   });

@@ -4,11 +4,11 @@ import { seedPairing } from "../../../dev/sampleData/seedPremium";
 import { getProfile } from "../../../src/core/database/repositories/profileRepository";
 import {
   enterText,
-  flushUpdates,
   launchApp,
   pickTime,
   pressTestId,
   pressText,
+  waitForTabTransition,
 } from "../../../test/launchApp";
 import { silenceWarnings } from "../../../test/silenceConsole";
 
@@ -52,7 +52,7 @@ async function finishOnboarding(...skippedPermissions) {
   for (const name of skippedPermissions)
     await pressTestId(`permission-${name}`);
   await pressTestId("finish-button");
-  await flushUpdates(60);
+  await waitForTabTransition();
 }
 
 test("acceptance 1: 09:00–17:00 with a 30 min commute gives wake 07:30 and three bedtimes", async () => {

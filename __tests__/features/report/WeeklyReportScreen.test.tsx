@@ -10,11 +10,11 @@ import { buildDayPlan } from "../../../src/domain/plan/buildDayPlan";
 import { MINUTE_MS } from "../../../src/domain/time/units";
 import type { PlanItem } from "../../../src/models/plan";
 import {
-  flushUpdates,
   launchApp,
   openRoute,
   openTab,
   pressTestId,
+  waitForTabTransition,
 } from "../../../test/launchApp";
 import {
   createMondayWorkout,
@@ -23,7 +23,6 @@ import {
 } from "../../../test/planInputs";
 import { launchSubscriberApp } from "../../../test/scanSteps";
 
-const TAB_TRANSITION_MS = 60;
 const CURRENT_WEEK = { startDate: "2027-01-05", endDate: "2027-01-11" };
 const PREVIOUS_WEEK = { startDate: "2026-12-29", endDate: "2027-01-04" };
 
@@ -114,7 +113,7 @@ test.each([
     });
     expectMetric("partial", /Based on 1 day of the 7/);
     await pressTestId(`report-${metric}`);
-    await flushUpdates(TAB_TRANSITION_MS);
+    await waitForTabTransition();
     expect(screen.getByTestId(`${screenName}-screen`)).toBeOnTheScreen();
   },
 );

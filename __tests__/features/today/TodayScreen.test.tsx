@@ -8,13 +8,11 @@ import { recordWakeTime } from "../../../src/core/database/repositories/planRepo
 import { saveSchedule } from "../../../src/core/database/repositories/scheduleRepository";
 import { saveWorkout } from "../../../src/core/database/repositories/workoutRepository";
 import {
-  flushUpdates,
   launchApp,
   pressTestId,
   pressText,
+  waitForTabTransition,
 } from "../../../test/launchApp";
-
-const TAB_TRANSITION_MS = 60;
 
 async function reportLateness(presetMin) {
   await pressTestId("late-button");
@@ -83,7 +81,7 @@ describe("timeline", () => {
     });
 
     await pressTestId(`item-${itemId}`);
-    await flushUpdates(TAB_TRANSITION_MS);
+    await waitForTabTransition();
 
     expect(screen.getByTestId(expectedTestId)).toBeOnTheScreen();
   });
