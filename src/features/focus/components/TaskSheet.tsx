@@ -40,6 +40,8 @@ export function TaskSheet({
   const title = normalizeTaskTitle(text);
   const error = findTitleError(title);
   const visibleError = wasSubmitted || error === "tooLong" ? error : null;
+  const hasChanges =
+    title !== initialDraft.title || isUrgent !== initialDraft.isUrgent;
   const isEditing = mode === "editTask";
 
   function submitForm(): boolean {
@@ -52,9 +54,7 @@ export function TaskSheet({
   return (
     <Sheet
       title={t(`focus.${mode}`)}
-      onClose={
-        title === initialDraft.title ? onClose : () => setIsConfirming(true)
-      }
+      onClose={hasChanges ? () => setIsConfirming(true) : onClose}
       footer={
         isConfirming ? (
           <DiscardPrompt
