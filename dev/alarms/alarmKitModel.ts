@@ -1,4 +1,4 @@
-import { HOUR_MS } from "../../src/domain/time/units";
+import { DAY_MS } from "../../src/domain/time/units";
 import type { Timestamp } from "../../src/models/time";
 import {
   type AlarmEntry,
@@ -11,7 +11,7 @@ import {
   unscheduleEntry,
 } from "./alarmRecord";
 
-export const RELATIVE_SCHEDULE_HORIZON_MS = 6 * 24 * HOUR_MS;
+export const RELATIVE_SCHEDULE_HORIZON_MS = 6 * DAY_MS;
 
 /** AlarmKit runs no app code when it fires, and alerts until stopped or cancelled. */
 export const alarmKitModel: AlarmOsModel = {

@@ -1,9 +1,12 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../src/domain/time/units";
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from "../../src/domain/time/units";
 import { MAX_TIME_CHANGE_MS } from "./oracle/ExpectedWakes";
 import { TIME_ZONES } from "./user/randomUser";
 import type { World } from "./World";
-
-export const DAY_MS = 24 * HOUR_MS;
 
 interface Fault {
   /** Per night. */

@@ -1,5 +1,10 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../src/domain/time/units";
-import { DAY_MS, FAULTS } from "./faults";
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from "../../src/domain/time/units";
+import { FAULTS } from "./faults";
 import { visitApp } from "./user/visits";
 import type { World } from "./World";
 

@@ -4,8 +4,8 @@ import { formatISO } from "date-fns/formatISO";
 import initSqlJs from "sql.js";
 
 import { Database } from "../../src/core/database/Database";
+import { DAY_MS } from "../../src/domain/time/units";
 import type { AlarmMode } from "../../src/models/alarm";
-import { DAY_MS } from "./faults";
 import { Oracle } from "./oracle/Oracle";
 import { PROCESS_ENDED_MESSAGE } from "./phone/AppProcess";
 import { CachingSqlite } from "./phone/CachingSqlite";

@@ -9,7 +9,7 @@ import { createDeviceLocation } from "../../../src/domain/prayer/cities";
 import { findScheduleConflict } from "../../../src/domain/schedule/conflicts";
 import { toLocalDate } from "../../../src/domain/time/localDate";
 import { fromMinuteOfDay } from "../../../src/domain/time/localTime";
-import { HOUR_MS } from "../../../src/domain/time/units";
+import { DAY_MS } from "../../../src/domain/time/units";
 import { ALARM_SOUNDS } from "../../../src/models/notification";
 import type { GeoPoint } from "../../../src/models/prayer";
 import type { Schedule, WorkShift } from "../../../src/models/schedule";
@@ -48,7 +48,7 @@ export function seedRandomUser(
     });
   }
   if (random.drawBoolean(0.4)) {
-    const expiresAt = now + random.drawInteger(1, 90) * 24 * HOUR_MS;
+    const expiresAt = now + random.drawInteger(1, 90) * DAY_MS;
     saveEntitlement(
       database,
       { productId: "monthly", plan: "monthly", expiresAt },

@@ -14,7 +14,12 @@ import {
 import { logError } from "../../../src/core/logError";
 import { addDaysToDate, toLocalDate } from "../../../src/domain/time/localDate";
 import { floorToMinute } from "../../../src/domain/time/localTime";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../../src/domain/time/units";
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from "../../../src/domain/time/units";
 import { scheduleRandomCrash } from "../faults";
 import { APP_READY_DELAY_MS } from "../phone/SimulatedPhone";
 import type { World } from "../World";
@@ -58,8 +63,7 @@ const EDITS: Record<string, Edit> = {
         startDate,
         endDate: addDaysToDate(startDate, dayCount - 1),
       });
-      world.noVisitsUntilMs =
-        timeline.elapsedMs + (dayCount + 2) * 24 * HOUR_MS;
+      world.noVisitsUntilMs = timeline.elapsedMs + (dayCount + 2) * DAY_MS;
     },
   },
   alarmSettingsEdited: {
