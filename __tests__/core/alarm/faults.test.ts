@@ -206,7 +206,9 @@ describe("reboot and force stop", () => {
 
     await phone.advanceTo("2027-03-22T07:30");
 
-    expect(phone.getSoundingRequest().localDateTime).toBe("2027-03-22T07:30");
+    expect(phone.getSoundingRequest().fireAt).toBe(
+      parseTime("2027-03-22T07:30"),
+    );
   });
 });
 
@@ -352,7 +354,9 @@ describe("edits", () => {
 
     await moveShift(phone, "12:00");
 
-    expect(phone.getSoundingRequest().localDateTime).toBe("2027-01-11T07:30");
+    expect(phone.getSoundingRequest().fireAt).toBe(
+      parseTime("2027-01-11T07:30"),
+    );
   });
 
   test("a shift moved later after getting up rings at its new time", async () => {

@@ -89,7 +89,12 @@ test("a notification that cannot be scheduled does not block the others", async 
     seed: (_database, { notifications }) =>
       jest
         .spyOn(notifications, "scheduleNotification")
-        .mockRejectedValueOnce(new Error("Simulated")),
+        .mockRejectedValueOnce(
+          new Error("The chain's last notification failed"),
+        )
+        .mockRejectedValueOnce(
+          new Error("The chain's first notification failed"),
+        ),
   });
   warn.mockRestore();
 
@@ -174,6 +179,25 @@ describe("a notification chain", () => {
     },
   );
 
+  test("keeps its last minute at each step of a replacement at the limit of 64", async () => {
+    const phone = await launchAlarmPhone({ mode, reminders: HOURLY_REMINDERS });
+    await phone.advanceTo("2027-01-11T07:30");
+    const { notifications, storage } = phone.services;
+    const lastMinute = parseTime("2027-01-11T08:29");
+    const results = new Set<boolean>();
+    storage.onChange(() =>
+      results.add(
+        notifications.state
+          .get()
+          .pending.some(({ fireAt }) => fireAt === lastMinute),
+      ),
+    );
+
+    await phone.dispatchActions("correctAnswer");
+
+    expect([...results]).toEqual([true]);
+  });
+
   test("continues when the clock is set back", async () => {
     const phone = await launchAlarmPhone({ mode });
     await phone.advanceTo("2027-01-11T07:31");
@@ -257,6 +281,19 @@ describe("an iPhone with AlarmKit", () => {
     expect(requests.findLast(({ id }) => id.startsWith(wake.id)).dueAt).toBe(
       parseTime("2027-10-31T01:29Z"),
     );
+  });
+
+  test("keeps a started ring's follow-ups in place when the time zone changes", async () => {
+    const phone = await launchAlarmPhone({ mode });
+    await phone.advanceTo("2027-01-11T07:31");
+    const { alarms, clock } = phone.services;
+
+    setTimeZone("Europe/London");
+    alarms.handleTimeChange(clock.getTime());
+    alarms.dropAlerts();
+    await phone.advanceBy(MINUTE_MS);
+
+    expect(phone.getSoundingRequest()).not.toBeNull();
   });
 
   test("rings again after the system's stop button", async () => {

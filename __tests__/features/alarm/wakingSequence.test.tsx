@@ -38,7 +38,7 @@ test("acceptance 2: the alarm plays the loud beep and fills the screen", async (
 
   expect(services.alarms.getSoundingRequest()).toMatchObject({
     type: "ring",
-    localDateTime: "2027-01-11T07:30",
+    fireAt: parseTime("2027-01-11T07:30"),
     sound: "beep",
     volumePercent: 100,
     vibrates: true,

@@ -97,7 +97,10 @@ export class NotificationWriter {
     maxCount: number,
   ): Promise<void> {
     const expectedIds = new Set(expected.map(({ id }) => id));
-    const obsoleteIds = [...pendingIds].filter((id) => !expectedIds.has(id));
+    // An id ends with its time, so eviction leaves the end of a chain until last.
+    const obsoleteIds = [...pendingIds]
+      .filter((id) => !expectedIds.has(id))
+      .sort();
     let freeCount = maxCount - pendingIds.size;
     // Differs from the offset in `Date` while Hermes has a stale time zone.
     const systemOffsetMin = this.services.system.getUtcOffsetMinutes();
@@ -111,7 +114,7 @@ export class NotificationWriter {
       const json = JSON.stringify([notification, offsetMin, systemOffsetMin]);
       const isPending = pendingIds.has(id);
       if (!isPending && freeCount-- <= 0)
-        await this.cancel(obsoleteIds.splice(-1));
+        await this.cancel(obsoleteIds.splice(0, 1));
       try {
         if (!isPending || previousJsonById.get(id) !== json)
           await this.services.notifications.scheduleNotification(notification);

@@ -192,8 +192,9 @@ function buildCurrentRing(
   { wake, backupStartedAt }: WakeState,
   context: RequestContext,
 ): AlarmRequest {
+  // A started ring is an instant, so that a time zone change cannot move its follow-ups.
   return backupStartedAt === null
-    ? buildFirstRing(wake, context)
+    ? { ...buildFirstRing(wake, context), localDateTime: null }
     : buildBackup(wake, backupStartedAt, context);
 }
 

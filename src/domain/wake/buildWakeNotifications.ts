@@ -82,7 +82,9 @@ function buildChain(
 ): AppNotification[] {
   const pastStepCount = Math.floor((now - ring.fireAt) / CHAIN_STEP_MS) + 1;
   const elapsedMs = Math.max(0, pastStepCount) * CHAIN_STEP_MS;
-  return listRepeatDelaysMs(ring, delaysMin, elapsedMs).map((delayMs) =>
+  const delaysMs = listRepeatDelaysMs(ring, delaysMin, elapsedMs);
+  // The last is scheduled first, so that a partly written chain still lasts until the expiry.
+  return [...delaysMs.slice(-1), ...delaysMs.slice(0, -1)].map((delayMs) =>
     toNotification(ring, ring.fireAt + delayMs),
   );
 }
