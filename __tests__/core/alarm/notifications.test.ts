@@ -230,7 +230,10 @@ describe("a notification chain", () => {
       );
 
       setTimeZone(runtimeZone);
-      phone.services.system.state.update({ utcOffsetMinutes: 0 });
+      phone.services.system.state.update({
+        utcOffsetMinutes: 0,
+        timeZone: "Europe/London",
+      });
       await phone.openApp();
 
       expect(scheduleNotification).toHaveBeenCalledWith(
@@ -238,6 +241,19 @@ describe("a notification chain", () => {
       );
     },
   );
+
+  test("is scheduled again in a new time zone with the same offset", async () => {
+    const phone = await launchAlarmPhone({ mode });
+    const scheduleNotification = jest.spyOn(
+      phone.services.notifications,
+      "scheduleNotification",
+    );
+
+    phone.services.system.state.update({ timeZone: "Europe/Istanbul" });
+    await phone.openApp();
+
+    expect(scheduleNotification).toHaveBeenCalled();
+  });
 });
 
 describe("an iPhone with AlarmKit", () => {

@@ -160,7 +160,10 @@ export class Oracle {
     const observed = this.getObservedWake(wake);
     observed.isOptional =
       wake.isOptional ||
-      (previous?.isDue === true && (previous.hasRung || previous.isOptional));
+      (previous?.isDue === true &&
+        (previous.hasRung ||
+          previous.isOptional ||
+          previous.confirmation === "unacknowledged"));
     if (previous?.isDue)
       observed.previousExpiresAt = Math.max(
         previous.expiresAt,

@@ -116,6 +116,10 @@ export class AppProcess {
         this.startTimer(delayMs, callback),
       ),
       system: Object.assign(Object.create(os.system), {
+        getLocale: () => ({
+          ...os.system.state.get(),
+          timeZone: zones.systemZone,
+        }),
         getUtcOffsetMinutes: () =>
           zones.runInSystemZone(() => os.system.getUtcOffsetMinutes()),
         onResume: this.resumes.subscribe,

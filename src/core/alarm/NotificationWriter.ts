@@ -102,16 +102,14 @@ export class NotificationWriter {
       .filter((id) => !expectedIds.has(id))
       .sort();
     let freeCount = maxCount - pendingIds.size;
-    // Differs from the offset in `Date` while Hermes has a stale time zone.
-    const systemOffsetMin = this.services.system.getUtcOffsetMinutes();
+    // iOS stores a trigger as a local time, so a new zone can move it.
+    const { timeZone } = this.services.system.getLocale();
     const previousJsonById = this.jsonById;
     this.jsonById = new Map();
 
     for (const notification of expected) {
       const { id } = notification;
-      // iOS stores a trigger as a local time, so a new UTC offset moves it.
-      const offsetMin = new Date(notification.fireAt).getTimezoneOffset();
-      const json = JSON.stringify([notification, offsetMin, systemOffsetMin]);
+      const json = JSON.stringify([notification, timeZone]);
       const isPending = pendingIds.has(id);
       if (!isPending && freeCount-- <= 0)
         await this.cancel(obsoleteIds.splice(0, 1));

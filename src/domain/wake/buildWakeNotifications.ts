@@ -82,7 +82,10 @@ function buildChain(
 ): AppNotification[] {
   const pastStepCount = Math.floor((now - ring.fireAt) / CHAIN_STEP_MS) + 1;
   const elapsedMs = Math.max(0, pastStepCount) * CHAIN_STEP_MS;
-  const delaysMs = listRepeatDelaysMs(ring, delaysMin, elapsedMs);
+  // A suspended app cannot stop a notification's sound, so no repeat may outlast the ring.
+  const delaysMs = listRepeatDelaysMs(ring, delaysMin, elapsedMs).filter(
+    (delayMs) => delayMs === 0 || delayMs + CHAIN_STEP_MS <= ring.ringTimeoutMs,
+  );
   // The last is scheduled first, so that a partly written chain still lasts until the expiry.
   return [...delaysMs.slice(-1), ...delaysMs.slice(0, -1)].map((delayMs) =>
     toNotification(ring, ring.fireAt + delayMs),
